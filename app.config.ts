@@ -1,0 +1,48 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { settings } from './lib/platform/settings';
+import { readSupportSettings } from './lib/support/settings';
+import { version } from './package.json';
+import { BRAND } from './theme/palette';
+
+// A wrong support setting stops every build here, and a missing channel stops a store build.
+const support = readSupportSettings(settings.support);
+if (!support.chat && (process.env.STORE_BUILD || process.env.EAS_BUILD_PROFILE === 'production')) {
+  throw new Error('EXPO_PUBLIC_SUPPORT_CHANNEL: a store build needs a support channel. See docs/support.md.');
+}
+
+const APP_ID = 'com.stampfinch.app';
+const cameraPermission = "Stampfinch uses the camera to scan your customers' stamp cards.";
+
+export default {
+  name: 'Stampfinch',
+  slug: 'stampfinch',
+  scheme: 'stampfinch',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND.ground },
+    // A backup would carry customers' names off the device.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { typedRoutes: true },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND.ground }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'Stampfinch uses the picture you choose as the logo or stamp on your card.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+import type { ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Heading, layout } from '@/components/ui';
+import { GUTTER, WIDTH } from '@/theme/metrics';
+import { DeepFrame } from './Frame';
+
+/** A centred column that ends clear of the home bar. */
+export function useColumn(maxWidth: number) {
+  const paddingBottom = useSafeAreaInsets().bottom + 24;
+  return [layout.column, { maxWidth, paddingHorizontal: GUTTER.page, paddingTop: 4, paddingBottom }];
+}
+
+/** Scrolls, and keeps the focused field and the button under it above the keyboard. */
+export function Scroller({
+  width = WIDTH.page,
+  style,
+  children,
+}: PropsWithChildren<{ width?: number; style?: ViewStyle }>) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={100}
+      keyboardShouldPersistTaps="handled"
+      style={layout.fill}
+      contentContainerStyle={[useColumn(width), layout.form, style]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** A screen above the tabs. */
+export function Page({ title, onBack, children }: PropsWithChildren<{ title: string; onBack?(): void }>) {
+  return (
+    <DeepFrame width={WIDTH.form} onBack={onBack}>
+      <Scroller width={WIDTH.form}>
+        <Heading level={1} variant="title">
+          {title}
+        </Heading>
+        {children}
+      </Scroller>
+    </DeepFrame>
+  );
+}

@@ -1,0 +1,97 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/theme/usePalette';
+import { useTween } from '@/hooks/theme/useTween';
+import { DOUBLE_TAP_MS, GUTTER, RADIUS, WIDTH } from '@/theme/metrics';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Overlay } from './Overlay';
+import { Heading, Meta } from './Text';
+
+interface HeadProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+}
+
+export function SheetHead({ title, subtitle, onClose }: HeadProps) {
+  return (
+    <View style={[layout.row, styles.head]}>
+      <View style={layout.fill}>
+        <Heading variant="title" numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle ? <Meta>{subtitle}</Meta> : null}
+      </View>
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+type Props = PropsWithChildren<HeadProps & { open: boolean; footer?: ReactNode }>;
+
+/** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
+export function Sheet({ open, footer, children, ...head }: Props) {
+  const { sheet } = usePalette();
+  const insets = useSafeAreaInsets();
+  const shown = useTween(open ? 1 : 0);
+
+  // It lingers once closed, so that the second half of a double tap hits nothing underneath.
+  const [present, setPresent] = useState(open);
+  if (open && !present) setPresent(true);
+  useEffect(() => {
+    if (open || !present) return;
+    const timer = setTimeout(() => setPresent(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [open, present]);
+  if (!present) return null;
+
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [40, 0] });
+  return (
+    <Overlay
+      label={head.title}
+      onClose={head.onClose}
+      opacity={shown}
+      style={{ justifyContent: 'flex-end', paddingTop: insets.top + 12 }}
+    >
+      <Animated.View
+        style={[
+          layout.column,
+          styles.sheet,
+          {
+            backgroundColor: sheet,
+            paddingBottom: insets.bottom + 16,
+            opacity: open ? 1 : shown,
+            transform: [{ translateY }],
+          },
+          !open && styles.leaving,
+        ]}
+      >
+        <SheetHead {...head} />
+        <ScrollView
+          alwaysBounceVertical={false}
+          tabIndex={0}
+          style={styles.body}
+          contentContainerStyle={styles.part}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.part}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: WIDTH.form,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  leaving: { pointerEvents: 'none' },
+  head: { paddingTop: 18, paddingLeft: GUTTER.page, paddingRight: 8 },
+  body: { flexGrow: 0 },
+  part: { paddingHorizontal: GUTTER.page, paddingTop: 14, gap: 12 },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { usePalette } from '@/hooks/theme/usePalette';
+import { TYPE } from '@/theme/metrics';
+import type { Tone } from '@/theme/palette';
+
+interface Props extends TextProps {
+  children: ReactNode;
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'text', center, style, ...rest }: Props) {
+  const color = usePalette()[tone];
+  return <PaperText {...rest} style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]} />;
+}
+
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
+  return <Text variant="heading" role="heading" aria-level={level} {...rest} />;
+}
+
+export const Meta = (props: Props) => <Text variant="meta" tone="secondary" {...props} />;

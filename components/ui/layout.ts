@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  tight: { gap: 6 },
+  stack: { gap: 12 },
+  form: { gap: 16 },
+  column: { width: '100%', alignSelf: 'center' },
+});

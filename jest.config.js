@@ -1,0 +1,34 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/$1',
+  '^@rules/(.*)$': '<rootDir>/supabase/functions/_shared/rules/$1',
+};
+const modulePathIgnorePatterns = ['<rootDir>/.local/'];
+
+const underNode = (name) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  transform: { '\\.ts$': '@swc/jest' },
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.tsx'],
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+});
+
+module.exports = {
+  // The first screen test compiles React Native.
+  testTimeout: 120_000,
+  projects: [
+    underNode('lib'),
+    { ...underNode('server'), setupFilesAfterEnv: ['<rootDir>/test/server/setup.ts'] },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

@@ -1,0 +1,35 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
+
+const config = getDefaultConfig(__dirname);
+const inProject = (file) => path.join(__dirname, file);
+
+// `npm run dev` and the browser tests set this, to buy from the local stores.
+const withFakes = Boolean(process.env.STAMPFINCH_FAKES);
+
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [
+  config.resolver.blockList,
+  new RegExp(`^${escapeRegExp(inProject('.local'))}`),
+].flat();
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolved = context.resolveRequest(context, name, platform);
+  if (withFakes && resolved.filePath === inProject('lib/platform/store.ts')) {
+    return { type: 'sourceFile', filePath: inProject('dev/fakes/store-on-device.ts') };
+  }
+  if (['dev/', 'test/'].some((folder) => resolved.filePath?.startsWith(inProject(folder)))) {
+    throw new Error(`${context.originModulePath} imports ${name}, which must not ship.`);
+  }
+  return resolved;
+};
+
+// Metro's cache would otherwise keep the settings of an earlier build.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([key]) => key.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+module.exports = config;
