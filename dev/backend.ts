@@ -1,0 +1,3 @@
+import { type StackAddress, type StackOptions, startStack } from './stack';
+export type BackendAddress = StackAddress;
+export const startBackend = (options: StackOptions) => startStack(options);

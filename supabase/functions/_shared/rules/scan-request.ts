@@ -1,0 +1,32 @@
+/** What `scan` accepts. The till builds its requests from the same definitions. */
+import { z } from 'zod';
+
+export const MAX_BATCH = 100;
+export const MAX_STAMPS_AT_ONCE = 10;
+
+// The bounds keep clock correction inside the years that every reader of a timestamp can parse.
+const deviceTime = z.iso
+  .datetime({ offset: true, abort: true })
+  .transform((time) => new Date(time).toISOString())
+  .refine((time) => time >= '1900' && time < '2900', 'Expected a year from 1900 to 2899');
+
+export const clientId = z.string().regex(/^[\w-]{21}$/);
+
+const common = { client_id: clientId, serial: z.string().regex(/^[ -~]{1,64}$/), at: deviceTime };
+
+export const scanAction = z.discriminatedUnion('kind', [
+  z.object({ ...common, kind: z.literal('stamp'), count: z.int().min(1).max(MAX_STAMPS_AT_ONCE).default(1) }),
+  z.object({ ...common, kind: z.literal('redeem') }),
+  z.object({ ...common, kind: z.literal('undo'), undoes: clientId }),
+]);
+export type ScanAction = z.infer<typeof scanAction>;
+
+/** Items are checked one by one, so that a malformed one cannot block the rest. */
+export const scanRequest = z.object({
+  sent_at: deviceTime,
+  actions: z.array(z.unknown()).max(MAX_BATCH).default([]),
+  cursor: z.int().optional().catch(undefined),
+  look_up: z.string().max(64).optional().catch(undefined),
+  member_id: z.guid().optional(),
+});
+export type ScanRequest = Omit<z.infer<typeof scanRequest>, 'actions'> & { actions: ScanAction[] };

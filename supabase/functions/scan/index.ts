@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { cleanCode, isCardCode, isSerial } from '../_shared/rules/codes.ts';
+import { callAsUser } from '../_shared/database.ts';
+import { door, readJson } from '../_shared/http.ts';
+import { clientId, scanAction, scanRequest } from '../_shared/rules/scan-request.ts';
+
+const labelled = z.object({ client_id: z.string() });
+const idOf = (item: unknown) => labelled.safeParse(item).data?.client_id ?? null;
+
+/** A malformed item goes on as its id alone, which the database refuses in its turn. */
+function forDatabase(item: unknown) {
+  const action = scanAction.safeParse(item).data;
+  if (!action) return { client_id: clientId.safeParse(idOf(item)).data };
+  return { ...action, serial: cleanCode(action.serial) };
+}
+
+const app = door('scan').post('/', async (c) => {
+  const request = await readJson(c, scanRequest);
+  const lookUp = cleanCode(request.look_up ?? '');
+  const reply = await callAsUser<{ results: { status: number }[] }>(c, 'scan', {
+    ...request,
+    actions: request.actions.map(forDatabase),
+    look_up: isSerial(lookUp) || isCardCode(lookUp) ? lookUp : undefined,
+  });
+  const results = reply.results.map((result, i) => ({ ...result, client_id: idOf(request.actions[i]) }));
+  return c.json({ ...reply, results });
+});
+
+Deno.serve(app.fetch);

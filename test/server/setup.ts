@@ -1,0 +1,3 @@
+import { pool } from '../helpers/backend';
+
+afterAll(() => pool.end());
