@@ -1,0 +1,17 @@
+/** A failure that the app expects: `code` to branch on, `message` to show. */
+export class Fault extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const unreachable = () =>
+  new Fault('unreachable', "Can't reach the server. Check the connection and retry.");
+
+export const codeOf = (error: unknown) => (error instanceof Fault ? error.code : 'unexpected');
+
+export const explain = (error: unknown) =>
+  error instanceof Fault ? error.message : 'Something went wrong. Please try again.';

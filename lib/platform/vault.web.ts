@@ -1,0 +1,2 @@
+// A browser has no secure store.
+export { storage as vault } from './storage';

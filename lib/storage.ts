@@ -1,0 +1,41 @@
+import type { z } from 'zod';
+
+/** The part of AsyncStorage that the app uses. */
+export interface DeviceStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export const keysUnder = async (storage: DeviceStorage, prefix: string) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export async function readUnder(storage: DeviceStorage, prefix: string) {
+  const keys = await keysUnder(storage, prefix);
+  return new Map(keys.length ? await storage.multiGet(keys) : []);
+}
+
+/** AsyncStorage refuses an empty list of keys. */
+export async function removeKeys(storage: DeviceStorage, keys: readonly string[]) {
+  if (keys.length) await storage.multiRemove(keys);
+}
+
+/** Undefined for a value that is missing or damaged. */
+export function parseStored<T>(schema: z.ZodType<T>, text: string | null | undefined) {
+  try {
+    return schema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Runs jobs one at a time, in the order they were handed in. */
+export function createQueue() {
+  let tail: Promise<unknown> = Promise.resolve();
+  return <T>(job: () => Promise<T>) => {
+    const result = tail.then(job);
+    tail = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,43 @@
+/** The rules of each text field. The database holds the same limits as constraints. */
+import { z } from 'zod';
+import { cleanCode } from '@rules/codes';
+
+export const LIMITS = { name: 40, reward: 60, customerName: 60, message: 150 };
+
+/** Code points, as Postgres counts them. */
+export const lengthOf = (text: string) => [...text].length;
+
+/** Half a surrogate pair can be neither stored nor put in a link. */
+export const wellFormed = (text: string) => text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+
+export const tidy = (text: string) =>
+  wellFormed(text)
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\0-\x08\x0B-\x1F\x7F\u200B\uFEFF]/g, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+
+const within = (longest: number) =>
+  z.string().refine((text) => lengthOf(text) <= longest, {
+    error: ({ input }) => `Use at most ${longest} characters. This has ${lengthOf(String(input))}.`,
+  });
+
+const oneLine = z.string().transform((text) => tidy(text).replace(/\s+/g, ' '));
+const required = (longest: number, missing: string) => within(longest).min(1, missing);
+const code = z.string().transform(cleanCode);
+
+export const FIELDS = {
+  email: oneLine
+    .transform((text) => text.toLowerCase())
+    .pipe(z.email('Enter an e-mail address, with its @.')),
+  password: z.string().min(1, 'Enter your password.'),
+  newPassword: z.string().min(8, 'Use at least 8 characters.'),
+  emailCode: code.pipe(z.string().regex(/^\d{6,10}$/, 'Enter the digits from the e-mail.')),
+  inviteCode: code.pipe(z.string().regex(/^[0-9A-Z]{8}$/, 'An invite code has 8 letters and digits.')),
+  businessName: oneLine.pipe(required(LIMITS.name, 'Enter the name of your business.')),
+  deviceName: oneLine.pipe(required(LIMITS.name, 'Name this device, such as "Front till".')),
+  reward: oneLine.pipe(required(LIMITS.reward, 'Say what a full card earns.')),
+  customerName: oneLine.pipe(within(LIMITS.customerName)),
+  message: z.string().transform(tidy).pipe(required(LIMITS.message, 'Write a message.')),
+};
