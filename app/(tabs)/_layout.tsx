@@ -1,0 +1,1 @@
+export { ShopTabs as default } from '@/components/layout/ShopTabs';

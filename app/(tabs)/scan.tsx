@@ -1,0 +1,1 @@
+export { ScanDesk as default } from '@/components/till/ScanDesk';

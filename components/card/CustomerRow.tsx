@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { cardCode } from '@rules/codes';
+import { progressText } from '@rules/strip';
+import { Disc, Icon, layout, Row, Text } from '@/components/ui';
+import { usePalette } from '@/hooks/theme/usePalette';
+import { customerName, initial, lastVisit } from '@/lib/text/format';
+import { rewardsWaiting } from '@/lib/till/outcome';
+import { RADIUS } from '@/theme/metrics';
+
+interface Props {
+  card: {
+    serial: string;
+    display_name: string | null;
+    stamps: number;
+    rewards_open: number;
+    last_visit_at: string | number | null;
+  };
+  goal: number;
+  now: number;
+  onPress(): void;
+}
+
+export function CustomerRow({ card, goal, now, onPress }: Props) {
+  const { accent } = usePalette();
+  const { display_name: name, rewards_open: rewards } = card;
+  const badge = {
+    alignSelf: 'flex-start',
+    gap: 4,
+    marginTop: 2,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  } as const;
+  return (
+    <Row
+      label={customerName(card)}
+      detail={[name && cardCode(card.serial), lastVisit(card.last_visit_at, now)].filter(Boolean).join(' · ')}
+      lead={
+        <Disc size={42}>
+          {name ? (
+            <Text variant="heading" tone="accentText">
+              {initial(name)}
+            </Text>
+          ) : (
+            <Icon name="person-outline" tone="accentText" />
+          )}
+        </Disc>
+      }
+      trail={<Text variant="label">{progressText(card.stamps, goal)}</Text>}
+      onPress={onPress}
+    >
+      {rewards > 0 && (
+        <View style={[layout.row, badge, { borderRadius: RADIUS.round, backgroundColor: accent }]}>
+          <Icon name="gift" size={13} tone="onAccent" />
+          <Text variant="label" tone="onAccent" style={layout.shrink}>
+            {rewardsWaiting(rewards)}
+          </Text>
+        </View>
+      )}
+    </Row>
+  );
+}

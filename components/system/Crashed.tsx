@@ -1,0 +1,34 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Doorway } from '@/components/layout/Doorway';
+import { HelpDesk } from '@/components/support/HelpDesk';
+import { Button } from '@/components/ui';
+import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
+import { noteError } from '@/lib/support/error-log';
+
+/** Shows Support in place, since the navigator may be what crashed. */
+export function Crashed({ retry }: { retry(): unknown }) {
+  const [askingForHelp, setAskingForHelp] = useState(false);
+  useBackgroundSync();
+
+  useEffect(() => {
+    noteError('crash');
+    SplashScreen.hide();
+  }, []);
+
+  if (askingForHelp) return <HelpDesk topic="crash" onBack={() => setAskingForHelp(false)} />;
+  return (
+    <Doorway
+      title="Something went wrong"
+      text="Every stamp you have given is safe, on this device or on the server."
+    >
+      <Button label="Try again" onPress={retry} />
+      <Button
+        kind="secondary"
+        icon="help-buoy-outline"
+        label="Contact support"
+        onPress={() => setAskingForHelp(true)}
+      />
+    </Doorway>
+  );
+}

@@ -1,0 +1,74 @@
+import { createClient, type SupabaseClient, type SupportedStorage } from '@supabase/supabase-js';
+import { Fault, unreachable } from '@/lib/fault';
+import { settings } from '@/lib/platform/settings';
+import { vault } from '@/lib/platform/vault';
+import { createSignal } from '@/lib/signal';
+import { guardedFetch } from './network';
+
+const SESSION_KEY = 'stampfinch.session';
+
+export type Auth = SupabaseClient['auth'];
+
+/**
+ * After one failed refresh the SDK retries for 25 s and then refuses to for 60 s more. So a client
+ * serves only until its first network error: its callers hear at once, and the next call gets a new one.
+ */
+function connect(storage: SupportedStorage) {
+  const failed = createSignal();
+  let retired = false;
+  const { auth } = createClient(settings.supabaseUrl, settings.supabaseKey, {
+    auth: { storage, storageKey: SESSION_KEY, autoRefreshToken: false, detectSessionInUrl: false },
+    global: {
+      async fetch(input, init) {
+        if (retired) throw unreachable();
+        return guardedFetch(input, init).catch((error: unknown) => {
+          retire();
+          throw error;
+        });
+      },
+    },
+  });
+
+  function retire() {
+    retired = true;
+    failed.emit();
+    void auth.dispose();
+  }
+
+  const run = <T>(job: (auth: Auth) => Promise<T>) =>
+    new Promise<T>((resolve, reject) => {
+      const unsubscribe = failed.subscribe(() => reject(unreachable()));
+      void job(auth).then(resolve, reject).finally(unsubscribe);
+    });
+
+  return { run, retire, isRetired: () => retired };
+}
+
+let current: ReturnType<typeof connect> | undefined;
+
+export function withSession<T>(job: (auth: Auth) => Promise<T>) {
+  if (!current || current.isRetired()) current = connect(vault);
+  return current.run(job);
+}
+
+/** The user's token, refreshed when it is due or when the server has `refused` it. */
+export async function accessToken(refused = false) {
+  const { data } = await withSession<{ data: { session: { access_token: string } | null } }>((auth) =>
+    refused ? auth.refreshSession() : auth.getSession(),
+  );
+  if (!data.session) throw new Fault('session_ended', 'Your session has ended. Sign in again.');
+  return data.session.access_token;
+}
+
+/** Ends this device's session at once, network or not. The server is told if it can be reached. */
+export async function endSession() {
+  current?.retire();
+  let session = await vault.getItem(SESSION_KEY);
+  await vault.removeItem(SESSION_KEY);
+  const farewell = connect({
+    getItem: (key) => (key === SESSION_KEY ? session : null),
+    setItem: (_, value) => void (session = value),
+    removeItem: () => {},
+  });
+  farewell.run((auth) => auth.signOut({ scope: 'local' })).then(farewell.retire, () => {});
+}

@@ -1,0 +1,42 @@
+import { type AuthError, isAuthRetryableFetchError } from '@supabase/supabase-js';
+import { codeOf, Fault } from '@/lib/fault';
+import { noteError } from '@/lib/support/error-log';
+import { type Auth, withSession } from './session';
+
+export const signInUnreachable = () => new Fault('unreachable', "Can't reach sign-in, retry");
+
+async function attempt<T extends { error: AuthError | null }>(job: (auth: Auth) => Promise<T>) {
+  try {
+    const answer = await withSession(job);
+    if (isAuthRetryableFetchError(answer.error)) throw signInUnreachable();
+    if (answer.error) throw new Fault('sign_in_refused', (answer.error as AuthError).message);
+    return answer;
+  } catch (error) {
+    noteError(codeOf(error));
+    throw codeOf(error) === 'unreachable' ? signInUnreachable() : error;
+  }
+}
+
+export type CodePurpose = 'signup' | 'email' | 'recovery';
+
+export const signIn = {
+  withPassword: (email: string, password: string) =>
+    attempt((auth) => auth.signInWithPassword({ email, password })),
+
+  /** Answers false when the address must first be confirmed with a code. */
+  async createAccount(email: string, password: string) {
+    const { data } = await attempt((auth) => auth.signUp({ email, password }));
+    return data.session !== null;
+  },
+
+  sendCode: (email: string, purpose: CodePurpose) =>
+    attempt<{ error: AuthError | null }>((auth) => {
+      if (purpose === 'recovery') return auth.resetPasswordForEmail(email);
+      return purpose === 'signup' ? auth.resend({ type: 'signup', email }) : auth.signInWithOtp({ email });
+    }),
+
+  withCode: (email: string, token: string, type: CodePurpose) =>
+    attempt((auth) => auth.verifyOtp({ email, token, type })),
+
+  setPassword: (password: string) => attempt((auth) => auth.updateUser({ password })),
+};
