@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/ui';
+import type { SupportEntry } from '@/hooks/support/useSupportMessage';
+
+export const openSupport = (entry: SupportEntry = {}) =>
+  router.navigate({ pathname: '/support', params: { ...entry } });
+
+export function SupportButton(entry: SupportEntry) {
+  return (
+    <Button
+      kind="quiet"
+      icon="help-buoy-outline"
+      label="Contact support"
+      onPress={() => openSupport(entry)}
+    />
+  );
+}
