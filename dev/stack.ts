@@ -1,12 +1,14 @@
 /** Runs a local Supabase stack through the CLI on the PATH, from a copy of supabase/ under .local/. */
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parse, stringify } from 'smol-toml';
 import { run } from '../scripts/run';
 
 export interface StackAddress {
   url: string;
   anonKey: string;
+  serviceKey: string;
   databaseUrl: string;
   /** Sign-in codes land in a mail catcher or, where the stack has none, in its log. */
   mailUrl?: string;
@@ -35,6 +37,15 @@ function writeConfig(file: string, name: string, port: number, confirmEmail: boo
   writeFileSync(file, stringify(patched));
 }
 
+/** The first start downloads their libraries. */
+async function functionsAnswer(url: string) {
+  for (let tries = 0; tries < 600; tries++) {
+    if ((await fetch(`${url}/functions/v1/scan`, { method: 'OPTIONS' })).ok) return;
+    await sleep(250);
+  }
+  throw new Error('The Edge Functions did not start.');
+}
+
 export interface StackOptions {
   name: string;
   port: number;
@@ -53,19 +64,22 @@ export async function startStack({ name, port, reset, confirmEmail = false, secr
   const lines = Object.entries(secrets).map(([key, value]) => `${key}=${JSON.stringify(value)}\n`);
   writeFileSync(path.join(copy, 'functions/.env'), lines.join(''));
 
-  const flags = ['--workdir', workdir, ...((await runsInDocker()) ? [] : ['--port', String(port)])];
+  const inDocker = await runsInDocker();
+  const flags = ['--workdir', workdir, ...(inDocker ? [] : ['--port', String(port)])];
   const cli = (...args: string[]) => run('supabase', [...args, ...flags]);
-  await cli('stop');
-  const started = await cli('start');
-  await (reset ? cli('db', 'reset') : cli('migration', 'up'));
+  await (reset ? cli('stop', '--no-backup') : cli('stop'));
+  const started = await (reset && !inDocker ? cli('db', 'reset') : cli('start'));
+  if (inDocker) await cli('migration', 'up');
 
   const status = JSON.parse(await cli('status', '-o', 'json')) as Record<string, string | undefined>;
   const address: StackAddress = {
     url: status.API_URL!,
     anonKey: status.ANON_KEY!,
+    serviceKey: status.SERVICE_ROLE_KEY!,
     databaseUrl: status.DB_URL!,
     mailUrl: status.MAILPIT_URL,
     logFile: /^Log.*: (.+)$/m.exec(started)?.[1],
   };
+  await functionsAnswer(address.url);
   return { address, stop: () => cli('stop') };
 }

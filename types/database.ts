@@ -15,6 +15,8 @@ export type Database = {
           color_bg: string
           color_fg: string
           created_at: string
+          design_edit: number | null
+          design_editor: string | null
           enrol_token: string
           id: string
           lat: number | null
@@ -37,6 +39,8 @@ export type Database = {
           color_bg?: string
           color_fg?: string
           created_at?: string
+          design_edit?: number | null
+          design_editor?: string | null
           enrol_token?: string
           id?: string
           lat?: number | null
@@ -59,6 +63,8 @@ export type Database = {
           color_bg?: string
           color_fg?: string
           created_at?: string
+          design_edit?: number | null
+          design_editor?: string | null
           enrol_token?: string
           id?: string
           lat?: number | null
@@ -93,6 +99,7 @@ export type Database = {
           reminder_sent_at: string | null
           revision: number
           rewards_open: number
+          search_name: string | null
           serial: string
           stamps: number
           undoable_client_id: string | null
@@ -110,6 +117,7 @@ export type Database = {
           reminder_sent_at?: string | null
           revision?: number
           rewards_open?: number
+          search_name?: string | null
           serial: string
           stamps?: number
           undoable_client_id?: string | null
@@ -127,6 +135,7 @@ export type Database = {
           reminder_sent_at?: string | null
           revision?: number
           rewards_open?: number
+          search_name?: string | null
           serial?: string
           stamps?: number
           undoable_client_id?: string | null
@@ -142,22 +151,25 @@ export type Database = {
       }
       device_registrations: {
         Row: {
-          card_id: string
+          card_id: string | null
           device_library_id: string
           id: string
-          push_token: string
+          push_token: string | null
+          serial: string | null
         }
         Insert: {
-          card_id: string
+          card_id?: string | null
           device_library_id: string
           id?: string
-          push_token: string
+          push_token?: string | null
+          serial?: string | null
         }
         Update: {
-          card_id?: string
+          card_id?: string | null
           device_library_id?: string
           id?: string
-          push_token?: string
+          push_token?: string | null
+          serial?: string | null
         }
         Relationships: [
           {
@@ -209,6 +221,7 @@ export type Database = {
         Row: {
           business_id: string
           card_id: string | null
+          client_id: string | null
           created_at: string
           id: string
           kind: Database["public"]["Enums"]["message_kind"]
@@ -219,6 +232,7 @@ export type Database = {
         Insert: {
           business_id: string
           card_id?: string | null
+          client_id?: string | null
           created_at?: string
           id?: string
           kind: Database["public"]["Enums"]["message_kind"]
@@ -229,6 +243,7 @@ export type Database = {
         Update: {
           business_id?: string
           card_id?: string | null
+          client_id?: string | null
           created_at?: string
           id?: string
           kind?: Database["public"]["Enums"]["message_kind"]
@@ -351,6 +366,17 @@ export type Database = {
       [_ in never]: never
     }
     Functions: {
+      advance_sweep: { Args: never; Returns: boolean }
+      card_history: {
+        Args: { before_at?: string; before_id?: string; card_id: string }
+        Returns: Json
+      }
+      changed_passes: { Args: { device: string; tag?: string }; Returns: Json }
+      claim_due_purchases: { Args: never; Returns: Json }
+      claim_pass_jobs: {
+        Args: { bulk: boolean; retry_before?: string; size: number }
+        Returns: Json
+      }
       create_business: {
         Args: {
           name: string
@@ -361,13 +387,73 @@ export type Database = {
         Returns: Json
       }
       create_invite: { Args: never; Returns: Json }
+      customer: { Args: { card_id: string }; Returns: Json }
       delete_account: { Args: never; Returns: undefined }
+      enrol_card: {
+        Args: {
+          business: string
+          visitor_key: string
+          wallet: Database["public"]["Enums"]["card_platform"]
+        }
+        Returns: Json
+      }
+      enrol_design: { Args: { token: string }; Returns: Json }
+      finish_pass_jobs: {
+        Args: { dead_devices: Json; outcomes: Json }
+        Returns: undefined
+      }
       join_business: {
         Args: { code: string; device_name: string }
         Returns: Json
       }
+      list_customers: {
+        Args: {
+          before_at?: string
+          before_id?: string
+          code_start?: string
+          search?: string
+        }
+        Returns: Json
+      }
+      list_messages: {
+        Args: { before_at?: string; before_id?: string }
+        Returns: Json
+      }
+      list_staff: { Args: never; Returns: Json }
+      messaging: { Args: never; Returns: Json }
       my_membership: { Args: never; Returns: Json }
+      open_pass: {
+        Args: { pass_secret: string; pass_serial: string }
+        Returns: Json
+      }
+      owned_business: { Args: never; Returns: string }
+      queue_reminders: { Args: { from_shop?: string }; Returns: string }
+      record_purchase: {
+        Args: { business: string; purchase: Json; replaces?: string }
+        Returns: Json
+      }
+      register_device: {
+        Args: {
+          device: string
+          pass_secret: string
+          pass_serial: string
+          token: string
+        }
+        Returns: boolean
+      }
+      rename_customer: {
+        Args: { card_id: string; display_name: string }
+        Returns: undefined
+      }
       revoke_member: { Args: { member_id: string }; Returns: undefined }
+      save_design: {
+        Args: { changes: Json; edit: number; editor: string }
+        Returns: Json
+      }
+      save_reminder: {
+        Args: { days: number; enabled: boolean; text: string }
+        Returns: undefined
+      }
       scan: {
         Args: {
           actions?: Json
@@ -378,7 +464,18 @@ export type Database = {
         }
         Returns: Json
       }
+      send_message: {
+        Args: { card_id?: string; client_id: string; text: string }
+        Returns: undefined
+      }
       server_time: { Args: never; Returns: string }
+      settle_messages: { Args: never; Returns: undefined }
+      shop_design: { Args: never; Returns: Json }
+      tidy_closed_shops: { Args: never; Returns: Json }
+      unregister_device: {
+        Args: { device: string; pass_secret: string; pass_serial: string }
+        Returns: undefined
+      }
     }
     Enums: {
       business_type:

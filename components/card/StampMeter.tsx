@@ -12,9 +12,9 @@ interface Props {
 /** The same strip that the customer's pass shows. */
 export function StampMeter({ design, stamps }: Props) {
   const image = design.stamp_image_url ? pictureUrl(design.stamp_image_url) : undefined;
-  // On the web every SVG shares one page, so each needs its own id for its clip.
-  const clipId = useId().replace(/\W/g, '');
-  const xml = stripSvg(design, shownStamps(stamps, design.stamp_goal), image, clipId);
+  // On the web every SVG shares one page, so each needs ids of its own.
+  const id = useId().replace(/\W/g, '');
+  const xml = stripSvg(design, shownStamps(stamps, design.stamp_goal), image, id);
   return (
     <View
       accessible

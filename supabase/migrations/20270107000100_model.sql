@@ -35,6 +35,7 @@ create table public.businesses (
   type public.business_type not null,
   color_bg text not null default '#0D2E2A' check (color_bg ~* '^#[0-9A-F]{6}$'),
   color_fg text not null default '#F4EFE6' check (color_fg ~* '^#[0-9A-F]{6}$'),
+  -- Both picture addresses are relative to the `pictures` bucket.
   logo_url text check (char_length(logo_url) <= 500),
   stamp_icon text not null default 'star' check (stamp_icon ~ '^[a-z0-9-]{1,40}$'),
   -- When set, it is drawn in place of stamp_icon.
@@ -117,7 +118,7 @@ create table public.stamp_events (
   last_stamp_before timestamptz,
   unique (card_id, client_id)
 );
-create index stamp_events_by_time on public.stamp_events (card_id, at, id);
+create index stamp_events_by_time on public.stamp_events (card_id, at, client_id);
 create index on public.stamp_events (member_id);
 
 create table public.messages (
@@ -128,14 +129,23 @@ create table public.messages (
   text text not null check (char_length(text) between 1 and 150 and text ~ '\S'),
   status public.message_status not null default 'queued',
   sent_at timestamptz,
+  client_id text check (client_id ~ '^[A-Za-z0-9_-]{21}$'),
   created_at timestamptz not null default now(),
+  unique (business_id, client_id),
   constraint messages_audience_check check ((card_id is null) = (kind = 'broadcast'))
 );
+create index messages_by_time on public.messages (business_id, created_at, id);
+create index messages_by_card on public.messages (card_id, created_at);
+create index messages_broadcasts on public.messages (business_id, created_at) where card_id is null;
 
+-- A registration outlives its card for a while, since the phone must be told that the pass is void.
 create table public.device_registrations (
   id uuid primary key default gen_random_uuid(),
-  card_id uuid not null references public.cards on delete cascade,
+  card_id uuid references public.cards on delete set null,
+  serial text,
   device_library_id text not null check (char_length(device_library_id) between 1 and 200),
-  push_token text not null check (char_length(push_token) between 1 and 400),
-  unique (card_id, device_library_id)
+  push_token text check (char_length(push_token) between 1 and 400),
+  unique (serial, device_library_id)
 );
+create index on public.device_registrations (card_id);
+create index on public.device_registrations (device_library_id);

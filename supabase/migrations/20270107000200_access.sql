@@ -48,6 +48,11 @@ end $$;
 -- Policies run with the caller's rights.
 grant execute on function private.caller, private.calling_owner to authenticated;
 
+-- How an Edge Function learns that its caller is an owner, and of what.
+create function public.owned_business() returns uuid
+language sql stable set search_path = '' as $$ select business_id from private.calling_owner() $$;
+grant execute on function public.owned_business to authenticated;
+
 -- When stamping and messages stop. A paying shop gets 72 hours more, in case the store cannot be reached.
 create function private.service_ends_at(s public.subscriptions) returns timestamptz
 language sql stable as $$

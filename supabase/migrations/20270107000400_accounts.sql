@@ -115,6 +115,17 @@ begin
   return public.my_membership();
 end $$;
 
+create function public.list_staff() returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  return to_json(array(
+    select json_build_object('id', id, 'device_name', device_name, 'created_at', created_at)
+    from public.members where business_id = business and role = 'staff' and not revoked order by created_at
+  ));
+end $$;
+
 create function public.revoke_member(member_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -137,4 +148,4 @@ begin
 end $$;
 
 grant execute on function public.my_membership, public.create_business, public.create_invite,
-  public.join_business, public.revoke_member, public.delete_account to authenticated;
+  public.join_business, public.list_staff, public.revoke_member, public.delete_account to authenticated;

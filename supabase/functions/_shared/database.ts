@@ -1,14 +1,26 @@
 import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-js';
 import type { Context } from 'hono';
 import { Refusal } from './http.ts';
+import { projectUrl } from './settings.ts';
 
 const connect = (keyName: string) =>
-  createClient(Deno.env.get('SUPABASE_URL') ?? '', Deno.env.get(keyName) ?? '', {
+  createClient(projectUrl, Deno.env.get(keyName) ?? '', {
     auth: { persistSession: false, autoRefreshToken: false },
   });
 
 const publicClient = connect('SUPABASE_ANON_KEY');
 export const serviceClient = connect('SUPABASE_SERVICE_ROLE_KEY');
+
+const STATUSES: Record<string, Refusal['status']> = {
+  unauthorized: 401,
+  subscription_expired: 402,
+  owner_only: 403,
+  unknown_card: 404,
+  already_sent: 409,
+  card_removed: 410,
+  broadcast_limit: 429,
+  too_many_cards: 429,
+};
 
 const notSignedIn = () => new Refusal(401, 'not_signed_in', 'This call needs a signed-in user.');
 
@@ -16,8 +28,11 @@ function unwrap<T>({ data, error, status }: PostgrestSingleResponse<T>): T {
   if (!error) return data;
   if (status === 401) throw notSignedIn();
   if (error.message === 'revoked') throw new Refusal(403, 'revoked', '');
-  if (error.message === 'owner_only') throw new Refusal(403, error.message, error.details);
-  if (error.code === 'P0001') throw new Refusal(400, error.message, error.details);
+  if (error.code === 'P0001' || error.message === 'owner_only') {
+    throw new Refusal(STATUSES[error.message] ?? 400, error.message, error.details);
+  }
+  // Class 22 is a bad value, and class 23 a broken constraint.
+  if (/^2[23]/.test(error.code)) throw new Refusal(400, 'invalid', error.message);
   throw new Error(`${error.code}: ${error.message}`);
 }
 

@@ -4,8 +4,6 @@ import { cors } from 'hono/cors';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { z } from 'zod';
 
-const MAX_BODY_KB = 64;
-
 /** Thrown anywhere under a handler; answered as `{ reason, message }`. */
 export class Refusal extends Error {
   constructor(
@@ -17,26 +15,29 @@ export class Refusal extends Error {
   }
 }
 
+const refuseInJson = (c: Context, { status, reason, message }: Refusal): Response | Promise<Response> =>
+  c.json({ reason, message: message || undefined }, status);
+
 /** A function's router, with the CORS, size limit and error answers that they all share. */
-export function door(name: string) {
+export function door(name: string, { maxBodyKb = 256, refuse = refuseInJson } = {}) {
   return new Hono()
     .basePath(`/${name}`)
     .use(cors({ origin: '*', maxAge: 7200 }))
     .use(
       bodyLimit({
-        maxSize: MAX_BODY_KB * 1024,
-        onError: () => {
-          throw new Refusal(413, 'too_large', `The body is over ${MAX_BODY_KB} KB.`);
+        maxSize: maxBodyKb * 1024,
+        onError: async (c) => {
+          // A gateway that is still sending the body would drop the connection instead of the answer.
+          await c.req.raw.body?.pipeTo(new WritableStream()).catch(() => {});
+          throw new Refusal(413, 'too_large', `The body is over ${maxBodyKb} KB.`);
         },
       }),
     )
-    .notFound((c) => c.json({ reason: 'not_found', message: 'No such path or method.' }, 404))
+    .notFound((c) => refuse(c, new Refusal(404, 'not_found', 'There is nothing at this address.')))
     .onError((error, c) => {
-      if (error instanceof Refusal) {
-        return c.json({ reason: error.reason, message: error.message || undefined }, error.status);
-      }
+      if (error instanceof Refusal) return refuse(c, error);
       console.error(error);
-      return c.json({ reason: 'server_error', message: 'Something went wrong. Try again.' }, 500);
+      return refuse(c, new Refusal(500, 'server_error', 'Something went wrong. Please try again.'));
     });
 }
 

@@ -3,6 +3,7 @@ import { cleanCode, isCardCode, isSerial } from '../_shared/rules/codes.ts';
 import { callAsUser } from '../_shared/database.ts';
 import { door, readJson } from '../_shared/http.ts';
 import { clientId, scanAction, scanRequest } from '../_shared/rules/scan-request.ts';
+import { wakeWorkerForStamps } from '../_shared/worker.ts';
 
 const labelled = z.object({ client_id: z.string() });
 const idOf = (item: unknown) => labelled.safeParse(item).data?.client_id ?? null;
@@ -23,6 +24,7 @@ const app = door('scan').post('/', async (c) => {
     look_up: isSerial(lookUp) || isCardCode(lookUp) ? lookUp : undefined,
   });
   const results = reply.results.map((result, i) => ({ ...result, client_id: idOf(request.actions[i]) }));
+  if (results.some(({ status }) => status === 200)) wakeWorkerForStamps();
   return c.json({ ...reply, results });
 });
 

@@ -41,32 +41,32 @@ export const shownStamps = (stamps: number, goal: number) => Math.min(stamps, go
 
 export const progressText = (stamps: number, goal: number) => `${shownStamps(stamps, goal)} of ${goal}`;
 
-/** `image` is the address of the shop's own stamp picture, if it has one. */
+/** `image` is the address of the shop's own stamp picture. `id` keeps two strips on one page apart. */
 export function stripSvg(
   { stamp_goal, stamp_icon, color_bg, color_fg }: StripDesign,
   filled: number,
   image?: string,
-  clipId = 'disc',
+  id = 'strip',
 ) {
   const symbol = (paint: string) =>
     `<path transform="translate(-12 -12)" d="${symbolPath(stamp_icon)}" ${paint}/>`;
-  const stamped =
-    `<circle r="19" fill="${color_fg}"/>` +
-    (image
-      ? `<image x="-19" y="-19" width="38" height="38" clip-path="url(#${clipId})" href="${encodeURI(image)}"/>`
-      : symbol(`fill="${color_bg}"`));
-  const empty =
-    `<circle r="18.4" fill="none" stroke="${color_fg}" stroke-opacity="0.55" stroke-width="1.2"/>` +
-    (image ? '' : symbol(`fill="${color_fg}" fill-opacity="0.16"`));
-
+  const picture =
+    image &&
+    `<image x="-19" y="-19" width="38" height="38" clip-path="url(#${id}-disc)" href="${encodeURI(image)}"/>`;
   const stamps = layOutStamps(stamp_goal).map(
     ({ x, y, r }, i) =>
-      `<g transform="translate(${x} ${y}) scale(${r / 19})">${i < filled ? stamped : empty}</g>`,
+      `<g transform="translate(${x} ${y}) scale(${r / 19})"><use href="#${id}-${i < filled ? 'on' : 'off'}"/></g>`,
   );
-  const { width, height } = STRIP;
-  return (
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">` +
-    (image ? `<defs><clipPath id="${clipId}"><circle r="19"/></clipPath></defs>` : '') +
-    `<rect width="${width}" height="${height}" fill="${color_bg}"/>${stamps.join('')}</svg>`
-  );
+
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${STRIP.width} ${STRIP.height}">
+<defs>
+<clipPath id="${id}-disc"><circle r="19"/></clipPath>
+<g id="${id}-on"><circle r="19" fill="${color_fg}"/>${picture ?? symbol(`fill="${color_bg}"`)}</g>
+<g id="${id}-off">
+<circle r="18.4" fill="none" stroke="${color_fg}" stroke-opacity="0.55" stroke-width="1.2"/>
+${image ? '' : symbol(`fill="${color_fg}" fill-opacity="0.16"`)}
+</g>
+</defs>
+<rect width="${STRIP.width}" height="${STRIP.height}" fill="${color_bg}"/>${stamps.join('')}
+</svg>`;
 }

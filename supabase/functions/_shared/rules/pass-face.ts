@@ -1,0 +1,32 @@
+/** The words on a card. Both wallets and the Design preview show these. */
+import { z } from 'zod';
+import { progressText } from './strip.ts';
+
+export const designSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.string(),
+  color_bg: z.string(),
+  color_fg: z.string(),
+  logo_url: z.string().nullable(),
+  stamp_icon: z.string(),
+  stamp_image_url: z.string().nullable(),
+  stamp_goal: z.int(),
+  reward_text: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type Design = z.infer<typeof designSchema>;
+
+export const offerText = ({ stamp_goal }: Design) =>
+  `Collect ${stamp_goal} stamp${stamp_goal === 1 ? '' : 's'} and get`;
+
+export function passFace(design: Design, card: { stamps: number; rewards_open: number }) {
+  const { lat: latitude, lng: longitude } = design;
+  return {
+    stamps: { label: 'Stamps', value: progressText(card.stamps, design.stamp_goal) },
+    reward: { label: 'Reward', value: design.reward_text },
+    waiting: { label: 'Rewards waiting', value: String(card.rewards_open) },
+    places: latitude === null || longitude === null ? [] : [{ latitude, longitude }],
+  };
+}

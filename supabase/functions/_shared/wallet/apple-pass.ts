@@ -1,0 +1,115 @@
+import { zipSync } from 'fflate';
+import { sha1 } from 'hono/utils/crypto';
+import { cardCode } from '../rules/codes.ts';
+import { passFace } from '../rules/pass-face.ts';
+import { publicUrl, wallets } from '../settings.ts';
+import { signManifest } from './apple-signature.ts';
+import { logoArt, stripArt, voidIcon } from './art.ts';
+import type { Pass, PassCard } from './pass.ts';
+
+const ICON = 38;
+const LOGO = 50;
+
+const rgb = (hex: string) => `rgb(${[1, 3, 5].map((i) => parseInt(hex.slice(i, i + 2), 16)).join(', ')})`;
+const encode = (value: object) => new TextEncoder().encode(JSON.stringify(value));
+
+function content(serial: string, card: PassCard) {
+  const { design, message } = card;
+  const { stamps, reward, waiting, places } = passFace(design, card);
+  const relevantText = card.rewards_open
+    ? `A reward is waiting at ${design.name}`
+    : `Collect a stamp at ${design.name}`;
+  return {
+    organizationName: design.name,
+    description: `${design.name} stamp card`,
+    logoText: design.name,
+    backgroundColor: rgb(design.color_bg),
+    foregroundColor: rgb(design.color_fg),
+    labelColor: rgb(design.color_fg),
+    barcodes: [
+      {
+        format: 'PKBarcodeFormatQR',
+        message: serial,
+        messageEncoding: 'iso-8859-1',
+        altText: cardCode(serial),
+      },
+    ],
+    locations: places.length ? places.map((place) => ({ ...place, relevantText })) : undefined,
+    storeCard: {
+      headerFields: [{ key: 'stamps', ...stamps }],
+      secondaryFields: [
+        { key: 'reward', ...reward },
+        { key: 'waiting', ...waiting, textAlignment: 'PKTextAlignmentRight' },
+      ],
+      backFields: [
+        // The one field that notifies, since two at once show only a generic line. It is always there,
+        // and carries its date, because only a changed value notifies.
+        {
+          key: 'message',
+          label: 'Latest message',
+          value: message ? `${message.text}\n${message.sent}` : 'None yet',
+          changeMessage: '%@',
+        },
+        { key: 'issuer', label: 'Issued by', value: `${design.name}, with Stampfinch` },
+        {
+          key: 'notifications',
+          label: 'Notifications',
+          value: 'To stop messages, turn off Allow Notifications for this pass.',
+        },
+      ],
+    },
+  };
+}
+
+const VOID = {
+  voided: true,
+  organizationName: 'Stampfinch',
+  description: 'Closed stamp card',
+  storeCard: {
+    secondaryFields: [{ key: 'closed', label: 'Stamp card', value: 'This card is no longer valid' }],
+  },
+};
+
+async function pictures(card: PassCard | null): Promise<Record<string, Uint8Array>> {
+  if (!card) return { 'icon.png': await voidIcon(ICON) };
+  const { design, stamps } = card;
+  const [icon, icon3, logo, strip] = await Promise.all([
+    logoArt(design, ICON),
+    logoArt(design, ICON * 3),
+    logoArt(design, LOGO * 3),
+    stripArt(design, stamps),
+  ]);
+  // Wallet scales the sharpest down for other screens.
+  return {
+    'icon.png': icon.png,
+    'icon@3x.png': icon3.png,
+    'logo@3x.png': logo.png,
+    'strip@3x.png': strip.png,
+  };
+}
+
+/** The signed .pkpass file. */
+export async function buildApplePass({ serial, secret, card }: Pass) {
+  const { passType, team } = wallets.apple.get();
+  const files = {
+    ...(await pictures(card)),
+    'pass.json': encode({
+      formatVersion: 1,
+      passTypeIdentifier: passType,
+      teamIdentifier: team,
+      serialNumber: serial,
+      authenticationToken: secret,
+      webServiceURL: `${publicUrl}/functions/v1/passes`,
+      ...(card ? content(serial, card) : VOID),
+    }),
+  };
+  const hashes = await Promise.all(
+    Object.entries(files).map(async ([name, bytes]) => [name, await sha1(bytes)]),
+  );
+  const manifest = encode(Object.fromEntries(hashes));
+  // The pictures are compressed already.
+  return zipSync(
+    { ...files, 'manifest.json': manifest, signature: await signManifest(manifest) },
+    { level: 0 },
+  );
+}

@@ -1,0 +1,104 @@
+/** Google Wallet. What all of a shop's cards share is on its class, and each card is an object. */
+import { callGoogle, GoogleError, signAsGoogle, unless } from '../google-api.ts';
+import { cardCode } from '../rules/codes.ts';
+import { type Design, passFace } from '../rules/pass-face.ts';
+import { PICTURE_SIZES, pictureAddress } from '../rules/pictures.ts';
+import { addresses, publicUrl, wallets } from '../settings.ts';
+import { logoArt, stripArt } from './art.ts';
+import type { PassCard } from './pass.ts';
+
+const MESSAGES_KEPT = 10;
+
+type Kind = 'loyaltyClass' | 'loyaltyObject';
+type Stored = { messages?: { id?: string }[] };
+export type News = { id: string; text: string }[];
+
+export const callWallet = (method: string, path: string, body?: object): Promise<Stored> =>
+  callGoogle(
+    wallets.google.get(),
+    'wallet_object.issuer',
+    method,
+    `${addresses.googleWallet}/walletobjects/v1/${path}`,
+    body,
+  );
+
+const idOf = (name: string) => `${wallets.google.get().issuer}.${name}`;
+// Google reads some HTML in the bodies of messages and text modules.
+const plain = (text: string) => text.replace(/<(?=[a-z/!])/gi, '<\u200B');
+const image = (path: string) => ({ sourceUri: { uri: pictureAddress(publicUrl, path) } });
+
+/** The worker passes a `call` that keeps to Google's rate, and a limit on drawing. */
+export function googleWallet(call = callWallet, beforeDrawing?: () => void) {
+  /** Hands the class to `write`, and again without the location for issuers whom Google refuses it. */
+  async function withClass<T>(design: Design, write: (resource: { id: string }) => Promise<T>) {
+    const { reward, places } = passFace(design, { stamps: 0, rewards_open: 0 });
+    const resource = {
+      id: idOf(design.id),
+      issuerName: design.name,
+      programName: 'Stamp card',
+      programLogo: image(design.logo_url ?? (await logoArt(design, PICTURE_SIZES.logo, beforeDrawing)).path),
+      hexBackgroundColor: design.color_bg,
+      reviewStatus: 'UNDER_REVIEW',
+      textModulesData: [{ id: 'reward', header: reward.label, body: plain(reward.value) }],
+    };
+    const located = { ...resource, merchantLocations: places };
+    if (!places.length || !(await write(located).then(() => true, unless(400)))) await write(resource);
+  }
+
+  async function objectOf(serial: string, card: PassCard) {
+    const { stamps, waiting } = passFace(card.design, card);
+    return {
+      id: idOf(serial),
+      classId: idOf(card.design.id),
+      state: 'ACTIVE',
+      barcode: { type: 'QR_CODE', value: serial, alternateText: cardCode(serial) },
+      loyaltyPoints: { label: stamps.label, balance: { string: stamps.value } },
+      secondaryLoyaltyPoints: { label: waiting.label, balance: { string: waiting.value } },
+      heroImage: image((await stripArt(card.design, card.stamps, beforeDrawing)).path),
+    };
+  }
+
+  async function put(kind: Kind, resource: { id: string }, header: string, news: News) {
+    const path = `${kind}/${resource.id}`;
+    const stored = await call('GET', path).catch(unless(404));
+    // Google does not deduplicate messages, so a retry skips those that are there.
+    const fresh = news
+      .slice(-MESSAGES_KEPT)
+      .filter(({ id }) => !stored?.messages?.some((old) => old.id === id));
+    const old = stored?.messages ?? [];
+    const messages = old.slice(Math.max(0, old.length + fresh.length - MESSAGES_KEPT));
+    await (stored ? call('PUT', path, { ...resource, messages }) : call('POST', kind, resource));
+
+    for (const { id, text } of fresh) {
+      const add = (messageType: string) =>
+        call('POST', `${path}/addMessage`, { message: { id, header, body: plain(text), messageType } });
+      // Past three notifications a day, a message can still be added quietly.
+      await add('TEXT_AND_NOTIFY').catch((error: unknown) =>
+        error instanceof GoogleError && /quota/i.test(error.message) ? add('TEXT') : Promise.reject(error),
+      );
+    }
+  }
+
+  return {
+    /** Makes what is missing and changes nothing, so that it cannot overwrite a newer update from the worker. */
+    async saveLink(serial: string, card: PassCard) {
+      const object = await objectOf(serial, card);
+      await withClass(card.design, (resource) => call('POST', 'loyaltyClass', resource).catch(unless(409)));
+      await call('POST', 'loyaltyObject', object).catch(unless(409));
+      const payload = { loyaltyObjects: [{ id: object.id, classId: object.classId }] };
+      const claims = { aud: 'google', typ: 'savetowallet', origins: [publicUrl], payload };
+      return `${addresses.googleSave}/${await signAsGoogle(wallets.google.get(), claims)}`;
+    },
+
+    updateShop: (design: Design, news: News) =>
+      withClass(design, (resource) => put('loyaltyClass', resource, design.name, news)),
+
+    async updateCard(serial: string, card: PassCard | null, news: News) {
+      // A 404 means that the enrolment never got as far as Google, so no wallet holds this card.
+      const update = card
+        ? put('loyaltyObject', await objectOf(serial, card), card.design.name, news)
+        : call('PATCH', `loyaltyObject/${idOf(serial)}`, { state: 'INACTIVE' });
+      await update.catch(unless(404));
+    },
+  };
+}

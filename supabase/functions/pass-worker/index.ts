@@ -1,0 +1,24 @@
+import { callAsService } from '../_shared/database.ts';
+import { door, readJson } from '../_shared/http.ts';
+import { pictureBucket } from '../_shared/pictures.ts';
+import { ownCallsOnly, wakeWorker, workerRun } from '../_shared/worker.ts';
+import { runWorker } from './run.ts';
+
+/** A shop stays on the list until its folder is empty, so whatever fails here is tried again. */
+async function removePicturesOfClosedShops() {
+  const paths = await callAsService<string[]>('tidy_closed_shops');
+  if (paths.length) await pictureBucket().remove(paths);
+}
+
+const app = door('pass-worker').post('/', ownCallsOnly, async (c) => {
+  const run = await readJson(c, workerRun);
+  const scheduled = !run.only && !run.began;
+  if (scheduled) run.began = new Date(await callAsService<string>('server_time')).toISOString();
+
+  const more = await runWorker(run);
+  if (more) wakeWorker(run);
+  if (scheduled) await removePicturesOfClosedShops();
+  return c.json({ more });
+});
+
+Deno.serve(app.fetch);
