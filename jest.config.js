@@ -27,6 +27,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     underNode('lib'),
+    underNode('release'),
     { ...underNode('server'), setupFilesAfterEnv: ['<rootDir>/test/server/setup.ts'] },
     onPhone('ios'),
     onPhone('android'),

@@ -19,7 +19,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (withFakes && resolved.filePath === inProject('lib/platform/store.ts')) {
     return { type: 'sourceFile', filePath: inProject('dev/fakes/store-on-device.ts') };
   }
-  if (['dev/', 'test/'].some((folder) => resolved.filePath?.startsWith(inProject(folder)))) {
+  if (!withFakes && ['dev/', 'test/'].some((folder) => resolved.filePath?.startsWith(inProject(folder)))) {
     throw new Error(`${context.originModulePath} imports ${name}, which must not ship.`);
   }
   return resolved;

@@ -17,7 +17,7 @@ export const guardedFetch: typeof fetch = async (input, init) => {
   const request = new AbortController();
   const timer = setTimeout(
     () => request.abort(),
-    url.includes('/storage/v1/') ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    url.includes('/pictures/') ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
   );
   inFlight.add(request);
   try {

@@ -1,5 +1,4 @@
 export const TYPE = {
-  hero: { fontSize: 44, lineHeight: 52, fontWeight: '700' },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800' },
   bar: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   empty: { fontSize: 16, lineHeight: 22, fontWeight: '800' },

@@ -7,9 +7,9 @@ import { GUTTER, WIDTH } from '@/theme/metrics';
 import { DeepFrame } from './Frame';
 
 /** A centred column that ends clear of the home bar. */
-export function useColumn(maxWidth: number) {
+export function useColumn(maxWidth: number): ViewStyle {
   const paddingBottom = useSafeAreaInsets().bottom + 24;
-  return [layout.column, { maxWidth, paddingHorizontal: GUTTER.page, paddingTop: 4, paddingBottom }];
+  return { ...layout.column, maxWidth, paddingHorizontal: GUTTER.page, paddingTop: 4, paddingBottom };
 }
 
 /** Scrolls, and keeps the focused field and the button under it above the keyboard. */

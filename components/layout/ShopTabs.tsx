@@ -2,6 +2,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, layout, Text, Touch } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
+import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { RADIUS, WIDTH } from '@/theme/metrics';
 
@@ -53,6 +54,7 @@ function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
 
 export function ShopTabs() {
   const { isOwner } = useMembership();
+  usePurchaseCatchUp();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
       <Tabs.Screen name="scan" />

@@ -2,7 +2,6 @@ import { Redirect, Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { accountActions, useAccount } from '@/contexts/AccountContext';
-import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
 import { hasServer } from '@/lib/platform/settings';
@@ -19,7 +18,6 @@ export function Routes() {
   const { phase } = account;
   const { page } = usePalette();
   useBackgroundSync();
-  usePurchaseCatchUp();
 
   useEffect(() => {
     if (phase !== 'starting') SplashScreen.hide();

@@ -10,7 +10,7 @@ interface Props<Key extends string> {
   label: string;
   options: Record<Key, string>;
   value: Key;
-  onChange(value: Key): void;
+  onChange(value: NoInfer<Key>): void;
 }
 
 export function Choices<Key extends string>({ label, options, value, onChange }: Props<Key>) {

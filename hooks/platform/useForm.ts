@@ -6,21 +6,22 @@ import { useTask } from './useTask';
 export function useForm<Shape extends Record<string, z.ZodType>>(
   shape: Shape,
   onValid: (values: z.output<z.ZodObject<Shape>>) => Promise<unknown>,
-  initial: Partial<Record<keyof Shape, string>> = {},
+  saved: Partial<Record<keyof Shape, string>> = {},
 ) {
-  const [typed, setTyped] = useState(initial);
+  const [edits, setEdits] = useState<typeof saved>({});
+  const typed = { ...saved, ...edits };
   const [tried, setTried] = useState(false);
   const values = Object.fromEntries(Object.keys(shape).map((name) => [name, typed[name] ?? '']));
   const parsed = z.object(shape).safeParse(values);
 
-  const { run, reset, busy, error } = useTask(async () => {
+  const { run, reset, ...task } = useTask(async () => {
     setTried(true);
     if (parsed.success) await onValid(parsed.data as z.output<z.ZodObject<Shape>>);
   });
 
   const field = (name: keyof Shape & string) => ({
     value: typed[name] ?? '',
-    onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
+    onChangeText: (text: string) => setEdits((before) => ({ ...before, [name]: text })),
     onSubmitEditing: run,
     error: tried ? parsed.error?.issues.find(({ path }) => path[0] === name)?.message : undefined,
   });
@@ -30,5 +31,7 @@ export function useForm<Shape extends Record<string, z.ZodType>>(
     reset();
   }
 
-  return { field, submit: run, clearErrors, busy, error };
+  const edited =
+    !parsed.success || Object.entries(parsed.data).some(([name, value]) => String(value) !== saved[name]);
+  return { ...task, field, edited, submit: run, clearErrors };
 }

@@ -28,5 +28,10 @@ export function useStoredDraft<T>(name: string, schema: z.ZodType<T>, start: (st
     if (held) storage.setItem(held.key, JSON.stringify(held.draft)).catch(() => {});
   }, [held]);
 
-  return [held?.key === key ? held.draft : undefined, (draft: T) => setHeld({ key, draft })] as const;
+  const set = (next: T | ((before: T) => T)) =>
+    setHeld(
+      (before) => before && { key: before.key, draft: next instanceof Function ? next(before.draft) : next },
+    );
+
+  return [held?.key === key ? held.draft : undefined, set] as const;
 }

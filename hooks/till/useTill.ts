@@ -1,3 +1,4 @@
+import { type Href, router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useAccount, useMembership } from '@/contexts/AccountContext';
 import { Fault } from '@/lib/fault';
@@ -24,4 +25,16 @@ export function useSendNow() {
     if (await till?.sync()) return;
     throw new Fault('unreachable', 'Still offline. Your scans are safe here, and go out by themselves.');
   });
+}
+
+/** The shop alone, so that screens behind Scan do not render again at every stamp. */
+export function useShop() {
+  const { till } = useMembership();
+  return useSyncExternalStore(till.changed.subscribe, () => till.status.shop);
+}
+
+/** Opens a screen that needs the subscription, or else the paywall. */
+export function useOpenIfSubscribed() {
+  const { till } = useMembership();
+  return (screen: Href) => router.navigate(till.canStamp() ? screen : '/subscription');
 }

@@ -25,6 +25,9 @@ export const FIELDS = {
   businessName: oneLine.pipe(required(LIMITS.name, 'Enter the name of your business.')),
   deviceName: oneLine.pipe(required(LIMITS.name, 'Name this device, such as "Front till".')),
   reward: oneLine.pipe(required(LIMITS.reward, 'Say what a full card earns.')),
+  absenceDays: oneLine
+    .transform((text) => Number(text.replace(/ ?days?$/i, '').replace(',', '.')))
+    .pipe(z.int('Enter a whole number of days from 7 to 180.').min(7).max(180)),
   customerName: oneLine.pipe(within(LIMITS.customerName)),
   message: z.string().transform(tidy).pipe(required(LIMITS.message, 'Write a message.')),
 };

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { shopSchema } from '../shop/membership';
 import { type ScanAction, scanAction, type ScanReply } from './protocol';
@@ -17,7 +18,7 @@ export type Desk = z.infer<typeof deskSchema>;
 export function deskAfter(desk: Desk, sent: ScanAction[], sentAt: number, reply: ScanReply): Desk {
   const accepted = sent.filter((_, i) => reply.results[i]?.status === 200);
   return {
-    shop: reply.shop,
+    shop: isEqual(reply.shop, desk.shop) ? desk.shop : reply.shop,
     clockGap: reply.server_time - sentAt,
     recent: [...accepted.reverse(), ...desk.recent].slice(0, RECENT_LIMIT),
   };

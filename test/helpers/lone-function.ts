@@ -19,8 +19,8 @@ export const deno = (args, secrets) =>
     },
   );
 
-/** Runs one real function beside the stack with other secrets, for as long as `use` takes. */
-export async function withFunction(name, secrets, use) {
+/** Runs one real function beside the stack with other secrets, for as long as `work` takes. */
+export async function withFunction(name, secrets, work) {
   const child = deno([`supabase/functions/${name}/index.ts`], {
     ...secrets,
     DENO_SERVE_ADDRESS: 'tcp:127.0.0.1:0',
@@ -34,7 +34,7 @@ export async function withFunction(name, secrets, use) {
     });
   });
   try {
-    await use(`${origin}/${name}`);
+    await work(`${origin}/${name}`);
   } finally {
     process.kill(-child.pid);
   }

@@ -1,0 +1,1 @@
+export { CustomersTab as default } from '@/components/customers/CustomerList';

@@ -1,0 +1,1 @@
+export { DesignTab as default } from '@/components/design/DesignTab';

@@ -1,0 +1,1 @@
+export { ChooseCustomer as default } from '@/components/customers/CustomerList';

@@ -1,0 +1,1 @@
+export { CounterDisplay as default } from '@/components/more/CounterDisplay';

@@ -1,0 +1,1 @@
+export { StaffDevices as default } from '@/components/more/StaffDevices';

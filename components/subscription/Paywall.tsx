@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { Page } from '@/components/layout/Page';
+import { SupportButton } from '@/components/support/SupportButton';
+import { Card, Heading, Notice, Text } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { useTill } from '@/hooks/till/useTill';
+import { store } from '@/lib/platform/store';
+import { describeSubscription, statusAt } from '@/lib/shop/subscription';
+import { Plans } from './Plans';
+
+const MEANINGS = {
+  trial: 'After the trial, stamps and messages need a subscription. Rewards can always be redeemed.',
+  active: 'Stamps and messages are on, for every device in your shop.',
+  grace:
+    'The store could not take the payment. Everything still works for now: please update your payment method.',
+  expired:
+    'Stamps and messages need a subscription. Rewards that customers have earned can still be redeemed.',
+};
+
+/** The subscription's own screen, and where a stamp or message leads once it has ended. */
+export function Paywall() {
+  const { isOwner } = useMembership();
+  const till = useTill();
+  const { subscription } = till.status.shop;
+  const status = statusAt(subscription, till.now());
+  const paying = status === 'active' || status === 'grace';
+
+  useEffect(() => void till.sync(), [till]);
+
+  return (
+    <Page title="Subscription">
+      <Card style={{ gap: 4 }}>
+        <Heading variant="bar" aria-live="polite">
+          {describeSubscription(subscription, till.now())}
+        </Heading>
+        <Text tone="secondary">{MEANINGS[status]}</Text>
+      </Card>
+      {!isOwner ? (
+        <Notice
+          kind="info"
+          text={status !== 'active' && 'Ask the owner to renew, under More → Subscription on their phone.'}
+        />
+      ) : store ? (
+        <Plans store={store} current={paying ? subscription.plan : null} />
+      ) : (
+        <Notice
+          kind="info"
+          text="To subscribe or manage your plan, open the Stampfinch app from the App Store or Google Play, and go to More → Subscription."
+        />
+      )}
+      <SupportButton topic="subscription" />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+import { File } from 'expo-file-system';
+
+export const readFile = async (uri: string) => new File(uri).arrayBuffer();

@@ -1,0 +1,1 @@
+export const readFile = async (uri: string) => (await fetch(uri)).arrayBuffer();

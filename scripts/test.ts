@@ -1,0 +1,87 @@
+/** `npm test` runs every step. `npm test -- server browser` runs the steps that it names. */
+import { readdirSync } from 'node:fs';
+import once from 'lodash/once';
+import { run } from './run';
+import { startTestBackend } from './test-backend';
+import { exportApp, prepareBrowser } from './web-build';
+
+const env = {
+  EXPO_NO_DOTENV: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  DENO_TLS_CA_STORE: 'system,mozilla',
+  DENO_NO_UPDATE_CHECK: '1',
+};
+const npx = (command: string) => run('npx', command.split(' '), { env, show: true });
+
+let stopBackend: (() => Promise<void>) | undefined;
+const backend = once(async () => {
+  const { address, stop } = await startTestBackend();
+  stopBackend = stop;
+  return address;
+});
+
+const functions = readdirSync('supabase/functions')
+  .filter((name) => /^[a-z-]+$/.test(name))
+  .map((name) => `supabase/functions/${name}/index.ts`);
+
+const inBrowser = (files: string) =>
+  backend()
+    .then(prepareBrowser)
+    .then(() => npx(`playwright test ${files}`));
+
+const STEPS: Record<string, () => Promise<unknown>> = {
+  lint: () => npx('eslint --max-warnings 0 .').then(() => npx('prettier --check --log-level warn .')),
+  async types() {
+    // This writes the route types, without which any route would pass.
+    await npx('expo customize tsconfig.json');
+    await npx('tsc');
+    await npx(`deno check --quiet --config supabase/functions/deno.json ${functions.join(' ')}`);
+  },
+  unit: () => npx('jest --runInBand --selectProjects lib'),
+  screens: () => npx('jest --runInBand --selectProjects ios android'),
+  async server() {
+    await backend();
+    await npx('tsx scripts/database-types.mts --check');
+    // One at a time, since they share the pass queue.
+    await npx('jest --runInBand --selectProjects server');
+  },
+  async release() {
+    await exportApp(await backend(), ['--no-bytecode', '--source-maps', '--output-dir', '.local/release']);
+    await npx('jest --runInBand --selectProjects release');
+  },
+  browser: () => inBrowser('test/browser'),
+  acceptance: () => inBrowser('acceptance'),
+};
+
+const chosen = process.argv.slice(2);
+const lanes = chosen.length
+  ? [chosen]
+  : [
+      ['server', 'browser'],
+      ['lint', 'types', 'unit', 'screens', 'release'],
+    ];
+
+async function main() {
+  const report: string[] = [];
+  await Promise.all(
+    lanes.map(async (names) => {
+      for (const name of names) {
+        const began = Date.now();
+        const step =
+          STEPS[name] ??
+          (() => Promise.reject(new Error(`The steps are: ${Object.keys(STEPS).join(', ')}.`)));
+        const failure = await step().then(() => '', String);
+        if (failure) process.exitCode = 1;
+        report.push(
+          `${failure ? 'FAILED' : 'ok    '} ${name} (${Math.round((Date.now() - began) / 1000)} s) ${failure}`,
+        );
+      }
+    }),
+  );
+  await stopBackend?.();
+  console.log(`\n${report.join('\n')}`);
+  process.exit();
+}
+
+void main();

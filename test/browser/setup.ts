@@ -1,0 +1,1 @@
+export { serveWebBuild as default } from '../../scripts/web-build';
