@@ -1,5 +1,5 @@
 /** `npm test` runs every step. `npm test -- server browser` runs the steps that it names. */
-import { readdirSync } from 'node:fs';
+import { cpSync, readdirSync } from 'node:fs';
 import once from 'lodash/once';
 import { run } from './run';
 import { startTestBackend } from './test-backend';
@@ -52,6 +52,13 @@ const STEPS: Record<string, () => Promise<unknown>> = {
   },
   browser: () => inBrowser('test/browser'),
   acceptance: () => inBrowser('acceptance'),
+  async screenshots() {
+    process.env.SCREENSHOTS = '1';
+    await inBrowser('screens.spec');
+    for (const name of ['card-sheet-light', 'offline-dark', 'design-light', 'support-dark']) {
+      cpSync(`.local/screens/${name}.png`, `docs/images/${name}.png`);
+    }
+  },
 };
 
 const chosen = process.argv.slice(2);

@@ -20,11 +20,9 @@ function connect(storage: SupportedStorage) {
     auth: { storage, storageKey: SESSION_KEY, autoRefreshToken: false, detectSessionInUrl: false },
     global: {
       async fetch(input, init) {
-        if (retired) throw unreachable();
-        return guardedFetch(input, init).catch((error: unknown) => {
-          retire();
-          throw error;
-        });
+        const response = !retired && (await guardedFetch(input, init).catch(retire));
+        // A retired client is never answered, which ends its retries.
+        return response || new Promise<never>(() => {});
       },
     },
   });

@@ -7,7 +7,7 @@ export const A6 = { width: 298, height: 420 };
 
 export const INVITATION = {
   title: 'Scan for your stamp card',
-  text: 'For Apple Wallet and Google Wallet. No app, no sign-up.',
+  text: 'For Apple Wallet and Google Wallet. No app needed.',
 };
 
 /** One A6 page. Sizes are shares of its width, since each platform's printer has its own idea of a pixel. */

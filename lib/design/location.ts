@@ -24,7 +24,7 @@ const plain = (text: string) =>
 export function splitPair(typed: Typed): Typed {
   for (const text of [typed.lat, typed.lng].map(plain)) {
     // "48,85" is one number, and "48,8,2" could be two different pairs.
-    const [, lat, lng] = (!ONE.test(text) && !/^-?\d+,\d+,\d+$/.test(text) && PAIR.exec(text)) || [];
+    const [, lat, lng] = (!ONE.test(text) && !/^[^, ]+,\d+,\d+$/.test(text) && PAIR.exec(text)) || [];
     if (lat && lng) return { lat, lng };
   }
   return { lat: typed.lat, lng: typed.lng };

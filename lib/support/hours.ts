@@ -46,7 +46,10 @@ export function readSpans(written: string): Hours['spans'] {
     .trim();
   if (text.replace(SPAN, ''))
     throw new Error(`"${written}" should look like "Mon-Fri 09:00-18:00, Sat 10:00-14:00".`);
-  return [...text.matchAll(SPAN)].flatMap(([, days = 'daily', from = '', to = '']) => {
+  let days = 'daily';
+  return [...text.matchAll(SPAN)].flatMap(([, named, from = '', to = '']) => {
+    // Times with no days of their own, as after a lunch break, belong to the days before.
+    days = named ?? days;
     const [opens, closes] = [readTime(from), readTime(to)];
     const overnight = closes <= opens;
     if (overnight && /^[1-9](\D\d\d)?$/.test(to) && opens <= 12 * 60) {

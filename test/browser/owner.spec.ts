@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { action, addCard, addCards, backend, endTrial, newShop, scan } from '../helpers/backend';
 import { askFakes, buy } from '../helpers/fakes';
 import { posterUrl } from '../helpers/phone';
@@ -84,9 +85,10 @@ test('the counter display is one A6 page whose code decodes, with the longest an
   await owner.call('save_design', { changes, editor: 'a', edit: 1 });
   await app.openTill(owner);
   const pages = await printCounterDisplay(app);
+  writeFileSync('.local/counter-display.png', pages[0].png);
   expect([[...owner.shop.name].length, pages.length]).toEqual([40, 1]);
   expect(pages[0].size).toEqual([expect.closeTo(298, -0.5), expect.closeTo(420, -0.5)]);
-  expect(pages[0].text).toMatch(/<Tom> & Wilhelmina[^]*no sign-up/);
+  expect(pages[0].text).toMatch(/<Tom> & Wilhelmina[^]*Google Wallet/);
   expect(decodeQr(pages[0].png)).toBe(posterUrl(owner));
 });
 

@@ -63,7 +63,7 @@ export async function openDevice(browser, { camera = true, ...options } = {}) {
   page.on('console', (line) => {
     // The browser itself logs each refused or failed request.
     if (line.type() === 'error' && !line.text().startsWith('Failed to load resource'))
-      problems.push(line.text());
+      problems.push(line.text().slice(0, 200));
   });
   await context.route(`${backend.url}/**`, (route) => network(route));
   await context.route(
@@ -71,7 +71,7 @@ export async function openDevice(browser, { camera = true, ...options } = {}) {
     (route) => {
       const url = route.request().url();
       (url.startsWith('https://api.whatsapp.com/send') ? chatLinks : problems).push(url);
-      return route.abort();
+      return route.fulfill({ status: 204 });
     },
   );
 

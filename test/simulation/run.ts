@@ -1,0 +1,28 @@
+/** npm run simulate -- --actions 100000 --seed 7 [--without dedupe|write] */
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { startTestBackend } from '../../scripts/test-backend';
+
+const text = { type: 'string' };
+const { actions, seed, without } = z
+  .object({
+    actions: z.coerce.number().int().positive().default(10_000),
+    seed: z.string().default('1'),
+    without: z.enum(['dedupe', 'write']).optional(),
+  })
+  .parse(parseArgs({ options: { actions: text, seed: text, without: text } }).values);
+
+async function main() {
+  const { stop } = await startTestBackend('simulation', 54621);
+  // Loaded late, since the helpers connect as they load.
+  const { simulate } = await import('./simulate');
+  const result = await simulate({ actions, seed, sabotage: without }).finally(stop);
+
+  console.log(result.seen);
+  for (const violation of result.violations.slice(0, 5)) console.log(violation);
+  console.log(`violations=${result.violations.length}`);
+  console.log(`actions=${result.actions} lost=${result.lost} doubled=${result.doubled}`);
+  process.exit(result.lost + result.doubled + result.violations.length ? 1 : 0);
+}
+
+void main();
