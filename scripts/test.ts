@@ -39,7 +39,8 @@ const STEPS: Record<string, () => Promise<unknown>> = {
     await npx(`deno check --quiet --config supabase/functions/deno.json ${functions.join(' ')}`);
   },
   unit: () => npx('jest --runInBand --selectProjects lib'),
-  screens: () => npx('jest --runInBand --selectProjects ios android'),
+  // The query cache's timers would keep Jest alive for five minutes.
+  screens: () => backend().then(() => npx('jest --runInBand --forceExit --selectProjects ios android')),
   async server() {
     await backend();
     await npx('tsx scripts/database-types.mts --check');
@@ -66,7 +67,7 @@ const lanes = chosen.length
   ? [chosen]
   : [
       ['server', 'browser'],
-      ['lint', 'types', 'unit', 'screens', 'release'],
+      ['lint', 'types', 'unit', 'release', 'screens'],
     ];
 
 async function main() {

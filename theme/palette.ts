@@ -4,8 +4,8 @@ const always = {
   accent: BRAND.accent,
   onAccent: '#191C1F',
   accentTint: '#00B67A20',
-  warningTint: '#FF950012',
-  dangerTint: '#EF444412',
+  /** Not the accent, which would make a waiting reward look like a button. */
+  reward: '#F2B84B',
   scrim: '#00000099',
   viewfinder: BRAND.ground,
   onViewfinder: '#FFFFFF',
@@ -26,6 +26,9 @@ export const light = {
   accentText: '#006B47',
   warning: '#92400E',
   danger: '#B91C1C',
+  // Opaque, since the green wash would muddy them.
+  warningTint: '#FEF6EA',
+  dangerTint: '#FDF0EF',
   wash: ['#00B67A33', '#00B67A1F', '#00B67A12', '#00B67A08'] as [string, string, ...string[]],
 };
 export type Palette = typeof light;
@@ -43,6 +46,8 @@ export const dark: Palette = {
   accentText: BRAND.accent,
   warning: '#FF9500',
   danger: '#F28B82',
+  warningTint: '#241D13',
+  dangerTint: '#231717',
   wash: ['#00B67A4D', '#00B67A2E', '#00B67A1A', '#00B67A0D'],
 };
 

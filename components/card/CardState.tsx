@@ -8,14 +8,14 @@ import { StampMeter } from './StampMeter';
 
 /** One card's stamps, and its waiting reward where it cannot be missed. */
 export function CardState({ card, shop }: { card: { stamps: number; rewards_open: number }; shop: Shop }) {
-  const { accent } = usePalette();
+  const { reward } = usePalette();
   return (
     <>
       {card.rewards_open > 0 && (
         <Card
           role="status"
           aria-live="polite"
-          style={[layout.row, { backgroundColor: accent, borderColor: accent, paddingVertical: 12 }]}
+          style={[layout.row, { backgroundColor: reward, borderColor: reward, paddingVertical: 12 }]}
         >
           <Icon name="gift" size={28} tone="onAccent" />
           <View style={layout.fill}>

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function CustomerRow({ card, goal, now, onPress }: Props) {
-  const { accent } = usePalette();
+  const { reward } = usePalette();
   const { display_name: name, rewards_open: rewards } = card;
   const badge = {
     alignSelf: 'flex-start',
@@ -49,7 +49,7 @@ export function CustomerRow({ card, goal, now, onPress }: Props) {
       onPress={onPress}
     >
       {rewards > 0 && (
-        <View style={[layout.row, badge, { borderRadius: RADIUS.round, backgroundColor: accent }]}>
+        <View style={[layout.row, badge, { borderRadius: RADIUS.round, backgroundColor: reward }]}>
           <Icon name="gift" size={13} tone="onAccent" />
           <Text variant="label" tone="onAccent" style={layout.shrink}>
             {rewardsWaiting(rewards)}

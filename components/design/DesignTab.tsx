@@ -1,10 +1,22 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import type { Design } from '@rules/pass-face';
+import { StampMeter } from '@/components/card/StampMeter';
 import { TabFrame } from '@/components/layout/Frame';
 import { Scroller } from '@/components/layout/Page';
 import { SupportButton } from '@/components/support/SupportButton';
-import { Button, Field, Labelled, layout, Loaded, Meta, Notice, Section, Stepper } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Field,
+  Labelled,
+  layout,
+  Loaded,
+  Meta,
+  Notice,
+  Section,
+  Stepper,
+} from '@/components/ui';
 import { type DesignEditor, useDesign, useDesignEditor } from '@/hooks/data/useDesign';
 import { isReadable } from '@/lib/design/inputs';
 import { splitPair } from '@/lib/design/location';
@@ -12,7 +24,7 @@ import { GOAL } from '@/lib/shop/business-types';
 import { GUTTER, WIDTH } from '@/theme/metrics';
 import { CARD_SWATCHES } from '@/theme/palette';
 import { ColourField } from './ColourField';
-import { PassPreview } from './PassPreview';
+import { PassPreview, sampleStamps } from './PassPreview';
 import { Pictures } from './Pictures';
 
 function DesignForm({ editor }: { editor: DesignEditor }) {
@@ -49,6 +61,10 @@ function DesignForm({ editor }: { editor: DesignEditor }) {
       </Labelled>
       <Pictures editor={editor} />
       <Section title="Colours">
+        {/* The preview has scrolled out of view by here. */}
+        <Card aria-hidden style={{ padding: 0, overflow: 'hidden' }}>
+          <StampMeter design={preview} stamps={sampleStamps(preview)} />
+        </Card>
         <ColourField
           label="Background colour"
           swatches={CARD_SWATCHES.color_bg}
@@ -109,7 +125,7 @@ function Editor({ saved }: { saved: Design }) {
   );
 
   return (
-    <TabFrame title="Design" actions={!failure && status}>
+    <TabFrame title="Design" width={WIDTH.form} actions={!failure && status}>
       {failure && (
         <View
           style={[layout.column, { maxWidth: WIDTH.form, paddingHorizontal: GUTTER.page, paddingBottom: 8 }]}
@@ -132,7 +148,7 @@ export function DesignTab() {
   const query = useDesign();
   if (query.data) return <Editor saved={query.data} />;
   return (
-    <TabFrame title="Design">
+    <TabFrame title="Design" width={WIDTH.form}>
       <Loaded query={query} />
     </TabFrame>
   );

@@ -4,9 +4,11 @@ import { ShopLogo } from '@/components/card/ShopLogo';
 import { StampMeter } from '@/components/card/StampMeter';
 import { Card, layout, QrCode, Text } from '@/components/ui';
 
+export const sampleStamps = (design: Design) => Math.ceil(design.stamp_goal * 0.3);
+
 /** A card that is partly filled, laid out as the wallet lays it out. */
 export function PassPreview({ design }: { design: Design }) {
-  const card = { stamps: Math.ceil(design.stamp_goal * 0.3), rewards_open: 0 };
+  const card = { stamps: sampleStamps(design), rewards_open: 0 };
   const { stamps, reward, waiting } = passFace(design, card);
   const ink = { color: design.color_fg };
   const band = [layout.row, { paddingHorizontal: 14, paddingVertical: 8 }];

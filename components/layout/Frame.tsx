@@ -26,11 +26,12 @@ export function Ground({ children }: PropsWithChildren) {
 export function TabFrame({
   title,
   actions,
+  width = WIDTH.page,
   children,
-}: PropsWithChildren<{ title: string; actions?: ReactNode }>) {
+}: PropsWithChildren<{ title: string; actions?: ReactNode; width?: number }>) {
   return (
     <Ground>
-      <View style={[layout.column, styles.bar]}>
+      <View style={[layout.column, styles.bar, { maxWidth: width }]}>
         <Heading level={1} variant="bar" numberOfLines={1} style={layout.fill}>
           {title}
         </Heading>
@@ -66,7 +67,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: WIDTH.page,
     minHeight: 56,
     paddingLeft: GUTTER.page,
     paddingRight: 8,

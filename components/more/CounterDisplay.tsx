@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { type Design, offerText } from '@rules/pass-face';
 import { ShopLogo } from '@/components/card/ShopLogo';
 import { Page } from '@/components/layout/Page';
-import { Button, Card, Loaded, Notice, QrCode, Text } from '@/components/ui';
+import { Button, Card, layout, Loaded, Notice, QrCode, Text } from '@/components/ui';
 import { useDesign } from '@/hooks/data/useDesign';
 import { useTask } from '@/hooks/platform/useTask';
 import { useShop } from '@/hooks/till/useTill';
@@ -22,7 +22,7 @@ function Display({ design }: { design: Design }) {
     </Text>
   );
   const sheet = {
-    alignSelf: 'center',
+    ...layout.column,
     alignItems: 'center',
     justifyContent: 'space-evenly',
     maxWidth: A6.width,

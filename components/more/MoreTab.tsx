@@ -44,7 +44,7 @@ export function MoreTab() {
         <Section title="Help">
           <Group>
             <Row icon="book-outline" label="Guide" onPress={() => router.navigate('/guide')} />
-            <Row icon="help-buoy-outline" label="Support" onPress={() => openSupport({ topic: 'other' })} />
+            <Row icon="help-circle-outline" label="Support" onPress={() => openSupport({ topic: 'other' })} />
           </Group>
         </Section>
         <Section title="Account">

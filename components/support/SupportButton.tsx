@@ -9,7 +9,7 @@ export function SupportButton(entry: SupportEntry) {
   return (
     <Button
       kind="quiet"
-      icon="help-buoy-outline"
+      icon="help-circle-outline"
       label="Contact support"
       onPress={() => openSupport(entry)}
     />

@@ -25,7 +25,7 @@ export function Crashed({ retry }: { retry(): unknown }) {
       <Button label="Try again" onPress={retry} />
       <Button
         kind="secondary"
-        icon="help-buoy-outline"
+        icon="help-circle-outline"
         label="Contact support"
         onPress={() => setAskingForHelp(true)}
       />

@@ -33,7 +33,7 @@ export function Routes() {
       <Stack.Protected guard={phase === 'signedOut'}>{screens('sign-in')}</Stack.Protected>
       <Stack.Protected guard={phase === 'newcomer'}>{screens('onboarding')}</Stack.Protected>
       <Stack.Protected guard={phase === 'member'}>
-        {screens('(tabs)', 'activity', 'subscription', 'customer/[id]')}
+        {screens('(tabs)', 'account', 'activity', 'subscription', 'customer/[id]')}
       </Stack.Protected>
       <Stack.Protected guard={phase === 'member' && account.member.role === 'owner'}>
         {screens('compose', 'choose-customer', 'reminder', 'counter-display', 'staff', 'guide')}

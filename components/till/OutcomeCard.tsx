@@ -7,6 +7,7 @@ import type { Counter } from '@/hooks/till/useCounter';
 import { useTill } from '@/hooks/till/useTill';
 import type { Outcome } from '@/lib/till/outcome';
 import { canRedeem } from '@/lib/till/predict';
+import { WIDTH } from '@/theme/metrics';
 
 const LOOKS = {
   done: { icon: 'checkmark-circle', tone: 'accentText', stays: 6000 },
@@ -31,7 +32,7 @@ export function OutcomeCard({ outcome, counter }: { outcome: Outcome; counter: C
 
   return (
     <Animated.View style={[styles.drop, { transform: [{ translateY }] }]}>
-      <Card style={styles.card}>
+      <Card style={[layout.column, styles.card]}>
         <View style={layout.row}>
           <Icon name={icon} size={30} tone={tone} />
           <View role="alert" style={layout.fill}>
@@ -58,6 +59,6 @@ export function OutcomeCard({ outcome, counter }: { outcome: Outcome; counter: C
 
 const styles = StyleSheet.create({
   drop: { position: 'absolute', top: 8, left: 8, right: 8 },
-  card: { padding: 14, overflow: 'hidden' },
+  card: { maxWidth: WIDTH.form, padding: 14, overflow: 'hidden' },
   timer: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, transformOrigin: 'left' },
 });

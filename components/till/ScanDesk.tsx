@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { AccountRows } from '@/components/account/AccountRows';
 import { TabFrame } from '@/components/layout/Frame';
 import { openSupport } from '@/components/support/SupportButton';
-import { Button, IconButton, layout, Notice, Sheet } from '@/components/ui';
+import { Button, IconButton, layout, Notice } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
 import { useInView } from '@/hooks/platform/useInView';
 import { useCounter } from '@/hooks/till/useCounter';
@@ -17,10 +15,9 @@ import { QueueBanner } from './QueueBanner';
 import { Viewfinder } from './Viewfinder';
 
 export function ScanDesk() {
-  const { member, till, notice } = useMembership();
+  const { notice } = useMembership();
   const inView = useInView();
   const counter = useCounter(inView);
-  const [accountOpen, setAccountOpen] = useState(false);
   const { visit, outcome } = counter;
 
   return (
@@ -30,11 +27,15 @@ export function ScanDesk() {
         <>
           <IconButton icon="time-outline" label="Activity" onPress={() => router.navigate('/activity')} />
           <IconButton
-            icon="help-buoy-outline"
+            icon="help-circle-outline"
             label="Support"
             onPress={() => openSupport({ topic: 'scanning' })}
           />
-          <IconButton icon="person-circle-outline" label="Account" onPress={() => setAccountOpen(true)} />
+          <IconButton
+            icon="person-circle-outline"
+            label="Account"
+            onPress={() => router.navigate('/account')}
+          />
         </>
       }
     >
@@ -45,20 +46,12 @@ export function ScanDesk() {
           </Notice>
           <QueueBanner />
           <CardFinder serving={Boolean(visit?.open)} onFound={counter.show}>
-            <Viewfinder inView={inView && !accountOpen} onCode={counter.onCode} />
+            <Viewfinder inView={inView} onCode={counter.onCode} />
             {outcome && <OutcomeCard key={outcome.id} outcome={outcome} counter={counter} />}
           </CardFinder>
         </View>
       </KeyboardAvoidingView>
       <CardSheet counter={counter} />
-      <Sheet
-        open={accountOpen}
-        title="Account"
-        subtitle={`${till.status.shop.name} · ${member.device_name}`}
-        onClose={() => setAccountOpen(false)}
-      >
-        <AccountRows />
-      </Sheet>
     </TabFrame>
   );
 }

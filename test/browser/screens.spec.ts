@@ -164,6 +164,7 @@ test('a busy shop with the longest names', async ({ newDevice }) => {
   await look('card-sheet-long', '12 rewards waiting');
   await app.tapAndClose('Redeem reward');
   await app.button('Account').click();
+  await look('account', 'Sign out');
   await app.row('Delete account').click();
   await look('delete-account', 'Delete your account?');
   await visit('/customers', 'customers', 'Anna');

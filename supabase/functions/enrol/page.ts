@@ -11,8 +11,9 @@ const STYLE = `
 @media (prefers-color-scheme: dark) { :root { --page: #000; --text: #fff; --soft: #a3a9af; --line: #ffffff1f } }
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--page); color: var(--text); font: 16px/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
-main, form { display: grid; gap: 16px }
-main { max-width: 460px; min-height: 90vh; margin: auto; padding: 24px; align-content: center; text-align: center }
+main, form { display: flex; flex-direction: column; gap: 16px }
+main { max-width: 460px; min-height: 90vh; margin: auto; padding: 24px; justify-content: center; text-align: center }
+form { position: sticky; bottom: 12px }
 h1 { font-size: 26px; font-weight: 800; line-height: 1.2 }
 section { display: grid; gap: 12px; padding: 28px 8px; border: 1px solid var(--line); border-radius: 24px }
 img { margin: auto; border-radius: 16px }

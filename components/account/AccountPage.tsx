@@ -1,0 +1,16 @@
+import { Page } from '@/components/layout/Page';
+import { Text } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { useShop } from '@/hooks/till/useTill';
+import { AccountRows } from './AccountRows';
+
+/** Staff have no More tab, so Scan's header leads here. */
+export function AccountPage() {
+  const { member } = useMembership();
+  return (
+    <Page title="Account">
+      <Text tone="secondary">{`${useShop().name} · ${member.device_name}`}</Text>
+      <AccountRows />
+    </Page>
+  );
+}

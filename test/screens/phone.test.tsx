@@ -1,0 +1,6 @@
+// One file, since each would load React Native anew.
+import './every-screen';
+import './owner';
+import './support';
+import './till';
+import './vault';
