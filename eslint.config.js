@@ -43,7 +43,7 @@ module.exports = defineConfig([
     },
   },
   // Deno resolves these through its own import map.
-  { files: ['supabase/functions/**', '**/*.deno.ts'], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['*/functions/**', '**/*.deno.ts'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: [...onThePhone, 'supabase/functions/_shared/rules/**'],
     rules: {

@@ -53,9 +53,18 @@ export interface StackOptions {
   reset?: boolean;
   confirmEmail?: boolean;
   secrets?: Record<string, string>;
+  /** May change the stack's copy of supabase/ before it starts. */
+  prepare?(copy: string): void;
 }
 
-export async function startStack({ name, port, reset, confirmEmail = false, secrets = {} }: StackOptions) {
+export async function startStack({
+  name,
+  port,
+  reset,
+  confirmEmail = false,
+  secrets = {},
+  prepare,
+}: StackOptions) {
   const workdir = path.resolve('.local', name);
   const copy = path.join(workdir, 'supabase');
   rmSync(copy, { recursive: true, force: true });
@@ -63,6 +72,8 @@ export async function startStack({ name, port, reset, confirmEmail = false, secr
   writeConfig(path.join(copy, 'config.toml'), name, port, confirmEmail);
   const lines = Object.entries(secrets).map(([key, value]) => `${key}=${JSON.stringify(value)}\n`);
   writeFileSync(path.join(copy, 'functions/.env'), lines.join(''));
+
+  prepare?.(copy);
 
   const inDocker = await runsInDocker();
   const flags = ['--workdir', workdir, ...(inDocker ? [] : ['--port', String(port)])];

@@ -2,8 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { startBackend } from '../dev/backend';
 
 /** An empty backend on ports of its own. Test helpers find it through the file written here. */
-export async function startTestBackend(name = 'test', port = 54421) {
-  const backend = await startBackend({ name, port, reset: true });
+export async function startTestBackend(name = 'test', port = 54421, prepare?: (copy: string) => void) {
+  const backend = await startBackend({ name, port, reset: true, prepare });
   process.env.STAMPFINCH_BACKEND = `.local/${name}/backend.json`;
   writeFileSync(process.env.STAMPFINCH_BACKEND, JSON.stringify(backend.address));
   return backend;

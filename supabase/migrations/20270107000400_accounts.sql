@@ -41,13 +41,23 @@ begin
   end if;
 end $$;
 
+-- Trying the name is many times faster than pg_timezone_names, which reads every zone's file.
+create function private.known_zone(name text) returns text
+language plpgsql stable as $$
+begin
+  perform now() at time zone name;
+  -- Postgres reads a bare offset with the opposite sign, so only a place counts.
+  return case when name like '%/%' then name else 'UTC' end;
+exception when data_exception then
+  return 'UTC';
+end $$;
+
 create function public.create_business(
   name text, type public.business_type, stamp_goal int default 10, time_zone text default null
 ) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   business uuid;
-  zone text := (select z.name from pg_timezone_names z where z.name = time_zone);
   symbol text := case type
     when 'cafe' then 'coffee' when 'bakery' then 'food-croissant' when 'restaurant' then 'silverware-fork-knife'
     when 'takeaway' then 'hamburger' when 'ice_cream' then 'ice-cream' when 'bar' then 'glass-cocktail'
@@ -65,7 +75,7 @@ begin
   while business is null loop
     insert into public.businesses (owner_id, name, type, stamp_goal, stamp_icon, time_zone)
     values (auth.uid(), private.typed_text(name, 'The business name', 40), type, stamp_goal, symbol,
-      coalesce(zone, 'UTC'))
+      private.known_zone(time_zone))
     on conflict do nothing
     returning id into business;
   end loop;

@@ -17,6 +17,9 @@ create table private.scan_receipts (
 create index scan_receipts_no_reward on private.scan_receipts (card_id, at) where reason = 'no_reward';
 alter table private.scan_receipts enable row level security;
 
+-- A time outside these years would put a date on the card that no till could read.
+create domain private.device_time as timestamptz check (value between '1900-01-01Z' and '2900-01-01Z');
+
 -- Writes one action's event and its card, or names the reason not to.
 create function private.apply_action(
   member public.members, card public.cards, action jsonb, happened timestamptz, goal int,
@@ -26,13 +29,13 @@ declare
   after public.cards := card;
   original public.stamp_events;
   kind text := action->>'kind';
-  delta int := coalesce((action->>'count')::int, 1);
+  delta int := coalesce(action->'count', '1')::text::int;
   total int;
 begin
   after.last_visit_at := greatest(card.last_visit_at, happened);
   after.undoable_client_id := action->>'client_id';
 
-  if kind is null or kind not in ('stamp', 'redeem', 'undo') or delta not between 1 and 10 then
+  if happened is null or kind is null or kind not in ('stamp', 'redeem', 'undo') or delta not between 1 and 10 then
     reason := 'invalid';
   elsif card.id is null then
     reason := 'unknown_card';
@@ -93,7 +96,8 @@ declare
   card public.cards;
   hash uuid := md5(action::text)::uuid;
   -- The action's age is right even on a device whose clock is wrong.
-  happened timestamptz := now() - greatest(sent_at - (action->>'at')::timestamptz, interval '0');
+  age interval := sent_at::private.device_time - (action->>'at')::private.device_time;
+  happened timestamptz := case when age < '0' then now() else now() - age end;
 begin
   select * into receipt from private.scan_receipts r
   where r.business_id = member.business_id and r.client_id = action->>'client_id';
@@ -108,7 +112,7 @@ begin
     select * into receipt.revision, receipt.reason
     from private.apply_action(member, card, action, happened, goal, service_ends);
     insert into private.scan_receipts
-    values (member.business_id, action->>'client_id', hash, member.id, card.id, happened,
+    values (member.business_id, action->>'client_id', hash, member.id, card.id, coalesce(happened, now()),
       receipt.revision, receipt.reason);
   end if;
 

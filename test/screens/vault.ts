@@ -12,6 +12,11 @@ test('a session past the 2 KB limit comes back whole, and goes without a trace',
   expect([...held.keys()].filter((key) => key.startsWith('probe'))).toEqual([]);
 });
 
+test('a session stored by release 1.0 opens', async () => {
+  held.set('old', 'old.b0 old.b1').set('old.b0', '{"access_').set('old.b1', 'token":"x"}');
+  expect(await vault.getItem('old')).toBe('{"access_token":"x"}');
+});
+
 test.each([0, 1, 2, 3, 4])(
   'killed after %i writes of a new session, the old one is whole',
   async (writes) => {

@@ -1,0 +1,16 @@
+import { action, cardRow, newId, newShop, newStaff, scan } from './backend';
+import { buy } from './fakes';
+import { addToAppleWallet, posterUrl } from './phone';
+import { makePng, uploadPicture } from './pictures';
+
+/** A shop with a row in every table that a request could reach. */
+export async function busyShop() {
+  const owner = await newShop();
+  const [staff, spare] = [await newStaff(owner), await newStaff(owner, 'Back till')];
+  const wallet = await addToAppleWallet(posterUrl(owner));
+  const card = await cardRow(wallet);
+  await scan(staff, [action('stamp', card)]);
+  await owner.call('send_message', { client_id: newId(), text: 'Hello', card_id: card.id });
+  const { path: logo } = await uploadPicture(owner, 'logo', makePng(8));
+  return { owner, staff, spare, wallet, card, logo, purchase: await buy(owner) };
+}

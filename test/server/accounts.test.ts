@@ -1,0 +1,54 @@
+import { action, addCard, newAccount, newShop, newStaff, scan, sql } from '../helpers/backend';
+
+const join = (account, code) => account.call('join_business', { code, device_name: 'Till' });
+
+test('an invite works once, even for several at the same moment, and not after 24 hours', async () => {
+  const owner = await newShop();
+  const accounts = await Promise.all([1, 2, 3].map(newAccount));
+  const [{ code }, stale] = [await owner.call('create_invite'), await owner.call('create_invite')];
+  await sql(
+    "update private.invites set expires_at = expires_at - interval '24 hours' where code = $1",
+    stale.code,
+  );
+
+  expect(await join(accounts[0], stale.code)).toBeNull();
+  const joined = await Promise.all(accounts.map((account) => join(account, code)));
+  expect(joined.filter(Boolean)).toMatchObject([{ member: { role: 'staff' }, shop: { id: owner.shop.id } }]);
+});
+
+test('after ten wrong codes even the right one waits an hour', async () => {
+  const [{ code }, account] = [await (await newShop()).call('create_invite'), await newAccount()];
+  const guesses = await Promise.allSettled(Array.from({ length: 14 }, () => join(account, 'AAAAAAAA')));
+  expect(guesses.filter(({ status }) => status === 'fulfilled')).toHaveLength(10);
+  await expect(join(account, code)).rejects.toThrow('too_many_guesses');
+
+  await sql(
+    "update private.invite_guesses set at = at - interval '1 hour' where user_id = $1",
+    account.userId,
+  );
+  expect((await join(account, code)).member.role).toBe('staff');
+});
+
+test('a double tap starts one shop', async () => {
+  const account = await newAccount();
+  const tries = await Promise.allSettled(
+    [1, 2].map(() => account.call('create_business', { name: ' Crumbs ', type: 'bakery' })),
+  );
+  expect(tries.map(({ value, reason }) => value?.shop.name ?? reason.message).sort()).toEqual([
+    'Crumbs',
+    'already_member',
+  ]);
+});
+
+test("a staff member's events stay when they delete their account", async () => {
+  const owner = await newShop();
+  const [staff, card] = [await newStaff(owner), await addCard(owner)];
+  await scan(staff, [action('stamp', card)]);
+  await staff.call('delete_account');
+
+  expect(await owner.call('card_history', { card_id: card.id })).toMatchObject([
+    { delta: 1, by: 'Front till' },
+  ]);
+  expect(await owner.call('list_staff')).toEqual([]);
+  await expect(staff.call('create_business', { name: 'A', type: 'bar' })).rejects.toThrow('revoked');
+});
