@@ -17,8 +17,8 @@ export function connect({ url, anonKey, databaseUrl }: StackAddress) {
   const sql = async <Row extends QueryResultRow>(text: string, ...values: unknown[]) =>
     (await pool.query<Row>(text, values)).rows;
 
-  const newClient = () =>
-    createClient(localOnly(url), anonKey, {
+  const newClient = (key = anonKey) =>
+    createClient(localOnly(url), key, {
       auth: { persistSession: false, autoRefreshToken: false },
       realtime: { transport: WebSocket as unknown as WebSocketLikeConstructor },
     });

@@ -23,7 +23,7 @@ create type public.message_status as enum ('queued', 'sent', 'failed');
 
 -- Crockford base 32. 256 is a multiple of 32, so every character is equally likely.
 create function private.random_code(size int) returns text
-language sql volatile set search_path = '' as $$
+language sql volatile security definer set search_path = '' as $$
   select string_agg(substr('0123456789ABCDEFGHJKMNPQRSTVWXYZ', get_byte(bytes, i) % 32 + 1, 1), '')
   from extensions.gen_random_bytes(size) bytes, generate_series(0, size - 1) i
 $$;

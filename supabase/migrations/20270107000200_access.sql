@@ -104,6 +104,10 @@ alter table public.device_registrations enable row level security;
 grant select on public.businesses, public.members, public.subscriptions, public.cards,
   public.stamp_events, public.messages to authenticated;
 
+-- The operator's service key can mend or import data.
+grant select, insert, update, delete on all tables in schema public to service_role;
+grant execute on function private.random_code to service_role;
+
 create policy "members read their shop" on public.businesses for select to authenticated
   using (id = (select business_id from private.caller()));
 create policy "members read their colleagues" on public.members for select to authenticated

@@ -5,9 +5,10 @@ create extension if not exists btree_gin with schema extensions;
 create extension if not exists unaccent with schema extensions;
 
 create function private.fold(text text) returns text
-language sql immutable strict as $$
+language sql immutable strict security definer set search_path = '' as $$
   select btrim(regexp_replace(lower(extensions.unaccent('extensions.unaccent', normalize(text, nfkc))), '\s+', ' ', 'g'))
 $$;
+grant execute on function private.fold to service_role;
 
 alter table public.cards add column search_name text generated always as (private.fold(display_name)) stored;
 

@@ -1,5 +1,5 @@
 import { cleanCode } from '@rules/codes';
-import { action, addCard, addCards, ago, newShop, scan, sql } from '../helpers/backend';
+import { action, addCard, addCards, ago, backend, newClient, newShop, scan, sql } from '../helpers/backend';
 
 async function allPages(member, name, args) {
   const rows = [];
@@ -55,4 +55,16 @@ test('a history pages through events that share one time', async () => {
   await scan(owner, actions);
   const history = await allPages(owner, 'card_history', { card_id: card.id });
   expect(history.map(({ id }) => id).sort()).toEqual(actions.map(({ client_id }) => client_id).sort());
+});
+
+test('a card that the operator imports or removes with the service key reaches the tills', async () => {
+  const owner = await newShop();
+  const cards = newClient(backend.serviceKey).from('cards');
+  const row = { business_id: owner.shop.id, platform: 'apple', display_name: 'Zoë', stamps: 3 };
+  const { data: card } = await cards.insert(row).select().single().throwOnError();
+  const { cursor } = await scan(owner);
+  await cards.update({ deleted: true }).eq('id', card.id).throwOnError();
+  expect((await scan(owner, [], { cursor })).cards).toMatchObject([
+    { serial: card.serial, stamps: 3, deleted: true },
+  ]);
 });

@@ -4,11 +4,10 @@ import { cardCode } from '../rules/codes.ts';
 import { passFace } from '../rules/pass-face.ts';
 import { publicUrl, wallets } from '../settings.ts';
 import { signManifest } from './apple-signature.ts';
-import { logoArt, stripArt, voidIcon } from './art.ts';
+import { LOGO, logoArt, SCALE, stripArt, voidIcon } from './art.ts';
 import type { Pass, PassCard } from './pass.ts';
 
 const ICON = 38;
-const LOGO = 50;
 
 const rgb = (hex: string) => `rgb(${[1, 3, 5].map((i) => parseInt(hex.slice(i, i + 2), 16)).join(', ')})`;
 const encode = (value: object) => new TextEncoder().encode(JSON.stringify(value));
@@ -75,8 +74,8 @@ async function pictures(card: PassCard | null): Promise<Record<string, Uint8Arra
   const { design, stamps } = card;
   const [icon, icon3, logo, strip] = await Promise.all([
     logoArt(design, ICON),
-    logoArt(design, ICON * 3),
-    logoArt(design, LOGO * 3),
+    logoArt(design, ICON * SCALE),
+    logoArt(design, LOGO * SCALE),
     stripArt(design, stamps),
   ]);
   // Wallet scales the sharpest down for other screens.

@@ -1,11 +1,16 @@
 /** A pass's pictures. Each is drawn once and kept in storage under a name made from what it shows. */
 import { initWasm, Resvg } from '@resvg/resvg-wasm';
 import { sha256 } from 'hono/utils/crypto';
-import { encodeBase64 } from 'hono/utils/encode';
+import { Buffer } from 'node:buffer';
 import { pictureBucket, storePicture } from '../pictures.ts';
 import { remember } from '../remember.ts';
 import type { Design } from '../rules/pass-face.ts';
-import { shownStamps, STRIP, stripSvg, symbolPath } from '../rules/strip.ts';
+import { layOutStamps, shownStamps, STRIP, stripSvg, symbolPath } from '../rules/strip.ts';
+
+/** Pixels to a point on the sharpest phones. */
+export const SCALE = 3;
+/** Apple's logo, in points. */
+export const LOGO = 50;
 
 export interface Art {
   path: string;
@@ -32,12 +37,20 @@ async function download(path: string) {
   return data && new Uint8Array(await data.arrayBuffer());
 }
 
+const asDataUri = (png: Uint8Array) => `data:image/png;base64,${Buffer.from(png).toString('base64')}`;
+
+const square = (content: string) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 40">${content}</svg>`;
+const squarePicture = (image: string) => square(`<image width="40" height="40" href="${image}"/>`);
+
 const uploads = remember<string>({ maxSize: 4 });
-const asDataUri = (path: string) =>
-  uploads(path, async () => {
+
+/** The renderer decodes a picture anew for each use, so it is first brought down to the size that is needed. */
+const shrunk = (path: string, size: number) =>
+  uploads(`${size} ${path}`, async () => {
     const png = await download(path);
     if (!png) throw new Error(`Could not read ${path} from storage.`);
-    return `data:image/png;base64,${encodeBase64(png.buffer)}`;
+    return asDataUri(await render(squarePicture(asDataUri(png)), size));
   });
 
 const drawn = remember<Art>({ maxSize: 100 });
@@ -46,7 +59,7 @@ const drawn = remember<Art>({ maxSize: 100 });
 async function drawOnce(
   design: Design,
   width: number,
-  upload: string | null,
+  [upload, uploadSize]: [string | null, number],
   svg: (image?: string) => string,
   beforeDrawing?: () => void,
 ) {
@@ -55,7 +68,7 @@ async function drawOnce(
     const stored = await download(path);
     if (stored) return { path, png: stored };
     beforeDrawing?.();
-    const png = await render(svg(upload ? await asDataUri(upload) : undefined), width);
+    const png = await render(svg(upload ? await shrunk(upload, uploadSize) : undefined), width);
     await storePicture(path, png);
     return { path, png };
   });
@@ -64,14 +77,12 @@ async function drawOnce(
 export const stripArt = (design: Design, stamps: number, beforeDrawing?: () => void) =>
   drawOnce(
     design,
-    STRIP.width * 3,
-    design.stamp_image_url,
+    STRIP.width * SCALE,
+    [design.stamp_image_url, Math.ceil(2 * layOutStamps(design.stamp_goal)[0]!.r * SCALE)],
     (image) => stripSvg(design, shownStamps(stamps, design.stamp_goal), image),
     beforeDrawing,
   );
 
-const square = (content: string) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 40">${content}</svg>`;
 const badge = ({ color_bg, color_fg, stamp_icon }: Pick<Design, 'color_bg' | 'color_fg' | 'stamp_icon'>) =>
   `<rect width="40" height="40" fill="${color_bg}"/><path transform="translate(8 8)" fill="${color_fg}" d="${symbolPath(stamp_icon)}"/>`;
 
@@ -80,8 +91,8 @@ export const logoArt = (design: Design, size: number, beforeDrawing?: () => void
   drawOnce(
     design,
     size,
-    design.logo_url,
-    (image) => square(image ? `<image width="40" height="40" href="${image}"/>` : badge(design)),
+    [design.logo_url, Math.max(size, LOGO * SCALE)],
+    (image) => (image ? squarePicture(image) : square(badge(design))),
     beforeDrawing,
   );
 
