@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
