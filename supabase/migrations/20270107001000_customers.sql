@@ -5,16 +5,27 @@ create extension if not exists btree_gin with schema extensions;
 create extension if not exists unaccent with schema extensions;
 
 create function private.fold(text text) returns text
-language sql immutable strict security definer set search_path = '' as $$
+language sql immutable strict as $$
   select btrim(regexp_replace(lower(extensions.unaccent('extensions.unaccent', normalize(text, nfkc))), '\s+', ' ', 'g'))
 $$;
-grant execute on function private.fold to service_role;
 
-alter table public.cards add column search_name text generated always as (private.fold(display_name)) stored;
+-- Not a generated column, which every stamp would work out again.
+alter table public.cards add column search_name text;
+
+create function private.fold_name() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  new.search_name := private.fold(new.display_name);
+  return new;
+end $$;
+
+create trigger fold_name before insert or update of display_name on public.cards
+  for each row execute function private.fold_name();
 
 create index cards_by_visit on public.cards (business_id, coalesce(last_visit_at, created_at), id) where not deleted;
+-- A stamp only adds to the pending list, which is kept short because every search reads it.
 create index cards_by_name on public.cards using gin (search_name extensions.gin_trgm_ops, business_id)
-  with (fastupdate = off) where search_name is not null;
+  with (gin_pending_list_limit = 64) where search_name is not null;
 
 create function private.customer_json(c public.cards) returns json
 language sql stable as $$
@@ -35,6 +46,8 @@ declare
   pattern text := '%' || regexp_replace(words, '([%_\\])', '\\\1', 'g') || '%';
   first_code text := nullif(left(code_start, 7), '');
   last_code text := rpad(first_code, 6, 'Z');
+  -- With fewer than three letters in a row, the name index would read every shop's names.
+  indexable boolean := words ~ '[[:alnum:]]{3}';
   page json[];
 begin
   -- A common name fills a page from the latest visitors, sooner than the name index could list everyone who has it.
@@ -43,13 +56,13 @@ begin
     from (
       select id, search_name, code from public.cards
       where business_id = business and not deleted and (coalesce(last_visit_at, created_at), id) < (before_at, before_id)
-      order by coalesce(last_visit_at, created_at) desc, id desc limit 3000
+      order by coalesce(last_visit_at, created_at) desc, id desc limit case when indexable then 3000 end
     ) latest
     where words = '' or search_name like pattern or code between first_code and last_code
     limit 30
   );
 
-  if cardinality(page) < 30 and words <> '' then
+  if cardinality(page) < 30 and indexable then
     page := array(
       with matches as materialized (
         select id, coalesce(last_visit_at, created_at) at, deleted from public.cards
