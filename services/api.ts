@@ -34,7 +34,7 @@ function clientFor(token: string | null) {
   return connected.client;
 }
 
-export function faultFor(status: number | undefined, reason?: string, message?: string) {
+function faultFor(status: number | undefined, reason?: string, message?: string) {
   if (!status) return unreachable();
   if (status === 401) return new Fault('token_refused', 'The server did not accept this device. Try again.');
   if (reason) return new Fault(reason, message ?? 'The server refused this.');
@@ -42,7 +42,7 @@ export function faultFor(status: number | undefined, reason?: string, message?: 
 }
 
 /** Every call made for the signed-in user goes through here, and never with the public key alone. */
-export async function asUser<T>(job: (client: Client) => Promise<T>): Promise<T> {
+async function asUser<T>(job: (client: Client) => Promise<T>): Promise<T> {
   const account = accountsSeen;
   try {
     return await job(clientFor(await accessToken())).catch(async (error: unknown) => {

@@ -14,4 +14,3 @@ export function useCameraAccess(inView: boolean) {
 
   return { permission, ask: () => void request(), openSettings: settings.run, settingsHint: settings.error };
 }
-export type CameraAccess = ReturnType<typeof useCameraAccess>;

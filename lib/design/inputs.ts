@@ -15,7 +15,7 @@ export type Inputs = z.infer<typeof inputsSchema>;
 
 const colour = z
   .string()
-  .transform((text) => text.replace(/\s/g, '').replace(/^#?/, '#'))
+  .transform((text) => text.normalize('NFKC').replace(/\s/g, '').replace(/^#?/, '#'))
   .pipe(z.string().regex(/^#([0-9a-f]{3}){1,2}$/i, 'Enter 3 or 6 hex digits, such as #0A7 or 00AA77.'))
   .transform((hex) => colord(hex).toHex().toUpperCase());
 

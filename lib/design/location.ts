@@ -15,6 +15,7 @@ type Typed = Record<keyof typeof AXES, string>;
 
 const plain = (text: string) =>
   text
+    .normalize('NFKC')
     .toUpperCase()
     .replace(/[\u2212\u2013]/g, '-')
     .replace(/\s+/g, ' ')

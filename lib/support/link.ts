@@ -3,7 +3,7 @@ import { wellFormed } from '../text/tidy';
 import { type Platform, readChat } from './channels';
 
 /** Longer links fail in some chat apps. */
-export const LINK_LIMIT = 1800;
+const LINK_LIMIT = 1800;
 
 export interface Link {
   url: string;

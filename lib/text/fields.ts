@@ -16,7 +16,7 @@ const code = z.string().transform(cleanCode);
 
 export const FIELDS = {
   email: oneLine
-    .transform((text) => text.toLowerCase())
+    .transform((text) => text.normalize('NFKC').toLowerCase())
     .pipe(z.email('Enter an e-mail address, with its @.')),
   password: z.string().min(1, 'Enter your password.'),
   newPassword: z.string().min(8, 'Use at least 8 characters.'),
@@ -26,7 +26,14 @@ export const FIELDS = {
   deviceName: oneLine.pipe(required(LIMITS.name, 'Name this device, such as "Front till".')),
   reward: oneLine.pipe(required(LIMITS.reward, 'Say what a full card earns.')),
   absenceDays: oneLine
-    .transform((text) => Number(text.replace(/ ?days?$/i, '').replace(',', '.')))
+    .transform((text) =>
+      Number(
+        text
+          .normalize('NFKC')
+          .replace(/ ?days?$/i, '')
+          .replace(',', '.'),
+      ),
+    )
     .pipe(z.int('Enter a whole number of days from 7 to 180.').min(7).max(180)),
   customerName: oneLine.pipe(within(LIMITS.customerName)),
   message: z.string().transform(tidy).pipe(required(LIMITS.message, 'Write a message.')),

@@ -1,7 +1,7 @@
 /** What the server will make of an action. SQL decides; tests hold the two equal. */
 import type { Card, ScanAction } from './protocol';
 
-export const COOLDOWN_MS = 60_000;
+const COOLDOWN_MS = 60_000;
 export const UNDO_WINDOW_MS = 5 * 60_000;
 
 export const newCard = (serial: string): Card => ({

@@ -5,7 +5,7 @@ import { fold } from '../text/fold';
 import type { Disk } from './disk';
 import type { Card, ScanReply } from './protocol';
 
-export const ROSTER_LIMIT = 10_000;
+const ROSTER_LIMIT = 10_000;
 
 /** A stamp rewrites one shard of about 150 cards, far from Android's 2 MB row limit. */
 const SHARDS = 64;

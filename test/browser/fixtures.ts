@@ -19,3 +19,19 @@ export const test = base.extend({
   app: async ({ newDevice }, provide) => provide(await newDevice()),
   owner: async ({ browserName: _ }, provide) => provide(await newShop()),
 });
+
+/** Makes the Scan screen throw as it renders. */
+export async function crash(app) {
+  await app.page.evaluate(() => {
+    const { normalize } = String.prototype;
+    Object.assign(String.prototype, {
+      normalize(form) {
+        if (String(this) === 'boom') throw new Error('Planted crash');
+        return normalize.call(this, form);
+      },
+    });
+  });
+  await app.field('Card code or name').fill('boom');
+  await app.text('Something went wrong').waitFor();
+  expect(app.problems.splice(0).filter((problem) => !problem.includes('Planted crash'))).toEqual([]);
+}

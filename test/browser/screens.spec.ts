@@ -3,7 +3,7 @@ import { DEMO_CARDS } from '../../dev/demo';
 import { addCard, endTrial, newAccount, newId, newShop, newStaff, post, sql } from '../helpers/backend';
 import { AGENTS, posterUrl } from '../helpers/phone';
 import { makePng, uploadPicture } from '../helpers/pictures';
-import { expect, test } from './fixtures';
+import { crash, expect, test } from './fixtures';
 
 const VIEWS = {
   narrow: ['light', { width: 320, height: 568 }],
@@ -112,6 +112,8 @@ test("a new owner's tabs, empty, loading, failing and offline", async ({ newDevi
   const { app, look, visit } = await openStill(newDevice, { camera: false });
   await app.openTill(owner);
   await look('no-camera', 'Camera access is off');
+  await crash(app);
+  await look('crash', 'Something went wrong');
   await visit('/customers', 'customers-empty', 'Print your counter display');
   await visit('/messages', 'messages-empty', 'No messages yet');
   await visit('/guide', 'guide', 'Make the card yours');

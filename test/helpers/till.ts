@@ -1,4 +1,5 @@
 import { unreachable } from '../../lib/fault';
+import { newCard } from '../../lib/till/predict';
 import { Till } from '../../lib/till/till';
 import { memoryStorage } from './memory-storage';
 import { virtualTime } from './virtual-time';
@@ -20,15 +21,8 @@ export const SHOP = {
 export const serialOf = (number) => SHOP.serial_prefix + String(number).padStart(16, 'A');
 
 export const wireCard = (number, fields = {}) => ({
-  serial: serialOf(number),
-  display_name: null,
-  stamps: 0,
-  rewards_open: 0,
-  last_visit_at: null,
-  last_stamp_at: null,
-  deleted: false,
+  ...newCard(serialOf(number)),
   revision: number,
-  undo: null,
   ...fields,
 });
 

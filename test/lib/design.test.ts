@@ -15,6 +15,7 @@ test.each([
   ['48,8566, 2,3522', '', 48.8566, 2.3522],
   ['(33.86° S, 70.65° w)', '', -33.86, -70.65],
   [' −33.86\u00a0', '+151', -33.86, 151],
+  ['４８．８５６６', '２，３５', 48.8566, 2.35],
   ['0', '0', 0, 0],
   [' ', '', null, null],
 ])('location %j %j', (typedLat, typedLng, lat, lng) => {
@@ -59,6 +60,8 @@ test.each([
   ['businessName', '\tCafe\u0301\u00a0 Noir\r\n', 'Café Noir'],
   ['absenceDays', ' 30 days', 30],
   ['absenceDays', '30,0', 30],
+  ['absenceDays', '３０', 30],
+  ['email', 'ａｎｎａ＠example.com', 'anna@example.com'],
   ['message', 'One\r\ntwo\0 ', 'One\ntwo'],
 ])('%s takes %j', (field, typed, clean) => expect(FIELDS[field].parse(typed)).toBe(clean));
 

@@ -12,7 +12,7 @@ export const SCALE = 3;
 /** Apple's logo, in points. */
 export const LOGO = 50;
 
-export interface Art {
+interface Art {
   path: string;
   png: Uint8Array;
 }
