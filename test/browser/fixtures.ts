@@ -1,6 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 import { newShop } from '../helpers/backend';
 import { openDevice } from '../helpers/device';
+import { freshFetch } from '../helpers/fresh-fetch';
+
+globalThis.fetch = freshFetch;
 
 export { expect };
 

@@ -4,12 +4,16 @@ import 'react-native-gesture-handler/jestSetup';
 import { WebSocket } from 'ws';
 import { localAppSettings } from '../../dev/app-settings';
 import { backend, pool } from '../helpers/backend';
+import { freshFetch } from '../helpers/fresh-fetch';
 
 Object.assign(process.env, localAppSettings(backend.url, backend.anonKey), {
   EXPO_ROUTER_IMPORT_MODE: 'sync',
 });
 // The preset's fetch is a stub, and Hermes has no crypto.
-Object.assign(globalThis, runInThisContext('({ fetch, Response, Headers, AbortController })'), { WebSocket });
+Object.assign(globalThis, runInThisContext('({ Response, Headers, AbortController })'), {
+  fetch: freshFetch,
+  WebSocket,
+});
 delete globalThis.crypto;
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
