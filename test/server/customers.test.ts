@@ -13,7 +13,7 @@ const search = (owner, text) =>
 
 test('the list and a search page through every card once, even those seen at the same moment', async () => {
   const owner = await newShop();
-  await addCards(owner, 3200, "case when n % 80 = 0 then 'Anna ' || n end");
+  await addCards(owner, 3200, "case when n % 80 = 0 then 'Uma ' || n end");
   await sql(
     "update cards set last_visit_at = '2020-01-01' where business_id = $1 and display_name is not null",
     owner.shop.id,
@@ -23,7 +23,8 @@ test('the list and a search page through every card once, even those seen at the
     owner.shop.id,
   );
   expect(await search(owner, '')).toMatchObject(inOrder);
-  expect(await search(owner, 'ANNA')).toMatchObject(inOrder.slice(-40));
+  // No card code holds a U. Two letters go without the name index.
+  for (const text of ['UMA', 'um']) expect(await search(owner, text)).toMatchObject(inOrder.slice(-40));
 });
 
 test('a search ignores case, accents and spaces, and takes % and _ as text', async () => {
