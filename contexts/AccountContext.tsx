@@ -1,10 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, use, useEffect, useSyncExternalStore } from 'react';
-import { type Account, accountActions, accountStore } from '@/services/account';
+import { type AccountPhase, accountActions, accountStore } from '@/services/account';
 
 export { accountActions };
 
-const AccountContext = createContext<Account>({ phase: 'starting' });
+const AccountContext = createContext<AccountPhase>({ phase: 'starting' });
 
 // The connectivity flag is only a hint, and each screen offers its own retry.
 const queries = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });

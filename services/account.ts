@@ -17,19 +17,19 @@ import { signInUnreachable } from './sign-in';
 
 type User = SignedIn['user'];
 
-export type Account =
+export type AccountPhase =
   | { phase: 'starting' | 'unreadable' }
   | { phase: 'signedOut'; waiting: number; notice?: string }
   | { phase: 'newcomer'; user: User; notice?: string }
   | { phase: 'member'; user: User; member: Member; till: Till; notice?: string; newShop?: boolean };
 
-let account: Account = { phase: 'starting' };
+let account: AccountPhase = { phase: 'starting' };
 const changed = createSignal();
 const inTurn = createQueue();
 
 export const accountStore = { get: () => account, subscribe: changed.subscribe };
 
-function become(next: Account) {
+function become(next: AccountPhase) {
   account = next;
   changed.emit();
 }

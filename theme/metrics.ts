@@ -20,7 +20,7 @@ export const TYPE = {
 
 export const RADIUS = { control: 12, card: 16, dialog: 20, sheet: 24, round: 999 };
 export const WIDTH = { page: 820, form: 460, dialog: 420 };
-export const GUTTER = { page: 20, signIn: 24 };
+export const SIDE_SPACE = { page: 20, signIn: 24 };
 export const TOUCH = 48;
 export const MOTION_MS = 220;
 export const DOUBLE_TAP_MS = 320;

@@ -21,7 +21,7 @@ import { type DesignEditor, useDesign, useDesignEditor } from '@/hooks/data/useD
 import { isReadable } from '@/lib/design/inputs';
 import { splitPair } from '@/lib/design/location';
 import { GOAL } from '@/lib/shop/business-types';
-import { GUTTER, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { CARD_SWATCHES } from '@/theme/palette';
 import { ColourField } from './ColourField';
 import { PassPreview, sampleStamps } from './PassPreview';
@@ -128,7 +128,10 @@ function Editor({ saved }: { saved: Design }) {
     <TabFrame title="Design" width={WIDTH.form} actions={!failure && status}>
       {failure && (
         <View
-          style={[layout.column, { maxWidth: WIDTH.form, paddingHorizontal: GUTTER.page, paddingBottom: 8 }]}
+          style={[
+            layout.column,
+            { maxWidth: WIDTH.form, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 8 },
+          ]}
         >
           <Notice kind="error" text={failure}>
             <Button small label="Not saved – retry" onPress={editor.retry} />

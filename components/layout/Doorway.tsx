@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Heading, layout, Text } from '@/components/ui';
 import { MARK } from '@/theme/mark';
-import { GUTTER, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { Ground } from './Frame';
 import { Scroller } from './Page';
 
@@ -11,7 +11,7 @@ import { Scroller } from './Page';
 export function Doorway({ title, text, children }: PropsWithChildren<{ title: string; text: string }>) {
   return (
     <Ground>
-      <Scroller width={WIDTH.form} style={{ paddingHorizontal: GUTTER.signIn, paddingTop: 32 }}>
+      <Scroller width={WIDTH.form} style={{ paddingHorizontal: SIDE_SPACE.signIn, paddingTop: 32 }}>
         <View style={layout.row}>
           <SvgXml aria-hidden width={52} height={52} xml={`<svg viewBox="0 0 100 100">${MARK}</svg>`} />
           <Text variant="bar">Stampfinch</Text>

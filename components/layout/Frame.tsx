@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, Icon, layout, Text, Touch } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
-import { GUTTER, RADIUS, TOUCH, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, RADIUS, TOUCH, WIDTH } from '@/theme/metrics';
 import { WASH_STOPS } from '@/theme/palette';
 
 /** The washed ground of every screen, clear of the status bar and of notches at the sides. */
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
-    paddingLeft: GUTTER.page,
+    paddingLeft: SIDE_SPACE.page,
     paddingRight: 8,
   },
   back: {

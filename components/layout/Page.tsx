@@ -3,13 +3,13 @@ import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, layout } from '@/components/ui';
-import { GUTTER, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { DeepFrame } from './Frame';
 
 /** A centred column that ends clear of the home bar. */
 export function useColumn(maxWidth: number): ViewStyle {
   const paddingBottom = useSafeAreaInsets().bottom + 24;
-  return { ...layout.column, maxWidth, paddingHorizontal: GUTTER.page, paddingTop: 4, paddingBottom };
+  return { ...layout.column, maxWidth, paddingHorizontal: SIDE_SPACE.page, paddingTop: 4, paddingBottom };
 }
 
 /** Scrolls, and keeps the focused field and the button under it above the keyboard. */

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Button, Card, Disc, Field, Heading, Icon, layout, Meta, Notice } from '@/components/ui';
 import { useNow } from '@/hooks/platform/useNow';
 import { type HandOvers, support } from '@/hooks/support/useHandOver';
-import type { SupportMessage } from '@/hooks/support/useSupportMessage';
+import type { ChatOpener } from '@/hooks/support/useChatOpener';
 import { describeHours } from '@/lib/support/hours';
 import { ContinueOnPhone } from './ContinueOnPhone';
 import { LinkButton, OtherWays } from './OtherWays';
 
-type Props = PropsWithChildren<{ message: SupportMessage; handOver: HandOvers }>;
+type Props = PropsWithChildren<{ message: ChatOpener; handOver: HandOvers }>;
 
 export function ContactCard({ message, handOver, children }: Props) {
   const { chat, result } = handOver;

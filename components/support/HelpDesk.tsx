@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { Page } from '@/components/layout/Page';
 import { Card, layout, Loading, Section, Text } from '@/components/ui';
 import { useHandOver } from '@/hooks/support/useHandOver';
-import { type SupportEntry, type SupportMessage, useSupportMessage } from '@/hooks/support/useSupportMessage';
+import { type SupportEntry, type ChatOpener, useChatOpener } from '@/hooks/support/useChatOpener';
 import { ANSWERS, TOPICS } from '@/lib/support/topics';
 import { ContactCard } from './ContactCard';
 import { DeviceCheck } from './DeviceCheck';
 import { MessagePreview } from './MessagePreview';
 
-function Sections({ message, canNavigate }: { message: SupportMessage; canNavigate: boolean }) {
+function Sections({ message, canNavigate }: { message: ChatOpener; canNavigate: boolean }) {
   const handOver = useHandOver(message);
   const { topic } = message.draft;
   return (
@@ -33,7 +33,7 @@ function Sections({ message, canNavigate }: { message: SupportMessage; canNaviga
 
 /** With `onBack` it stands outside the navigator, as on the crash screen. */
 export function HelpDesk({ onBack, ...entry }: SupportEntry & { onBack?(): void }) {
-  const message = useSupportMessage(entry);
+  const message = useChatOpener(entry);
   return (
     <Page title="Support" onBack={onBack}>
       {message ? <Sections message={message} canNavigate={!onBack} /> : <Loading />}

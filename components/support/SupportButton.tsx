@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui';
-import type { SupportEntry } from '@/hooks/support/useSupportMessage';
+import type { SupportEntry } from '@/hooks/support/useChatOpener';
 
 export const openSupport = (entry: SupportEntry = {}) =>
   router.navigate({ pathname: '/support', params: { ...entry } });

@@ -7,7 +7,7 @@ import { Button, IconButton, layout, Notice } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
 import { useInView } from '@/hooks/platform/useInView';
 import { useCounter } from '@/hooks/till/useCounter';
-import { GUTTER, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { CardFinder } from './CardFinder';
 import { CardSheet } from './CardSheet';
 import { OutcomeCard } from './OutcomeCard';
@@ -57,5 +57,5 @@ export function ScanDesk() {
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, gap: 12, maxWidth: WIDTH.page, paddingHorizontal: GUTTER.page, paddingBottom: 16 },
+  desk: { flex: 1, gap: 12, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 16 },
 });

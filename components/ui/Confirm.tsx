@@ -2,7 +2,7 @@ import { Animated, ScrollView } from 'react-native';
 import { useTask } from '@/hooks/platform/useTask';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
-import { GUTTER, RADIUS, WIDTH } from '@/theme/metrics';
+import { SIDE_SPACE, RADIUS, WIDTH } from '@/theme/metrics';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Notice } from './Notice';
@@ -34,12 +34,12 @@ export function Confirm({ title, text, action, onConfirm, onClose }: Props) {
       label={title}
       onClose={onClose}
       opacity={opacity}
-      style={{ justifyContent: 'center', padding: GUTTER.page }}
+      style={{ justifyContent: 'center', padding: SIDE_SPACE.page }}
     >
       <Animated.View style={[layout.column, box, { opacity }]}>
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={[layout.stack, { padding: GUTTER.page }]}
+          contentContainerStyle={[layout.stack, { padding: SIDE_SPACE.page }]}
         >
           <Heading variant="bar">{title}</Heading>
           <Text tone="secondary">{text}</Text>

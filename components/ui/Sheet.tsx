@@ -3,7 +3,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
-import { DOUBLE_TAP_MS, GUTTER, RADIUS, WIDTH } from '@/theme/metrics';
+import { DOUBLE_TAP_MS, SIDE_SPACE, RADIUS, WIDTH } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   leaving: { pointerEvents: 'none' },
-  head: { paddingTop: 18, paddingLeft: GUTTER.page, paddingRight: 8 },
+  head: { paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
   body: { flexGrow: 0 },
-  part: { paddingHorizontal: GUTTER.page, paddingTop: 14, gap: 12 },
+  part: { paddingHorizontal: SIDE_SPACE.page, paddingTop: 14, gap: 12 },
 });

@@ -8,12 +8,12 @@ import { emailLink, type Link, supportLink } from '@/lib/support/link';
 import { messageOf, planHandOver, subjectOf } from '@/lib/support/message';
 import { readSupportSettings } from '@/lib/support/settings';
 import { useTask } from '../platform/useTask';
-import type { SupportMessage } from './useSupportMessage';
+import type { ChatOpener } from './useChatOpener';
 
 export const support = readSupportSettings(settings.support);
 
 /** Hands the message to another app. An opened link proves nothing was sent, so nothing here says "sent". */
-export function useHandOver({ draft, details }: SupportMessage) {
+export function useHandOver({ draft, details }: ChatOpener) {
   const [result, setResult] = useState<{ kind: 'opened' | 'copied' | 'failed'; text: string }>();
   const { chat, email } = support;
 
