@@ -46,8 +46,8 @@ create function private.known_zone(name text) returns text
 language plpgsql stable as $$
 begin
   perform now() at time zone name;
-  -- Postgres reads a bare offset with the opposite sign, so only a place counts.
-  return case when name like '%/%' then name else 'UTC' end;
+  -- Postgres reads a bare offset with the opposite sign, so a name with no area, such as Japan, must be listed.
+  return case when name like '%/%' or name in (select z.name from pg_timezone_names z) then name else 'UTC' end;
 exception when data_exception then
   return 'UTC';
 end $$;

@@ -52,3 +52,15 @@ test("a staff member's events stay when they delete their account", async () => 
   expect(await owner.call('list_staff')).toEqual([]);
   await expect(staff.call('create_business', { name: 'A', type: 'bar' })).rejects.toThrow('revoked');
 });
+
+test.each([
+  ['Europe/Paris', 'Europe/Paris'],
+  ['Japan', 'Japan'],
+  ['PST8PDT', 'PST8PDT'],
+  ['+09:00', 'UTC'],
+  ['Mars/Olympus', 'UTC'],
+  [undefined, 'UTC'],
+])('a shop started in the time zone %j keeps %j', async (sent, time_zone) => {
+  const { shop } = await newShop({ time_zone: sent });
+  expect(await sql('select time_zone from businesses where id = $1', shop.id)).toEqual([{ time_zone }]);
+});
