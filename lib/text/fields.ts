@@ -11,12 +11,14 @@ const within = (longest: number) =>
   });
 
 const oneLine = z.string().transform((text) => tidy(text).replace(/\s+/g, ' '));
+/** For what is read, not shown: full-width letters and digits count as plain ones. */
+const plainLine = oneLine.transform((text) => text.normalize('NFKC'));
 const required = (longest: number, missing: string) => within(longest).min(1, missing);
 const code = z.string().transform(cleanCode);
 
 export const FIELDS = {
-  email: oneLine
-    .transform((text) => text.normalize('NFKC').toLowerCase())
+  email: plainLine
+    .transform((text) => text.toLowerCase())
     .pipe(z.email('Enter an e-mail address, with its @.')),
   password: z.string().min(1, 'Enter your password.'),
   newPassword: z.string().min(8, 'Use at least 8 characters.'),
@@ -25,15 +27,8 @@ export const FIELDS = {
   businessName: oneLine.pipe(required(LIMITS.name, 'Enter the name of your business.')),
   deviceName: oneLine.pipe(required(LIMITS.name, 'Name this device, such as "Front till".')),
   reward: oneLine.pipe(required(LIMITS.reward, 'Say what a full card earns.')),
-  absenceDays: oneLine
-    .transform((text) =>
-      Number(
-        text
-          .normalize('NFKC')
-          .replace(/ ?days?$/i, '')
-          .replace(',', '.'),
-      ),
-    )
+  absenceDays: plainLine
+    .transform((text) => Number(text.replace(/ ?days?$/i, '').replace(',', '.')))
     .pipe(z.int('Enter a whole number of days from 7 to 180.').min(7).max(180)),
   customerName: oneLine.pipe(within(LIMITS.customerName)),
   message: z.string().transform(tidy).pipe(required(LIMITS.message, 'Write a message.')),
