@@ -19,7 +19,7 @@ const refuseInJson = (c: Context, { status, reason, message }: Refusal): Respons
   c.json({ reason, message: message || undefined }, status);
 
 /** A function's router, with the CORS, size limit and error answers that they all share. */
-export function door(name: string, { maxBodyKb = 256, refuse = refuseInJson } = {}) {
+export function createRouter(name: string, { maxBodyKb = 256, refuse = refuseInJson } = {}) {
   return new Hono()
     .basePath(`/${name}`)
     .use(cors({ origin: '*', maxAge: 7200 }))

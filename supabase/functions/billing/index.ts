@@ -1,7 +1,7 @@
 /** What the app sends is only a key for asking the store. The store's answer is what gets written. */
 import { z } from 'zod';
 import { callAsService, callAsUser } from '../_shared/database.ts';
-import { door, readJson, Refusal } from '../_shared/http.ts';
+import { createRouter, readJson, Refusal } from '../_shared/http.ts';
 import { planOf } from '../_shared/rules/plans.ts';
 import { ownCallsOnly } from '../_shared/worker.ts';
 import { askAppStore } from './app-store.ts';
@@ -58,7 +58,7 @@ async function recheck(due: Claim) {
   await record(due, isFor(due, answer) ? answer : { ...answer, status: 'expired' });
 }
 
-const app = door('billing')
+const app = createRouter('billing')
   .post('/', async (c) => {
     const mine = {
       ...(await readJson(c, claim)),

@@ -3,7 +3,7 @@ import { getCookie, setCookie } from 'hono/cookie';
 import { isbot } from 'isbot';
 import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
-import { door, Refusal, validate } from '../_shared/http.ts';
+import { createRouter, Refusal, validate } from '../_shared/http.ts';
 import type { Design } from '../_shared/rules/pass-face.ts';
 import { customUrl, projectUrl, publicUrl, wallets } from '../_shared/settings.ts';
 import { googleWallet } from '../_shared/wallet/google-pass.ts';
@@ -53,7 +53,7 @@ async function giveCard(c: Context, design: Design, wallet: Wallet, visitor: str
   return c.redirect(`${pathOf(c)}/${serial}/${secret}`, 303);
 }
 
-const app = door('enrol', {
+const app = createRouter('enrol', {
   refuse: (c, { status, message }) =>
     servesHtml(c) ? c.html(explanationPage(message), status) : c.text(message, status),
 })

@@ -1,5 +1,5 @@
 import { callAsService } from '../_shared/database.ts';
-import { door, readJson } from '../_shared/http.ts';
+import { createRouter, readJson } from '../_shared/http.ts';
 import { pictureBucket } from '../_shared/pictures.ts';
 import { ownCallsOnly, wakeWorker, workerRun } from '../_shared/worker.ts';
 import { runWorker } from './run.ts';
@@ -10,7 +10,7 @@ async function removePicturesOfClosedShops() {
   if (paths.length) await pictureBucket().remove(paths);
 }
 
-const app = door('pass-worker').post('/', ownCallsOnly, async (c) => {
+const app = createRouter('pass-worker').post('/', ownCallsOnly, async (c) => {
   const run = await readJson(c, workerRun);
   const scheduled = !run.only && !run.began;
   if (scheduled) run.began = new Date(await callAsService<string>('server_time')).toISOString();

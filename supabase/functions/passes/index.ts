@@ -2,7 +2,7 @@
 import type { Context } from 'hono';
 import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
-import { door, readJson, Refusal, validate } from '../_shared/http.ts';
+import { createRouter, readJson, Refusal, validate } from '../_shared/http.ts';
 import { wallets } from '../_shared/settings.ts';
 import { openPass, passKey, sendApplePass } from '../_shared/wallet/serve.ts';
 
@@ -24,7 +24,7 @@ function credentials(c: Context) {
   ] as const;
 }
 
-const app = door('passes')
+const app = createRouter('passes')
   .post(`${REGISTRATIONS}/:serial`, async (c) => {
     const key = passKey(...credentials(c));
     const { pushToken } = await readJson(c, z.object({ pushToken: z.string().regex(/^[\w-]{1,200}$/) }));

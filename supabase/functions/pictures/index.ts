@@ -4,7 +4,7 @@ import { sha256 } from 'hono/utils/crypto';
 import { imageDimensionsFromData } from 'image-dimensions';
 import { z } from 'zod';
 import { callAsUser } from '../_shared/database.ts';
-import { door, Refusal, validate } from '../_shared/http.ts';
+import { createRouter, Refusal, validate } from '../_shared/http.ts';
 import { storePicture } from '../_shared/pictures.ts';
 import { PICTURE_MAX_KB, PICTURE_SIZES } from '../_shared/rules/pictures.ts';
 
@@ -25,7 +25,7 @@ function requirePng(bytes: Uint8Array, largest: number) {
   }
 }
 
-const app = door('pictures', { maxBodyKb: PICTURE_MAX_KB }).post('/:kind', async (c) => {
+const app = createRouter('pictures', { maxBodyKb: PICTURE_MAX_KB }).post('/:kind', async (c) => {
   const kind = validate(z.enum(['logo', 'stamp']), c.req.param('kind'));
   const png = new Uint8Array(await c.req.arrayBuffer());
   const business = await callAsUser<string>(c, 'owned_business');

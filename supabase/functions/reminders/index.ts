@@ -1,11 +1,11 @@
 import { callAsService } from '../_shared/database.ts';
-import { door } from '../_shared/http.ts';
+import { createRouter } from '../_shared/http.ts';
 import { ownCallsOnly, wakeWorker } from '../_shared/worker.ts';
 
 /** Keeps inside a hosted request's CPU time. What is left goes with the next hour's run. */
 const MOST_CALLS = 1000;
 
-const app = door('reminders').post('/', ownCallsOnly, async (c) => {
+const app = createRouter('reminders').post('/', ownCallsOnly, async (c) => {
   let shop: string | null | undefined;
   for (let calls = 0; shop !== null && calls < MOST_CALLS; calls++) {
     shop = await callAsService<string | null>('queue_reminders', { from_shop: shop });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cleanCode, isCardCode, isSerial } from '../_shared/rules/codes.ts';
 import { callAsUser } from '../_shared/database.ts';
-import { door, readJson } from '../_shared/http.ts';
+import { createRouter, readJson } from '../_shared/http.ts';
 import { clientId, scanAction, scanRequest } from '../_shared/rules/scan-request.ts';
 import { wakeWorkerForStamps } from '../_shared/worker.ts';
 
@@ -15,7 +15,7 @@ function forDatabase(item: unknown) {
   return { ...action, serial: cleanCode(action.serial) };
 }
 
-const app = door('scan').post('/', async (c) => {
+const app = createRouter('scan').post('/', async (c) => {
   const request = await readJson(c, scanRequest);
   const lookUp = cleanCode(request.look_up ?? '');
   const reply = await callAsUser<{ results: { status: number }[] }>(c, 'scan', {
