@@ -1,4 +1,4 @@
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Field, Notice } from '@/components/ui';
 import { type CodeSent, useCodeForm } from '@/hooks/data/useSignIn';
@@ -9,7 +9,7 @@ export function EnterCode({ sent, onBack }: { sent: CodeSent; onBack(): void }) 
   const resetting = sent.purpose === 'recovery';
   const hint = `No e-mail? Look in spam${sent.purpose === 'signup' ? ', or sign in if you already have an account' : ''}.`;
   return (
-    <Doorway title="Check your e-mail" text={`We sent a code to ${sent.email}.`}>
+    <BrandedPage title="Check your e-mail" text={`We sent a code to ${sent.email}.`}>
       <Field
         label="Code"
         keyboardType="number-pad"
@@ -25,6 +25,6 @@ export function EnterCode({ sent, onBack }: { sent: CodeSent; onBack(): void }) 
       <Button kind="secondary" label="Send a new code" busy={form.resend.busy} onPress={form.resend.run} />
       <Button kind="quiet" label="Use another e-mail" onPress={onBack} />
       <SupportButton topic="sign_in" />
-    </Doorway>
+    </BrandedPage>
   );
 }

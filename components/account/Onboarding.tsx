@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Choices, Field, Labelled, Notice, Section, Stepper } from '@/components/ui';
 import { accountActions, useAccount } from '@/contexts/AccountContext';
@@ -23,7 +23,7 @@ export function Onboarding() {
   const form = starting ? start : join;
 
   return (
-    <Doorway
+    <BrandedPage
       title={starting ? 'Set up your shop' : 'Join your team'}
       text={
         starting
@@ -63,6 +63,6 @@ export function Onboarding() {
       <Section title="Account">
         <AccountRows />
       </Section>
-    </Doorway>
+    </BrandedPage>
   );
 }

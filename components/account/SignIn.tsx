@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Field, layout, Meta, Notice } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -46,7 +46,7 @@ export function SignIn() {
 
   if (sent) return <EnterCode sent={sent} onBack={() => setSent(undefined)} />;
   return (
-    <Doorway title={title} text={text}>
+    <BrandedPage title={title} text={text}>
       {account.phase === 'signedOut' && (
         <>
           <Notice kind="warning" text={account.notice} />
@@ -85,6 +85,6 @@ export function SignIn() {
       )}
       <Meta center>Have an account with our companion service? Sign in with the same e-mail.</Meta>
       <SupportButton topic="sign_in" />
-    </Doorway>
+    </BrandedPage>
   );
 }

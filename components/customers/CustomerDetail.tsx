@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
-import { DeepFrame } from '@/components/layout/Frame';
+import { BackFrame } from '@/components/layout/Frame';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { Page } from '@/components/layout/Page';
 import { PagedList } from '@/components/layout/PagedList';
@@ -81,7 +81,7 @@ export function CustomerDetail({ id }: { id: string }) {
     );
   }
   return (
-    <DeepFrame width={WIDTH.form}>
+    <BackFrame width={WIDTH.form}>
       <PagedList
         pages={history}
         width={WIDTH.form}
@@ -109,6 +109,6 @@ export function CustomerDetail({ id }: { id: string }) {
         row={(event) => <Row {...describe(event)} detail={`${event.by} · ${dayAndTime(event.at)}`} />}
         empty={<Empty icon="time-outline" title="Nothing yet" text="Stamps, rewards and offers show here." />}
       />
-    </DeepFrame>
+    </BackFrame>
   );
 }

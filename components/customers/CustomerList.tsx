@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { CustomerRow } from '@/components/card/CustomerRow';
-import { DeepFrame, TabFrame } from '@/components/layout/Frame';
+import { BackFrame, TabFrame } from '@/components/layout/Frame';
 import { PagedList } from '@/components/layout/PagedList';
 import { Button, Empty, Field, Heading, layout } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
@@ -65,7 +65,7 @@ export function CustomersTab() {
 
 export function ChooseCustomer() {
   return (
-    <DeepFrame width={WIDTH.page}>
+    <BackFrame width={WIDTH.page}>
       <CustomerList
         title={
           <Heading level={1} variant="title">
@@ -74,6 +74,6 @@ export function ChooseCustomer() {
         }
         onPick={(card) => router.replace({ pathname: '/compose', params: { card } })}
       />
-    </DeepFrame>
+    </BackFrame>
   );
 }

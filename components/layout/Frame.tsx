@@ -8,8 +8,8 @@ import { usePalette } from '@/hooks/theme/usePalette';
 import { SIDE_SPACE, RADIUS, TOUCH, WIDTH } from '@/theme/metrics';
 import { WASH_STOPS } from '@/theme/palette';
 
-/** The washed ground of every screen, clear of the status bar and of notches at the sides. */
-export function Ground({ children }: PropsWithChildren) {
+/** The washed background of every screen, clear of the status bar and of notches at the sides. */
+export function PageBackground({ children }: PropsWithChildren) {
   const { page, wash } = usePalette();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -30,7 +30,7 @@ export function TabFrame({
   children,
 }: PropsWithChildren<{ title: string; actions?: ReactNode; width?: number }>) {
   return (
-    <Ground>
+    <PageBackground>
       <View style={[layout.column, styles.bar, { maxWidth: width }]}>
         <Heading level={1} variant="bar" numberOfLines={1} style={layout.fill}>
           {title}
@@ -38,20 +38,21 @@ export function TabFrame({
         {actions}
       </View>
       {children}
-    </Ground>
+    </PageBackground>
   );
 }
 
 /** A page opened by link has nothing behind it. */
 export const stepBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function DeepFrame({
+/** The frame of a page that has a Back button. */
+export function BackFrame({
   width,
   onBack = stepBack,
   children,
 }: PropsWithChildren<{ width: number; onBack?(): void }>) {
   return (
-    <Ground>
+    <PageBackground>
       <View style={[layout.column, { maxWidth: width }]}>
         <Touch aria-label="Back" onPress={onBack} style={[layout.row, styles.back]}>
           <Icon name="arrow-back" size={22} />
@@ -59,7 +60,7 @@ export function DeepFrame({
         </Touch>
       </View>
       {children}
-    </Ground>
+    </PageBackground>
   );
 }
 

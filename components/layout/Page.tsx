@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, layout } from '@/components/ui';
 import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
-import { DeepFrame } from './Frame';
+import { BackFrame } from './Frame';
 
 /** A centred column that ends clear of the home bar. */
 export function useColumn(maxWidth: number): ViewStyle {
@@ -33,13 +33,13 @@ export function Scroller({
 /** A screen above the tabs. */
 export function Page({ title, onBack, children }: PropsWithChildren<{ title: string; onBack?(): void }>) {
   return (
-    <DeepFrame width={WIDTH.form} onBack={onBack}>
+    <BackFrame width={WIDTH.form} onBack={onBack}>
       <Scroller width={WIDTH.form}>
         <Heading level={1} variant="title">
           {title}
         </Heading>
         {children}
       </Scroller>
-    </DeepFrame>
+    </BackFrame>
   );
 }

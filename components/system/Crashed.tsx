@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { HelpDesk } from '@/components/support/HelpDesk';
 import { Button } from '@/components/ui';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
@@ -18,7 +18,7 @@ export function Crashed({ retry }: { retry(): unknown }) {
 
   if (askingForHelp) return <HelpDesk topic="crash" onBack={() => setAskingForHelp(false)} />;
   return (
-    <Doorway
+    <BrandedPage
       title="Something went wrong"
       text="Every stamp you have given is safe, on this device or on the server."
     >
@@ -29,6 +29,6 @@ export function Crashed({ retry }: { retry(): unknown }) {
         label="Contact support"
         onPress={() => setAskingForHelp(true)}
       />
-    </Doorway>
+    </BrandedPage>
   );
 }

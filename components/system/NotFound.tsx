@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { Button } from '@/components/ui';
 
 export function NotFound() {
   return (
-    <Doorway title="No such page" text="This link does not lead anywhere in Stampfinch.">
+    <BrandedPage title="No such page" text="This link does not lead anywhere in Stampfinch.">
       <Button label="Go to the start" onPress={() => router.replace('/')} />
-    </Doorway>
+    </BrandedPage>
   );
 }

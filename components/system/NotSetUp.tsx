@@ -1,9 +1,9 @@
-import { Doorway } from '@/components/layout/Doorway';
+import { BrandedPage } from '@/components/layout/BrandedPage';
 import { Group, Row } from '@/components/ui';
 
 export function NotSetUp() {
   return (
-    <Doorway
+    <BrandedPage
       title="This build has no server"
       text="Set these two in .env or in the build's environment, then build again."
     >
@@ -14,6 +14,6 @@ export function NotSetUp() {
         />
         <Row label="EXPO_PUBLIC_SUPABASE_ANON_KEY" detail="Its publishable (anon) key" />
       </Group>
-    </Doorway>
+    </BrandedPage>
   );
 }

@@ -4,13 +4,13 @@ import { SvgXml } from 'react-native-svg';
 import { Heading, layout, Text } from '@/components/ui';
 import { MARK } from '@/theme/mark';
 import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
-import { Ground } from './Frame';
+import { PageBackground } from './Frame';
 import { Scroller } from './Page';
 
 /** A screen seen outside a shop, under our own name. */
-export function Doorway({ title, text, children }: PropsWithChildren<{ title: string; text: string }>) {
+export function BrandedPage({ title, text, children }: PropsWithChildren<{ title: string; text: string }>) {
   return (
-    <Ground>
+    <PageBackground>
       <Scroller width={WIDTH.form} style={{ paddingHorizontal: SIDE_SPACE.signIn, paddingTop: 32 }}>
         <View style={layout.row}>
           <SvgXml aria-hidden width={52} height={52} xml={`<svg viewBox="0 0 100 100">${MARK}</svg>`} />
@@ -24,6 +24,6 @@ export function Doorway({ title, text, children }: PropsWithChildren<{ title: st
         </View>
         {children}
       </Scroller>
-    </Ground>
+    </PageBackground>
   );
 }
