@@ -1,1 +1,1 @@
-export { ScanDesk as default } from '@/components/till/ScanDesk';
+export { ScanTab as default } from '@/components/till/ScanTab';

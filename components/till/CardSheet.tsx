@@ -4,7 +4,7 @@ import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
 import { Button, layout, Notice, Sheet, Stepper } from '@/components/ui';
 import { useNow } from '@/hooks/platform/useNow';
-import type { Counter } from '@/hooks/till/useCounter';
+import type { ScanFlow } from '@/hooks/till/useScanFlow';
 import { useTill } from '@/hooks/till/useTill';
 import { counted, customerName, lastVisit, timeAgo } from '@/lib/text/format';
 import { canRedeem, inCooldown, isNew } from '@/lib/till/predict';
@@ -12,13 +12,13 @@ import { type Card, MAX_STAMPS_AT_ONCE } from '@/lib/till/protocol';
 
 const thumbSized = { minHeight: 56 };
 
-function Actions({ card, counter }: { card: Card; counter: Counter }) {
+function Actions({ card, flow }: { card: Card; flow: ScanFlow }) {
   const till = useTill();
   const [count, setCount] = useState(1);
   const [confirming, setConfirming] = useState(false);
   useNow(1000);
   const stamps = `+${counted(count, 'stamp')}`;
-  const justStamped = counter.visit?.open && (confirming || inCooldown(card, till.now()));
+  const justStamped = flow.visit?.open && (confirming || inCooldown(card, till.now()));
 
   return (
     <>
@@ -34,13 +34,8 @@ function Actions({ card, counter }: { card: Card; counter: Counter }) {
       {confirming ? (
         // "No" takes the stamp button's place, so a double tap cannot answer yes.
         <>
-          <Button
-            key="yes"
-            label={`Yes, ${stamps}`}
-            style={thumbSized}
-            onPress={() => counter.stamp(count)}
-          />
-          <Button key="no" kind="secondary" label="No, leave it" style={thumbSized} onPress={counter.close} />
+          <Button key="yes" label={`Yes, ${stamps}`} style={thumbSized} onPress={() => flow.stamp(count)} />
+          <Button key="no" kind="secondary" label="No, leave it" style={thumbSized} onPress={flow.close} />
         </>
       ) : (
         <>
@@ -49,16 +44,16 @@ function Actions({ card, counter }: { card: Card; counter: Counter }) {
             icon="gift-outline"
             label="Redeem reward"
             disabled={!canRedeem(card)}
-            busy={counter.busy}
+            busy={flow.busy}
             style={thumbSized}
-            onPress={counter.redeem}
+            onPress={flow.redeem}
           />
           <View style={layout.row}>
             <Stepper unit="stamps" value={count} min={1} max={MAX_STAMPS_AT_ONCE} onChange={setCount} />
             <Button
               label={stamps}
               style={[layout.fill, thumbSized]}
-              onPress={() => (justStamped && till.canStamp() ? setConfirming(true) : counter.stamp(count))}
+              onPress={() => (justStamped && till.canStamp() ? setConfirming(true) : flow.stamp(count))}
             />
           </View>
         </>
@@ -67,9 +62,9 @@ function Actions({ card, counter }: { card: Card; counter: Counter }) {
   );
 }
 
-export function CardSheet({ counter }: { counter: Counter }) {
+export function CardSheet({ flow }: { flow: ScanFlow }) {
   const till = useTill();
-  const { visit } = counter;
+  const { visit } = flow;
   if (!visit) return null;
 
   const card = till.card(visit.serial);
@@ -79,8 +74,8 @@ export function CardSheet({ counter }: { counter: Counter }) {
       open={visit.open}
       title={customerName(card)}
       subtitle={card.display_name ? `${cardCode(card.serial)} · ${history}` : history}
-      onClose={counter.close}
-      footer={<Actions key={visit.id} card={card} counter={counter} />}
+      onClose={flow.close}
+      footer={<Actions key={visit.id} card={card} flow={flow} />}
     >
       <CardState card={card} shop={till.status.shop} />
     </Sheet>

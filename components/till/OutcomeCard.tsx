@@ -3,7 +3,7 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, layout, Meta, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
-import type { Counter } from '@/hooks/till/useCounter';
+import type { ScanFlow } from '@/hooks/till/useScanFlow';
 import { useTill } from '@/hooks/till/useTill';
 import type { Outcome } from '@/lib/till/outcome';
 import { canRedeem } from '@/lib/till/predict';
@@ -16,14 +16,14 @@ const LOOKS = {
 } as const;
 
 /** Drops over the live camera and leaves by itself. Activity offers the same Undo for longer. */
-export function OutcomeCard({ outcome, counter }: { outcome: Outcome; counter: Counter }) {
+export function OutcomeCard({ outcome, flow }: { outcome: Outcome; flow: ScanFlow }) {
   const till = useTill();
   const palette = usePalette();
   const { kind, title, detail, action } = outcome;
   const { icon, tone, stays } = LOOKS[kind];
   const translateY = useTween(1).interpolate({ inputRange: [0, 1], outputRange: [-16, 0] });
   const scaleX = useTween(1, stays, Easing.linear).interpolate({ inputRange: [0, 1], outputRange: [1, 0] });
-  const { dismissOutcome } = counter;
+  const { dismissOutcome } = flow;
 
   useEffect(() => {
     const timer = setTimeout(dismissOutcome, stays);
@@ -40,16 +40,11 @@ export function OutcomeCard({ outcome, counter }: { outcome: Outcome; counter: C
             <Meta>{detail}</Meta>
           </View>
           {action && till.canUndo(action) && (
-            <Button kind="quiet" label="Undo" onPress={() => counter.undo(action)} />
+            <Button kind="quiet" label="Undo" onPress={() => flow.undo(action)} />
           )}
         </View>
         {kind === 'reward' && action?.kind === 'stamp' && canRedeem(till.card(action.serial)) && (
-          <Button
-            small
-            label="Redeem now"
-            busy={counter.busy}
-            onPress={() => counter.redeem(action.serial)}
-          />
+          <Button small label="Redeem now" busy={flow.busy} onPress={() => flow.redeem(action.serial)} />
         )}
         <Animated.View style={[styles.timer, { backgroundColor: palette[tone], transform: [{ scaleX }] }]} />
       </Card>

@@ -6,7 +6,7 @@ import { openSupport } from '@/components/support/SupportButton';
 import { Button, IconButton, layout, Notice } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
 import { useInView } from '@/hooks/platform/useInView';
-import { useCounter } from '@/hooks/till/useCounter';
+import { useScanFlow } from '@/hooks/till/useScanFlow';
 import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { CardFinder } from './CardFinder';
 import { CardSheet } from './CardSheet';
@@ -14,11 +14,11 @@ import { OutcomeCard } from './OutcomeCard';
 import { QueueBanner } from './QueueBanner';
 import { Viewfinder } from './Viewfinder';
 
-export function ScanDesk() {
+export function ScanTab() {
   const { notice } = useMembership();
   const inView = useInView();
-  const counter = useCounter(inView);
-  const { visit, outcome } = counter;
+  const flow = useScanFlow(inView);
+  const { visit, outcome } = flow;
 
   return (
     <TabFrame
@@ -40,22 +40,22 @@ export function ScanDesk() {
       }
     >
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={[layout.column, styles.desk]}>
+        <View style={[layout.column, styles.content]}>
           <Notice kind="warning" text={notice}>
             <Button kind="secondary" small label="OK" onPress={accountActions.dismissNotice} />
           </Notice>
           <QueueBanner />
-          <CardFinder serving={Boolean(visit?.open)} onFound={counter.show}>
-            <Viewfinder inView={inView} onCode={counter.onCode} />
-            {outcome && <OutcomeCard key={outcome.id} outcome={outcome} counter={counter} />}
+          <CardFinder serving={Boolean(visit?.open)} onFound={flow.show}>
+            <Viewfinder inView={inView} onCode={flow.onCode} />
+            {outcome && <OutcomeCard key={outcome.id} outcome={outcome} flow={flow} />}
           </CardFinder>
         </View>
       </KeyboardAvoidingView>
-      <CardSheet counter={counter} />
+      <CardSheet flow={flow} />
     </TabFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, gap: 12, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 16 },
+  content: { flex: 1, gap: 12, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 16 },
 });

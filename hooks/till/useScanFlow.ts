@@ -21,7 +21,7 @@ export interface Visit {
 }
 
 /** The Scan screen's flow: a reading opens a card, a tap closes it, and an outcome says what happened. */
-export function useCounter(inView: boolean) {
+export function useScanFlow(inView: boolean) {
   const { till } = useMembership();
   const [visit, setVisit] = useState<Visit>();
   const [outcome, setOutcome] = useState<Outcome & { id: number }>();
@@ -128,4 +128,4 @@ export function useCounter(inView: boolean) {
     undo: (action: ScanAction) => void tap(() => till.undo(action)),
   };
 }
-export type Counter = ReturnType<typeof useCounter>;
+export type ScanFlow = ReturnType<typeof useScanFlow>;
