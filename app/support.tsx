@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { HelpDesk } from '@/components/support/HelpDesk';
+import { SupportPage } from '@/components/support/SupportPage';
 import { isTopic } from '@/lib/support/topics';
 
 export default function SupportRoute() {
   const { topic, action } = useLocalSearchParams<{ topic?: string; action?: string }>();
-  return <HelpDesk topic={isTopic(topic) ? topic : undefined} action={action} />;
+  return <SupportPage topic={isTopic(topic) ? topic : undefined} action={action} />;
 }

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { Button, Card, Disc, Field, Heading, Icon, layout, Meta, Notice } from '@/components/ui';
 import { useNow } from '@/hooks/platform/useNow';
 import { type HandOvers, support } from '@/hooks/support/useHandOver';
-import type { ChatOpener } from '@/hooks/support/useChatOpener';
+import type { SupportDraft } from '@/hooks/support/useSupportDraft';
 import { describeHours } from '@/lib/support/hours';
 import { ContinueOnPhone } from './ContinueOnPhone';
 import { LinkButton, OtherWays } from './OtherWays';
 
-type Props = PropsWithChildren<{ message: ChatOpener; handOver: HandOvers }>;
+type Props = PropsWithChildren<{ message: SupportDraft; handOver: HandOvers }>;
 
 export function ContactCard({ message, handOver, children }: Props) {
   const { chat, result } = handOver;

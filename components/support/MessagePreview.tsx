@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button, Card, Choices, Labelled, Text, Toggle } from '@/components/ui';
-import type { ChatOpener } from '@/hooks/support/useChatOpener';
+import type { SupportDraft } from '@/hooks/support/useSupportDraft';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { TOPICS } from '@/lib/support/topics';
 import { RADIUS } from '@/theme/metrics';
 
-export function MessagePreview({ message: { draft, edit }, text }: { message: ChatOpener; text: string }) {
+export function MessagePreview({ message: { draft, edit }, text }: { message: SupportDraft; text: string }) {
   const { page } = usePalette();
   const [choosing, setChoosing] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Button } from '@/components/ui';
-import type { SupportEntry } from '@/hooks/support/useChatOpener';
+import type { SupportEntry } from '@/hooks/support/useSupportDraft';
 
 export const openSupport = (entry: SupportEntry = {}) =>
   router.navigate({ pathname: '/support', params: { ...entry } });

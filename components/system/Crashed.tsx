@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { BrandedPage } from '@/components/layout/BrandedPage';
-import { HelpDesk } from '@/components/support/HelpDesk';
+import { SupportPage } from '@/components/support/SupportPage';
 import { Button } from '@/components/ui';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
 import { noteError } from '@/lib/support/error-log';
@@ -16,7 +16,7 @@ export function Crashed({ retry }: { retry(): unknown }) {
     SplashScreen.hide();
   }, []);
 
-  if (askingForHelp) return <HelpDesk topic="crash" onBack={() => setAskingForHelp(false)} />;
+  if (askingForHelp) return <SupportPage topic="crash" onBack={() => setAskingForHelp(false)} />;
   return (
     <BrandedPage
       title="Something went wrong"

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { explain, Fault } from '@/lib/fault';
 import { platform } from '@/lib/platform/device';
-import { copyText, shareText } from '@/lib/platform/hand-out';
+import { copyText, shareText } from '@/lib/platform/copy-and-share';
 import { openLink } from '@/lib/platform/open-link';
 import { settings } from '@/lib/platform/settings';
 import { emailLink, type Link, supportLink } from '@/lib/support/link';
 import { messageOf, planHandOver, subjectOf } from '@/lib/support/message';
 import { readSupportSettings } from '@/lib/support/settings';
 import { useTask } from '../platform/useTask';
-import type { ChatOpener } from './useChatOpener';
+import type { SupportDraft } from './useSupportDraft';
 
 export const support = readSupportSettings(settings.support);
 
 /** Hands the message to another app. An opened link proves nothing was sent, so nothing here says "sent". */
-export function useHandOver({ draft, details }: ChatOpener) {
+export function useHandOver({ draft, details }: SupportDraft) {
   const [result, setResult] = useState<{ kind: 'opened' | 'copied' | 'failed'; text: string }>();
   const { chat, email } = support;
 

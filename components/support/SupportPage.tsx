@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { Page } from '@/components/layout/Page';
 import { Card, layout, Loading, Section, Text } from '@/components/ui';
 import { useHandOver } from '@/hooks/support/useHandOver';
-import { type SupportEntry, type ChatOpener, useChatOpener } from '@/hooks/support/useChatOpener';
+import { type SupportEntry, type SupportDraft, useSupportDraft } from '@/hooks/support/useSupportDraft';
 import { ANSWERS, TOPICS } from '@/lib/support/topics';
 import { ContactCard } from './ContactCard';
 import { DeviceCheck } from './DeviceCheck';
 import { MessagePreview } from './MessagePreview';
 
-function Sections({ message, canNavigate }: { message: ChatOpener; canNavigate: boolean }) {
+function Sections({ message, canNavigate }: { message: SupportDraft; canNavigate: boolean }) {
   const handOver = useHandOver(message);
   const { topic } = message.draft;
   return (
@@ -32,8 +32,8 @@ function Sections({ message, canNavigate }: { message: ChatOpener; canNavigate: 
 }
 
 /** With `onBack` it stands outside the navigator, as on the crash screen. */
-export function HelpDesk({ onBack, ...entry }: SupportEntry & { onBack?(): void }) {
-  const message = useChatOpener(entry);
+export function SupportPage({ onBack, ...entry }: SupportEntry & { onBack?(): void }) {
+  const message = useSupportDraft(entry);
   return (
     <Page title="Support" onBack={onBack}>
       {message ? <Sections message={message} canNavigate={!onBack} /> : <Loading />}

@@ -18,7 +18,7 @@ export interface SupportEntry {
 
 const blank = () => ({ words: '', reference: `SF-${randomCode(6)}` });
 
-export function useChatOpener({ topic, action }: SupportEntry) {
+export function useSupportDraft({ topic, action }: SupportEntry) {
   const account = useAccount();
   const till = useTillIfAny();
   const start = useCallback(
@@ -48,4 +48,4 @@ export function useChatOpener({ topic, action }: SupportEntry) {
     startAgain: () => setDraft({ ...draft, ...blank() }),
   };
 }
-export type ChatOpener = NonNullable<ReturnType<typeof useChatOpener>>;
+export type SupportDraft = NonNullable<ReturnType<typeof useSupportDraft>>;
