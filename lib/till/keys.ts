@@ -5,4 +5,4 @@ export const CACHE = 'cache.v1.';
 /** With no member, the prefix of every outbox on the device. */
 export const outboxPrefix = (memberId?: string) => (memberId ? `${OUTBOX}${memberId}.` : OUTBOX);
 export const rosterPrefix = (memberId: string) => `${CACHE}${memberId}.roster.`;
-export const deskKey = (memberId: string) => `${CACHE}${memberId}.desk`;
+export const lastSyncKey = (memberId: string) => `${CACHE}${memberId}.desk`;

@@ -3,9 +3,9 @@ import type { Shop } from '../shop/membership';
 import { statusAt } from '../shop/subscription';
 import { createSignal } from '../signal';
 import { createQueue, type DeviceStorage, parseStored } from '../storage';
-import { type Desk, deskAfter, deskSchema } from './desk';
+import { type LastSync, lastSyncAfter, lastSyncSchema } from './last-sync';
 import { Disk } from './disk';
-import { deskKey, outboxPrefix, rosterPrefix } from './keys';
+import { lastSyncKey, outboxPrefix, rosterPrefix } from './keys';
 import { type Entry, isRefused, Outbox, OUTBOX_LIMIT, type RefusedEntry } from './outbox';
 import { canRedeem, newCard, predict, UNDO_WINDOW_MS } from './predict';
 import { type Card, MAX_BATCH, type ScanAction, scanReply, type ScanRequest } from './protocol';
@@ -25,7 +25,7 @@ export interface TillParts {
   newId(): string;
 }
 
-export interface TillStatus extends Desk {
+export interface TillStatus extends LastSync {
   /** Whether the last request got an answer. Undefined until the first has ended. */
   online?: boolean;
   pending: number;
@@ -49,7 +49,7 @@ export class Till {
   readonly refusedByServer = createSignal<RefusedEntry>();
   status: TillStatus;
 
-  private desk: Desk;
+  private lastSync: LastSync;
   private readonly disk: Disk;
   private readonly outbox: Outbox;
   private readonly roster: Roster;
@@ -58,8 +58,8 @@ export class Till {
   private lookUp?: { code: string; asked: Promise<boolean>; answered?: boolean };
 
   private constructor(private readonly parts: TillParts) {
-    this.desk = { shop: parts.shop, clockGap: 0, recent: [] };
-    this.status = { ...this.desk, pending: 0, sent: 0, needAttention: 0 };
+    this.lastSync = { shop: parts.shop, clockGap: 0, recent: [] };
+    this.status = { ...this.lastSync, pending: 0, sent: 0, needAttention: 0 };
     this.disk = new Disk(parts.storage, rosterPrefix(parts.memberId));
     this.outbox = new Outbox(this.disk, outboxPrefix(parts.memberId));
     this.roster = new Roster(this.disk, rosterPrefix(parts.memberId));
@@ -70,7 +70,7 @@ export class Till {
     const till = new Till(parts);
     await till.outbox.load();
     // The server can send these again, so a failure to read them must not close the till.
-    await Promise.allSettled([till.roster.load(), till.loadDesk()]);
+    await Promise.allSettled([till.roster.load(), till.loadLastSync()]);
     till.publish();
     return till;
   }
@@ -82,13 +82,13 @@ export class Till {
 
   /** The server's time, as well as this device knows it. */
   now() {
-    return this.parts.clock.now() + this.desk.clockGap;
+    return this.parts.clock.now() + this.lastSync.clockGap;
   }
 
   /** The last state from the server with the outbox applied on top. */
   card(serial: string): Card {
     const known = this.roster.find(serial) ?? newCard(serial);
-    const { shop, clockGap } = this.desk;
+    const { shop, clockGap } = this.lastSync;
     return this.outbox
       .after(serial, known.revision)
       .reduce((card, action) => predict(card, action, shop.stamp_goal, clockGap), known);
@@ -107,11 +107,11 @@ export class Till {
     const known = this.roster.find(serial);
     if (known) return known.deleted ? 'card_removed' : undefined;
     const disowned = this.lookUp?.code === serial && this.lookUp.answered;
-    return disowned || !serial.startsWith(this.desk.shop.serial_prefix) ? 'unknown_card' : undefined;
+    return disowned || !serial.startsWith(this.lastSync.shop.serial_prefix) ? 'unknown_card' : undefined;
   }
 
   canStamp() {
-    return statusAt(this.desk.shop.subscription, this.now()) !== 'expired';
+    return statusAt(this.lastSync.shop.subscription, this.now()) !== 'expired';
   }
 
   canUndo({ client_id, serial, at }: ScanAction) {
@@ -217,14 +217,14 @@ export class Till {
     const showAnswers = await this.outbox.storeAnswers(batch, reply.results);
     showAnswers();
     this.roster.take(reply);
-    this.desk = deskAfter(this.desk, actions, sentAt, reply);
+    this.lastSync = lastSyncAfter(this.lastSync, actions, sentAt, reply);
     if (lookUp) lookUp.answered = true;
     this.publish({ online: true, sent: this.outbox.pending.size ? this.status.sent + batch.length : 0 });
     for (const entry of batch.filter(isRefused)) this.refusedByServer.emit(entry);
 
     await this.roster.save();
     await this.outbox.prune();
-    await this.disk.write([[deskKey(this.parts.memberId), this.desk]]);
+    await this.disk.write([[lastSyncKey(this.parts.memberId), this.lastSync]]);
     return reply.more || this.outbox.pending.size > 0;
   }
 
@@ -240,15 +240,15 @@ export class Till {
     }
   }
 
-  private async loadDesk() {
-    const key = deskKey(this.parts.memberId);
-    this.desk = parseStored(deskSchema, (await this.disk.read(key)).get(key)) ?? this.desk;
+  private async loadLastSync() {
+    const key = lastSyncKey(this.parts.memberId);
+    this.lastSync = parseStored(lastSyncSchema, (await this.disk.read(key)).get(key)) ?? this.lastSync;
   }
 
   private publish(change?: Partial<TillStatus>) {
     const { pending, refused, damaged } = this.outbox;
     const counts = { pending: pending.size, needAttention: refused.size + damaged.size };
-    this.status = { ...this.status, ...this.desk, ...counts, ...change };
+    this.status = { ...this.status, ...this.lastSync, ...counts, ...change };
     this.changed.emit();
   }
 }
