@@ -29,13 +29,3 @@ export function parseStored<T>(schema: z.ZodType<T>, text: string | null | undef
     return undefined;
   }
 }
-
-/** Runs jobs one at a time, in the order they were handed in. */
-export function createQueue() {
-  let tail: Promise<unknown> = Promise.resolve();
-  return <T>(job: () => Promise<T>) => {
-    const result = tail.then(job);
-    tail = result.catch(() => {});
-    return result;
-  };
-}

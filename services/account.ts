@@ -7,7 +7,7 @@ import { storage } from '@/lib/platform/storage';
 import type { BusinessType } from '@/lib/shop/business-types';
 import { type Member, type Membership, membershipSchema } from '@/lib/shop/membership';
 import { createSignal } from '@/lib/signal';
-import { createQueue } from '@/lib/storage';
+import { createMutex } from '@/lib/mutex';
 import { forgetErrors, noteError } from '@/lib/support/error-log';
 import { counted } from '@/lib/text/format';
 import { Till } from '@/lib/till/till';
@@ -25,7 +25,7 @@ export type AccountPhase =
 
 let account: AccountPhase = { phase: 'starting' };
 const changed = createSignal();
-const inTurn = createQueue();
+const inTurn = createMutex();
 
 export const accountStore = { get: () => account, subscribe: changed.subscribe };
 

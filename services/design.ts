@@ -4,10 +4,10 @@ import type { PictureKind } from '@rules/pictures';
 import { newClientId } from '@/lib/platform/random';
 import { readPicture } from '@/lib/platform/pictures';
 import { isUnsent } from '@/lib/shop/links';
-import { createQueue } from '@/lib/storage';
+import { createMutex } from '@/lib/mutex';
 import { callFunction, callSql } from './api';
 
-const inTurn = createQueue();
+const inTurn = createMutex();
 const uploaded = new Map<string, string>();
 let editor: string | undefined;
 let edits = 0;

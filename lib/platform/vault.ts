@@ -1,10 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
-import { createQueue } from '../storage';
+import { createMutex } from '../mutex';
 
 // The secure store may refuse over 2 KB, and a character takes up to 4 bytes.
 const PIECE = /[^]{1,500}/gu;
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-const inTurn = createQueue();
+const inTurn = createMutex();
 
 const pieceKeys = async (key: string) => (await SecureStore.getItemAsync(key, options))?.split(' ') ?? [];
 const removeAll = (keys: string[]) =>

@@ -1,10 +1,11 @@
-import { createQueue, type DeviceStorage, keysUnder, readUnder, removeKeys } from '../storage';
+import { createMutex } from '../mutex';
+import { type DeviceStorage, keysUnder, readUnder, removeKeys } from '../storage';
 
 type Pairs = [key: string, value: unknown][];
 
 /** A till's storage. Writes land in the order they were asked for, and the roster gives way when it is full. */
 export class Disk {
-  private readonly inTurn = createQueue();
+  private readonly inTurn = createMutex();
   private full = false;
   private closed = false;
 

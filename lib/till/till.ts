@@ -2,7 +2,8 @@ import { codeOf, unreachable } from '../fault';
 import type { Shop } from '../shop/membership';
 import { statusAt } from '../shop/subscription';
 import { createSignal } from '../signal';
-import { createQueue, type DeviceStorage, parseStored } from '../storage';
+import { createMutex } from '../mutex';
+import { type DeviceStorage, parseStored } from '../storage';
 import { type LastSync, lastSyncAfter, lastSyncSchema } from './last-sync';
 import { Disk } from './disk';
 import { lastSyncKey, outboxPrefix, rosterPrefix } from './keys';
@@ -54,7 +55,7 @@ export class Till {
   private readonly outbox: Outbox;
   private readonly roster: Roster;
   private readonly loop: SyncLoop;
-  private readonly inTurn = createQueue();
+  private readonly inTurn = createMutex();
   private lookUp?: { code: string; asked: Promise<boolean>; answered?: boolean };
 
   private constructor(private readonly parts: TillParts) {
