@@ -9,9 +9,10 @@ import { localAppSettings } from './app-settings';
 import { startBackend } from './backend';
 import { DEMO_LOGINS, loadDemo } from './demo';
 import { FAKES_PORT_OFFSET } from './fakes/address';
+import { PORTS } from './ports';
 
-const STACK_PORT = 54321;
-const PHONE_PORT = 54341;
+const STACK_PORT = PORTS.demo;
+const PHONE_PORT = PORTS.phones;
 
 /** The stack may listen on 127.0.0.1 alone, which a phone cannot reach. */
 function openToPhones(offset: number) {

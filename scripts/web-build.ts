@@ -4,8 +4,9 @@ import which from 'which';
 import { localAppSettings } from '../dev/app-settings';
 import type { StackAddress } from '../dev/stack';
 import { run } from './run';
+import { PORTS } from '../dev/ports';
 
-const WEB_PORT = 54430;
+const WEB_PORT = PORTS.web;
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 
 const chromiumPath =

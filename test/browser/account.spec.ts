@@ -2,6 +2,7 @@ import { startStack } from '../../dev/stack';
 import { action, addCard, backend, eventsOf, newLogin, newStaff, scan, sql } from '../helpers/backend';
 import { codeSentTo } from '../helpers/mail';
 import { expect, test } from './fixtures';
+import { PORTS } from '../../dev/ports';
 
 test('a refusal or no network keeps the form, untidy input signs in, and the session survives a restart', async ({
   app,
@@ -47,7 +48,7 @@ test('with e-mail confirmation on, signing up asks for the code', async ({ app }
   test.slow();
   const { address, stop } = await startStack({
     name: 'confirming',
-    port: 54521,
+    port: PORTS.confirmEmail,
     reset: true,
     confirmEmail: true,
   });

@@ -7,6 +7,7 @@ import { memoryStorage } from '../helpers/memory-storage';
 import { verifiedPass } from '../helpers/phone';
 import { RELEASES, storedBy } from '../helpers/releases';
 import { virtualTime } from '../helpers/virtual-time';
+import { PORTS } from '../../dev/ports';
 
 async function restore({ pool }, tables) {
   const connection = await pool.connect();
@@ -34,7 +35,7 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
     const later = readdirSync('supabase/migrations').filter((file) => file > lastMigration);
     const prepare = (copy) => later.forEach((file) => rmSync(`${copy}/migrations/${file}`));
     const secrets = { ...backend.keys, WORKER_SECRET: '' };
-    stack = await startStack({ name: 'stored-data', port: 54721, reset: true, secrets, prepare });
+    stack = await startStack({ name: 'stored-data', port: PORTS.storedData, reset: true, secrets, prepare });
     local = connect(stack.address);
     owner = await local.signUp(newLogin());
     await restore(

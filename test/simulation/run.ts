@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { startTestBackend } from '../../scripts/test-backend';
+import { PORTS } from '../../dev/ports';
 
 const text = { type: 'string' };
 const { actions, seed, without } = z
@@ -13,7 +14,7 @@ const { actions, seed, without } = z
   .parse(parseArgs({ options: { actions: text, seed: text, without: text } }).values);
 
 async function main() {
-  const { stop } = await startTestBackend('simulation', 54621);
+  const { stop } = await startTestBackend('simulation', PORTS.simulation);
   // Loaded late, since the helpers connect as they load.
   const { simulate } = await import('./simulate');
   const result = await simulate({ actions, seed, sabotage: without }).finally(stop);
