@@ -1,9 +1,9 @@
-/** Writes types/database.ts from the test backend's schema. With --check, fails when the file differs. */
+/** Writes the database's types from the test backend's schema. With --check, fails when the file differs. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { generateTypescript, introspect, sortGeneratorMetadata } from '@supabase/postgrest-typegen';
 import pg from 'pg';
 
-const FILE = 'types/database.ts';
+const FILE = 'supabase/functions/_shared/database-types.ts';
 const { databaseUrl } = JSON.parse(readFileSync('.local/test/backend.json', 'utf8')) as {
   databaseUrl: string;
 };

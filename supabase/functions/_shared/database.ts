@@ -1,10 +1,14 @@
 import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-js';
 import type { Context } from 'hono';
+import type { z } from 'zod';
+import type { Database } from './database-types.ts';
 import { Refusal } from './http.ts';
 import { projectUrl } from './settings.ts';
 
+type Functions = Database['public']['Functions'];
+
 const connect = (keyName: string) =>
-  createClient(projectUrl, Deno.env.get(keyName) ?? '', {
+  createClient<Database>(projectUrl, Deno.env.get(keyName) ?? '', {
     auth: { persistSession: false, autoRefreshToken: false },
   });
 
@@ -24,7 +28,7 @@ const STATUSES: Record<string, Refusal['status']> = {
 
 const notSignedIn = () => new Refusal(401, 'not_signed_in', 'This call needs a signed-in user.');
 
-function unwrap<T>({ data, error, status }: PostgrestSingleResponse<T>): T {
+function unwrap({ data, error, status }: PostgrestSingleResponse<unknown>) {
   if (!error) return data;
   if (status === 401) throw notSignedIn();
   if (error.message === 'revoked') throw new Refusal(403, 'revoked', '');
@@ -37,12 +41,23 @@ function unwrap<T>({ data, error, status }: PostgrestSingleResponse<T>): T {
 }
 
 /** Calls an SQL function with the caller's own token, which the database checks. */
-export async function callAsUser<T>(c: Context, name: string, args: object = {}): Promise<T> {
+export async function callAsUser<Name extends keyof Functions, T>(
+  c: Context,
+  name: Name,
+  reply: z.ZodType<T>,
+  args?: Functions[Name]['Args'],
+) {
   const authorization = c.req.header('Authorization');
   if (!authorization) throw notSignedIn();
-  return unwrap<T>(await publicClient.rpc(name, args).setHeader('Authorization', authorization));
+  return reply.parse(
+    unwrap(await publicClient.rpc(name as keyof Functions, args).setHeader('Authorization', authorization)),
+  );
 }
 
-export async function callAsService<T>(name: string, args: object = {}): Promise<T> {
-  return unwrap<T>(await serviceClient.rpc(name, args));
+export async function callAsService<Name extends keyof Functions, T>(
+  name: Name,
+  reply: z.ZodType<T>,
+  args?: Functions[Name]['Args'],
+) {
+  return reply.parse(unwrap(await serviceClient.rpc(name as keyof Functions, args)));
 }

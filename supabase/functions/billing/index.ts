@@ -11,7 +11,8 @@ import type { StoreAnswer } from './purchase.ts';
 const BATCHES_PER_RUN = 15;
 
 const claim = z.object({ store: z.enum(['apple', 'google']), key: z.string().regex(/^\w[\w.-]{0,999}$/) });
-type Claim = z.infer<typeof claim> & { business_id: string };
+const shopClaim = claim.extend({ business_id: z.string() });
+type Claim = z.infer<typeof shopClaim>;
 
 const isFor = ({ business_id }: Claim, answer: StoreAnswer) => answer.account?.toLowerCase() === business_id;
 
@@ -39,10 +40,10 @@ async function record({ business_id, store }: Claim, answer: StoreAnswer) {
     key,
     status,
     plan: planOf(productId),
-    period_ends_at: periodEnd,
-    grace_ends_at: graceEnd,
+    period_ends_at: periodEnd.toISOString(),
+    grace_ends_at: graceEnd.toISOString(),
   };
-  const subscription = await callAsService<object>('record_purchase', {
+  const subscription = await callAsService('record_purchase', z.looseObject({}), {
     business: business_id,
     purchase,
     replaces,
@@ -62,7 +63,7 @@ const app = createRouter('billing')
   .post('/', async (c) => {
     const mine = {
       ...(await readJson(c, claim)),
-      business_id: await callAsUser<string>(c, 'owned_business'),
+      business_id: await callAsUser(c, 'owned_business', z.string()),
     };
     const answer = await ask(mine);
     if (!isFor(mine, answer))
@@ -72,7 +73,7 @@ const app = createRouter('billing')
   .post('/recheck', ownCallsOnly, async (c) => {
     let checked = 0;
     for (let i = 0; i < BATCHES_PER_RUN; i++) {
-      const due = await callAsService<Claim[]>('claim_due_purchases');
+      const due = await callAsService('claim_due_purchases', z.array(shopClaim));
       if (!due.length) break;
       await Promise.all(due.map((purchase) => recheck(purchase).catch(console.error)));
       checked += due.length;

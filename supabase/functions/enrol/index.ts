@@ -4,10 +4,10 @@ import { isbot } from 'isbot';
 import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
 import { createRouter, Refusal, validate } from '../_shared/http.ts';
-import type { Design } from '../_shared/rules/pass-face.ts';
+import { type Design, designSchema } from '../_shared/rules/pass-face.ts';
 import { customUrl, projectUrl, publicUrl, wallets } from '../_shared/settings.ts';
 import { googleWallet } from '../_shared/wallet/google-pass.ts';
-import type { Wallet } from '../_shared/wallet/pass.ts';
+import { passSchema, type Wallet } from '../_shared/wallet/pass.ts';
 import { openPass, sendApplePass } from '../_shared/wallet/serve.ts';
 import { enrolPage, explanationPage } from './page.ts';
 
@@ -36,7 +36,8 @@ const isPreview = (c: Context) =>
 
 async function designOf(c: Context) {
   const token = c.req.param('token') ?? '';
-  const design = /^[\w-]{21}$/.test(token) && (await callAsService<Design | null>('enrol_design', { token }));
+  const design =
+    /^[\w-]{21}$/.test(token) && (await callAsService('enrol_design', designSchema.nullable(), { token }));
   if (!design)
     throw new Refusal(404, 'unknown_shop', 'This code does not belong to a shop. Please ask at the counter.');
   return design;
@@ -45,11 +46,15 @@ async function designOf(c: Context) {
 /** Answers with a GET that can be repeated, which Chrome on iOS needs for a pass. */
 async function giveCard(c: Context, design: Design, wallet: Wallet, visitor: string) {
   wallets[wallet].get();
-  const { serial, secret } = await callAsService<{ serial: string; secret: string }>('enrol_card', {
-    business: design.id,
-    wallet,
-    visitor_key: visitor,
-  });
+  const { serial, secret } = await callAsService(
+    'enrol_card',
+    passSchema.pick({ serial: true, secret: true }),
+    {
+      business: design.id,
+      wallet,
+      visitor_key: visitor,
+    },
+  );
   return c.redirect(`${pathOf(c)}/${serial}/${secret}`, 303);
 }
 

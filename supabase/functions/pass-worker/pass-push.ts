@@ -1,21 +1,23 @@
 import pThrottle from 'p-throttle';
-import type { Design } from '../_shared/rules/pass-face.ts';
-import { callWallet, googleWallet, type News } from '../_shared/wallet/google-pass.ts';
-import type { Pass } from '../_shared/wallet/pass.ts';
+import { z } from 'zod';
+import { designSchema } from '../_shared/rules/pass-face.ts';
+import { callWallet, googleWallet } from '../_shared/wallet/google-pass.ts';
+import { passSchema } from '../_shared/wallet/pass.ts';
 import { pushToApple } from './apns.ts';
 
 /** Google allows 20 a second. The rest is left for enrolment and for stamps in other runs. */
 const GOOGLE_CALLS_PER_SECOND = 15;
 
-export interface Job {
-  target: string;
-  version: number;
+export const jobSchema = z.object({
+  target: z.string(),
+  version: z.int(),
   /** Null when the target is a whole shop, which has a design instead. */
-  pass: Pass | null;
-  design: Design | null;
-  devices: { id: string; token: string }[];
-  messages: News;
-}
+  pass: passSchema.nullable(),
+  design: designSchema.nullable(),
+  devices: z.array(z.object({ id: z.string(), token: z.string() })),
+  messages: z.array(z.object({ id: z.string(), text: z.string() })),
+});
+export type Job = z.infer<typeof jobSchema>;
 
 export interface PassPush {
   /** Rejects when the wallet refuses. Answers the registrations whose phones are gone. */

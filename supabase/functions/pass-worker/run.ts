@@ -1,6 +1,7 @@
+import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
 import type { WorkerRun } from '../_shared/worker.ts';
-import { type Job, walletPush } from './pass-push.ts';
+import { type Job, jobSchema, walletPush } from './pass-push.ts';
 
 // A hosted request has 2 s of CPU and 150 s in all. A run stops well short of both, and starts the next.
 const BATCH = 100;
@@ -32,7 +33,7 @@ async function pushBatch(jobs: Job[], beforeDrawing: () => void) {
     }),
   );
   if (errors.size) console.error('Pass updates were refused:', [...errors].slice(0, 3));
-  await callAsService('finish_pass_jobs', { outcomes, dead_devices: dead });
+  await callAsService('finish_pass_jobs', z.unknown(), { outcomes, dead_devices: dead });
 }
 
 /** Answers whether work may be left. */
@@ -43,17 +44,21 @@ export async function runWorker({ only, began }: WorkerRun) {
   let [busy, hadMessages] = [true, bulk];
 
   for (let i = 0; busy && i < BATCHES_PER_RUN && drawings <= DRAWINGS_PER_RUN && Date.now() < deadline; i++) {
-    const jobs = await callAsService<Job[]>('claim_pass_jobs', { size: BATCH, bulk, retry_before: began });
+    const jobs = await callAsService('claim_pass_jobs', z.array(jobSchema), {
+      size: BATCH,
+      bulk,
+      retry_before: began,
+    });
     if (jobs.length) {
       await pushBatch(jobs, () => {
         if (++drawings > DRAWINGS_PER_RUN) throw new Postponed();
       });
     }
     // A sweep is cut into jobs only as fast as they go, so the queue stays short.
-    const swept = bulk && jobs.length < BATCH && (await callAsService<boolean>('advance_sweep'));
+    const swept = bulk && jobs.length < BATCH && (await callAsService('advance_sweep', z.boolean()));
     busy = jobs.length > 0 || swept;
     hadMessages ||= jobs.some(({ messages }) => messages.length);
   }
-  if (hadMessages) await callAsService('settle_messages');
+  if (hadMessages) await callAsService('settle_messages', z.unknown());
   return busy;
 }

@@ -8,6 +8,10 @@ import { openPass, passKey, sendApplePass } from '../_shared/wallet/serve.ts';
 
 const REGISTRATIONS = '/v1/devices/:device/registrations/:type';
 const plainId = z.string().regex(/^[\w.-]{1,200}$/);
+const changedPasses = z.object({
+  serialNumbers: z.array(z.string()).nullable(),
+  lastUpdated: z.string().nullable(),
+});
 
 const deviceOf = (c: Context) => validate(plainId, c.req.param('device'));
 
@@ -28,7 +32,7 @@ const app = createRouter('passes')
   .post(`${REGISTRATIONS}/:serial`, async (c) => {
     const key = passKey(...credentials(c));
     const { pushToken } = await readJson(c, z.object({ pushToken: z.string().regex(/^[\w-]{1,200}$/) }));
-    const isNew = await callAsService<boolean>('register_device', {
+    const isNew = await callAsService('register_device', z.boolean(), {
       ...key,
       device: deviceOf(c),
       token: pushToken,
@@ -36,13 +40,16 @@ const app = createRouter('passes')
     return c.body(null, isNew ? 201 : 200);
   })
   .delete(`${REGISTRATIONS}/:serial`, async (c) => {
-    await callAsService('unregister_device', { ...passKey(...credentials(c)), device: deviceOf(c) });
+    await callAsService('unregister_device', z.unknown(), {
+      ...passKey(...credentials(c)),
+      device: deviceOf(c),
+    });
     return c.body(null, 200);
   })
   .get(REGISTRATIONS, async (c) => {
     requireOurType(c);
     const tag = c.req.query('passesUpdatedSince')?.replace(/[^\w-]/g, '');
-    const changed = await callAsService<{ serialNumbers: string[] | null }>('changed_passes', {
+    const changed = await callAsService('changed_passes', changedPasses, {
       device: deviceOf(c),
       tag,
     });

@@ -28,7 +28,7 @@ function requirePng(bytes: Uint8Array, largest: number) {
 const app = createRouter('pictures', { maxBodyKb: PICTURE_MAX_KB }).post('/:kind', async (c) => {
   const kind = validate(z.enum(['logo', 'stamp']), c.req.param('kind'));
   const png = new Uint8Array(await c.req.arrayBuffer());
-  const business = await callAsUser<string>(c, 'owned_business');
+  const business = await callAsUser(c, 'owned_business', z.string());
   requirePng(png, PICTURE_SIZES[kind]);
 
   const path = `${business}/${kind}-${await sha256(png)}.png`;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
 import { createRouter } from '../_shared/http.ts';
 import { ownCallsOnly, wakeWorker } from '../_shared/worker.ts';
@@ -8,7 +9,7 @@ const MOST_CALLS = 1000;
 const app = createRouter('reminders').post('/', ownCallsOnly, async (c) => {
   let shop: string | null | undefined;
   for (let calls = 0; shop !== null && calls < MOST_CALLS; calls++) {
-    shop = await callAsService<string | null>('queue_reminders', { from_shop: shop });
+    shop = await callAsService('queue_reminders', z.string().nullable(), { from_shop: shop });
   }
   wakeWorker({ only: 'new' });
   return c.json({ more: shop !== null });

@@ -5,6 +5,7 @@ import { createRouter, readJson } from '../_shared/http.ts';
 import { clientId, scanAction, scanRequest } from '../_shared/rules/scan-request.ts';
 import { wakeWorkerForStamps } from '../_shared/worker.ts';
 
+const answered = z.looseObject({ results: z.array(z.looseObject({ status: z.int() })) });
 const labelled = z.object({ client_id: z.string() });
 const idOf = (item: unknown) => labelled.safeParse(item).data?.client_id ?? null;
 
@@ -18,7 +19,7 @@ function forDatabase(item: unknown) {
 const app = createRouter('scan').post('/', async (c) => {
   const request = await readJson(c, scanRequest);
   const lookUp = cleanCode(request.look_up ?? '');
-  const reply = await callAsUser<{ results: { status: number }[] }>(c, 'scan', {
+  const reply = await callAsUser(c, 'scan', answered, {
     ...request,
     actions: request.actions.map(forDatabase),
     look_up: isSerial(lookUp) || isCardCode(lookUp) ? lookUp : undefined,

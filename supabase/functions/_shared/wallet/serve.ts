@@ -3,7 +3,7 @@ import { callAsService } from '../database.ts';
 import { Refusal } from '../http.ts';
 import { isSerial } from '../rules/codes.ts';
 import { buildApplePass } from './apple-pass.ts';
-import type { Pass } from './pass.ts';
+import { type Pass, passSchema } from './pass.ts';
 
 /** The arguments by which SQL unlocks a pass. */
 export function passKey(serial: string, secret: string) {
@@ -13,7 +13,7 @@ export function passKey(serial: string, secret: string) {
 }
 
 export const openPass = (serial: string, secret: string) =>
-  callAsService<Pass>('open_pass', passKey(serial, secret));
+  callAsService('open_pass', passSchema, passKey(serial, secret));
 
 export async function sendApplePass(c: Context, pass: Pass) {
   const modified = new Date(pass.modified).toUTCString();

@@ -1,0 +1,649 @@
+// Written by `npm run types`.
+export type Json =
+  | string
+  | number
+  | boolean
+  | null
+  | { [key: string]: Json | undefined }
+  | Json[]
+
+export type Database = {
+  public: {
+    Tables: {
+      businesses: {
+        Row: {
+          color_bg: string
+          color_fg: string
+          created_at: string
+          design_edit: number | null
+          design_editor: string | null
+          enrol_token: string
+          id: string
+          lat: number | null
+          lng: number | null
+          logo_url: string | null
+          name: string
+          owner_id: string
+          reminder_days: number
+          reminder_enabled: boolean
+          reminder_text: string
+          reward_text: string
+          serial_prefix: string
+          stamp_goal: number
+          stamp_icon: string
+          stamp_image_url: string | null
+          time_zone: string
+          type: Database["public"]["Enums"]["business_type"]
+        }
+        Insert: {
+          color_bg?: string
+          color_fg?: string
+          created_at?: string
+          design_edit?: number | null
+          design_editor?: string | null
+          enrol_token?: string
+          id?: string
+          lat?: number | null
+          lng?: number | null
+          logo_url?: string | null
+          name: string
+          owner_id: string
+          reminder_days?: number
+          reminder_enabled?: boolean
+          reminder_text?: string
+          reward_text?: string
+          serial_prefix?: string
+          stamp_goal?: number
+          stamp_icon?: string
+          stamp_image_url?: string | null
+          time_zone?: string
+          type: Database["public"]["Enums"]["business_type"]
+        }
+        Update: {
+          color_bg?: string
+          color_fg?: string
+          created_at?: string
+          design_edit?: number | null
+          design_editor?: string | null
+          enrol_token?: string
+          id?: string
+          lat?: number | null
+          lng?: number | null
+          logo_url?: string | null
+          name?: string
+          owner_id?: string
+          reminder_days?: number
+          reminder_enabled?: boolean
+          reminder_text?: string
+          reward_text?: string
+          serial_prefix?: string
+          stamp_goal?: number
+          stamp_icon?: string
+          stamp_image_url?: string | null
+          time_zone?: string
+          type?: Database["public"]["Enums"]["business_type"]
+        }
+        Relationships: []
+      }
+      cards: {
+        Row: {
+          business_id: string
+          code: string
+          created_at: string
+          deleted: boolean
+          display_name: string | null
+          id: string
+          last_stamp_at: string | null
+          last_visit_at: string | null
+          platform: Database["public"]["Enums"]["card_platform"]
+          reminder_sent_at: string | null
+          revision: number
+          rewards_open: number
+          search_name: string | null
+          serial: string
+          stamps: number
+          undoable_client_id: string | null
+        }
+        Insert: {
+          business_id: string
+          code?: string
+          created_at?: string
+          deleted?: boolean
+          display_name?: string | null
+          id?: string
+          last_stamp_at?: string | null
+          last_visit_at?: string | null
+          platform: Database["public"]["Enums"]["card_platform"]
+          reminder_sent_at?: string | null
+          revision?: number
+          rewards_open?: number
+          search_name?: string | null
+          serial: string
+          stamps?: number
+          undoable_client_id?: string | null
+        }
+        Update: {
+          business_id?: string
+          code?: string
+          created_at?: string
+          deleted?: boolean
+          display_name?: string | null
+          id?: string
+          last_stamp_at?: string | null
+          last_visit_at?: string | null
+          platform?: Database["public"]["Enums"]["card_platform"]
+          reminder_sent_at?: string | null
+          revision?: number
+          rewards_open?: number
+          search_name?: string | null
+          serial?: string
+          stamps?: number
+          undoable_client_id?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "cards_business_id_fkey"
+            columns: ["business_id"]
+            referencedRelation: "businesses"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      device_registrations: {
+        Row: {
+          card_id: string | null
+          device_library_id: string
+          id: string
+          push_token: string | null
+          serial: string | null
+        }
+        Insert: {
+          card_id?: string | null
+          device_library_id: string
+          id?: string
+          push_token?: string | null
+          serial?: string | null
+        }
+        Update: {
+          card_id?: string | null
+          device_library_id?: string
+          id?: string
+          push_token?: string | null
+          serial?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "device_registrations_card_id_fkey"
+            columns: ["card_id"]
+            referencedRelation: "cards"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      members: {
+        Row: {
+          business_id: string
+          created_at: string
+          device_name: string
+          id: string
+          revoked: boolean
+          role: Database["public"]["Enums"]["member_role"]
+          user_id: string | null
+        }
+        Insert: {
+          business_id: string
+          created_at?: string
+          device_name: string
+          id?: string
+          revoked?: boolean
+          role: Database["public"]["Enums"]["member_role"]
+          user_id?: string | null
+        }
+        Update: {
+          business_id?: string
+          created_at?: string
+          device_name?: string
+          id?: string
+          revoked?: boolean
+          role?: Database["public"]["Enums"]["member_role"]
+          user_id?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "members_business_id_fkey"
+            columns: ["business_id"]
+            referencedRelation: "businesses"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      messages: {
+        Row: {
+          business_id: string
+          card_id: string | null
+          client_id: string | null
+          created_at: string
+          id: string
+          kind: Database["public"]["Enums"]["message_kind"]
+          sent_at: string | null
+          status: Database["public"]["Enums"]["message_status"]
+          text: string
+        }
+        Insert: {
+          business_id: string
+          card_id?: string | null
+          client_id?: string | null
+          created_at?: string
+          id?: string
+          kind: Database["public"]["Enums"]["message_kind"]
+          sent_at?: string | null
+          status?: Database["public"]["Enums"]["message_status"]
+          text: string
+        }
+        Update: {
+          business_id?: string
+          card_id?: string | null
+          client_id?: string | null
+          created_at?: string
+          id?: string
+          kind?: Database["public"]["Enums"]["message_kind"]
+          sent_at?: string | null
+          status?: Database["public"]["Enums"]["message_status"]
+          text?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "messages_business_id_fkey"
+            columns: ["business_id"]
+            referencedRelation: "businesses"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "messages_card_id_fkey"
+            columns: ["card_id"]
+            referencedRelation: "cards"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      stamp_events: {
+        Row: {
+          at: string
+          card_id: string
+          client_id: string
+          delta: number
+          id: string
+          kind: Database["public"]["Enums"]["event_kind"]
+          last_stamp_before: string | null
+          last_visit_before: string | null
+          member_id: string
+          revision: number | null
+          rewards_before: number | null
+          stamps_before: number | null
+          undoes: string | null
+        }
+        Insert: {
+          at?: string
+          card_id: string
+          client_id: string
+          delta: number
+          id?: string
+          kind: Database["public"]["Enums"]["event_kind"]
+          last_stamp_before?: string | null
+          last_visit_before?: string | null
+          member_id: string
+          revision?: number | null
+          rewards_before?: number | null
+          stamps_before?: number | null
+          undoes?: string | null
+        }
+        Update: {
+          at?: string
+          card_id?: string
+          client_id?: string
+          delta?: number
+          id?: string
+          kind?: Database["public"]["Enums"]["event_kind"]
+          last_stamp_before?: string | null
+          last_visit_before?: string | null
+          member_id?: string
+          revision?: number | null
+          rewards_before?: number | null
+          stamps_before?: number | null
+          undoes?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "stamp_events_card_id_fkey"
+            columns: ["card_id"]
+            referencedRelation: "cards"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "stamp_events_member_id_fkey"
+            columns: ["member_id"]
+            referencedRelation: "members"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      subscriptions: {
+        Row: {
+          business_id: string
+          grace_ends_at: string | null
+          period_ends_at: string | null
+          plan: Database["public"]["Enums"]["subscription_plan"] | null
+          status: Database["public"]["Enums"]["subscription_status"]
+          trial_ends_at: string
+        }
+        Insert: {
+          business_id: string
+          grace_ends_at?: string | null
+          period_ends_at?: string | null
+          plan?: Database["public"]["Enums"]["subscription_plan"] | null
+          status?: Database["public"]["Enums"]["subscription_status"]
+          trial_ends_at?: string
+        }
+        Update: {
+          business_id?: string
+          grace_ends_at?: string | null
+          period_ends_at?: string | null
+          plan?: Database["public"]["Enums"]["subscription_plan"] | null
+          status?: Database["public"]["Enums"]["subscription_status"]
+          trial_ends_at?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "subscriptions_business_id_fkey"
+            columns: ["business_id"]
+            referencedRelation: "businesses"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+    }
+    Views: {
+      [_ in never]: never
+    }
+    Functions: {
+      advance_sweep: { Args: never; Returns: boolean }
+      card_history: {
+        Args: { before_at?: string; before_id?: string; card_id: string }
+        Returns: Json
+      }
+      changed_passes: { Args: { device: string; tag?: string }; Returns: Json }
+      claim_due_purchases: { Args: never; Returns: Json }
+      claim_pass_jobs: {
+        Args: { bulk: boolean; retry_before?: string; size: number }
+        Returns: Json
+      }
+      create_business: {
+        Args: {
+          name: string
+          stamp_goal?: number
+          time_zone?: string
+          type: Database["public"]["Enums"]["business_type"]
+        }
+        Returns: Json
+      }
+      create_invite: { Args: never; Returns: Json }
+      customer: { Args: { card_id: string }; Returns: Json }
+      delete_account: { Args: never; Returns: undefined }
+      enrol_card: {
+        Args: {
+          business: string
+          visitor_key: string
+          wallet: Database["public"]["Enums"]["card_platform"]
+        }
+        Returns: Json
+      }
+      enrol_design: { Args: { token: string }; Returns: Json }
+      finish_pass_jobs: {
+        Args: { dead_devices: Json; outcomes: Json }
+        Returns: undefined
+      }
+      join_business: {
+        Args: { code: string; device_name: string }
+        Returns: Json
+      }
+      list_customers: {
+        Args: {
+          before_at?: string
+          before_id?: string
+          code_start?: string
+          search?: string
+        }
+        Returns: Json
+      }
+      list_messages: {
+        Args: { before_at?: string; before_id?: string }
+        Returns: Json
+      }
+      list_staff: { Args: never; Returns: Json }
+      messaging: { Args: never; Returns: Json }
+      my_membership: { Args: never; Returns: Json }
+      open_pass: {
+        Args: { pass_secret: string; pass_serial: string }
+        Returns: Json
+      }
+      owned_business: { Args: never; Returns: string }
+      queue_reminders: { Args: { from_shop?: string }; Returns: string }
+      record_purchase: {
+        Args: { business: string; purchase: Json; replaces?: string }
+        Returns: Json
+      }
+      register_device: {
+        Args: {
+          device: string
+          pass_secret: string
+          pass_serial: string
+          token: string
+        }
+        Returns: boolean
+      }
+      rename_customer: {
+        Args: { card_id: string; display_name: string }
+        Returns: undefined
+      }
+      revoke_member: { Args: { member_id: string }; Returns: undefined }
+      save_design: {
+        Args: { changes: Json; edit: number; editor: string }
+        Returns: Json
+      }
+      save_reminder: {
+        Args: { days: number; enabled: boolean; text: string }
+        Returns: undefined
+      }
+      scan: {
+        Args: {
+          actions?: Json
+          cursor?: number
+          look_up?: string
+          member_id?: string
+          sent_at: string
+        }
+        Returns: Json
+      }
+      send_message: {
+        Args: { card_id?: string; client_id: string; text: string }
+        Returns: undefined
+      }
+      server_time: { Args: never; Returns: string }
+      settle_messages: { Args: never; Returns: undefined }
+      shop_design: { Args: never; Returns: Json }
+      tidy_closed_shops: { Args: never; Returns: Json }
+      unregister_device: {
+        Args: { device: string; pass_secret: string; pass_serial: string }
+        Returns: undefined
+      }
+    }
+    Enums: {
+      business_type:
+        | "cafe"
+        | "bakery"
+        | "restaurant"
+        | "takeaway"
+        | "ice_cream"
+        | "bar"
+        | "hairdresser"
+        | "barber"
+        | "beauty"
+        | "nails"
+        | "other"
+      card_platform: "apple" | "google"
+      event_kind: "stamp" | "redeem" | "offer"
+      member_role: "owner" | "staff"
+      message_kind: "broadcast" | "offer" | "reminder"
+      message_status: "queued" | "sent" | "failed"
+      subscription_plan: "monthly" | "yearly"
+      subscription_status: "trial" | "active" | "grace" | "expired"
+    }
+    CompositeTypes: {
+      [_ in never]: never
+    }
+  }
+}
+
+type DatabaseWithoutInternals = Omit<Database, "__InternalSupabase">
+
+type DefaultSchema = DatabaseWithoutInternals[Extract<keyof Database, "public">]
+
+export type Tables<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof (DefaultSchema["Tables"] & DefaultSchema["Views"])
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"] &
+        DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Views"])
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"] &
+      DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Views"])[TableName] extends {
+      Row: infer R
+    }
+    ? R
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof (DefaultSchema["Tables"] &
+        DefaultSchema["Views"])
+    ? (DefaultSchema["Tables"] &
+        DefaultSchema["Views"])[DefaultSchemaTableNameOrOptions] extends {
+        Row: infer R
+      }
+      ? R
+      : never
+    : never
+
+export type TablesInsert<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof DefaultSchema["Tables"]
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"]
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"][TableName] extends {
+      Insert: infer I
+    }
+    ? I
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema["Tables"]
+    ? DefaultSchema["Tables"][DefaultSchemaTableNameOrOptions] extends {
+        Insert: infer I
+      }
+      ? I
+      : never
+    : never
+
+export type TablesUpdate<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof DefaultSchema["Tables"]
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"]
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions["schema"]]["Tables"][TableName] extends {
+      Update: infer U
+    }
+    ? U
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema["Tables"]
+    ? DefaultSchema["Tables"][DefaultSchemaTableNameOrOptions] extends {
+        Update: infer U
+      }
+      ? U
+      : never
+    : never
+
+export type Enums<
+  DefaultSchemaEnumNameOrOptions extends
+    | keyof DefaultSchema["Enums"]
+    | { schema: keyof DatabaseWithoutInternals },
+  EnumName extends (DefaultSchemaEnumNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions["schema"]]["Enums"]
+    : never) = never,
+> = DefaultSchemaEnumNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions["schema"]]["Enums"][EnumName]
+  : DefaultSchemaEnumNameOrOptions extends keyof DefaultSchema["Enums"]
+    ? DefaultSchema["Enums"][DefaultSchemaEnumNameOrOptions]
+    : never
+
+export type CompositeTypes<
+  PublicCompositeTypeNameOrOptions extends
+    | keyof DefaultSchema["CompositeTypes"]
+    | { schema: keyof DatabaseWithoutInternals },
+  CompositeTypeName extends (PublicCompositeTypeNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals
+  }
+    ? keyof DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions["schema"]]["CompositeTypes"]
+    : never) = never,
+> = PublicCompositeTypeNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals
+}
+  ? DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions["schema"]]["CompositeTypes"][CompositeTypeName]
+  : PublicCompositeTypeNameOrOptions extends keyof DefaultSchema["CompositeTypes"]
+    ? DefaultSchema["CompositeTypes"][PublicCompositeTypeNameOrOptions]
+    : never
+
+export const Constants = {
+  public: {
+    Enums: {
+      business_type: [
+        "cafe",
+        "bakery",
+        "restaurant",
+        "takeaway",
+        "ice_cream",
+        "bar",
+        "hairdresser",
+        "barber",
+        "beauty",
+        "nails",
+        "other",
+      ],
+      card_platform: ["apple", "google"],
+      event_kind: ["stamp", "redeem", "offer"],
+      member_role: ["owner", "staff"],
+      message_kind: ["broadcast", "offer", "reminder"],
+      message_status: ["queued", "sent", "failed"],
+      subscription_plan: ["monthly", "yearly"],
+      subscription_status: ["trial", "active", "grace", "expired"],
+    },
+  },
+} as const
