@@ -1,7 +1,9 @@
+import type { FaultCode } from '@rules/faults';
+
 /** A failure that the app expects: `code` to branch on, `message` to show. */
 export class Fault extends Error {
   constructor(
-    readonly code: string,
+    readonly code: FaultCode,
     message: string,
   ) {
     super(message);
@@ -11,7 +13,7 @@ export class Fault extends Error {
 export const unreachable = () =>
   new Fault('unreachable', "Can't reach the server. Check the connection and retry.");
 
-export const codeOf = (error: unknown) => (error instanceof Fault ? error.code : 'unexpected');
+export const codeOf = (error: unknown) => (error instanceof Fault ? error.code : 'other');
 
 export const explain = (error: unknown) =>
   error instanceof Fault ? error.message : 'Something went wrong. Please try again.';

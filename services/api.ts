@@ -1,5 +1,6 @@
 import { createClient, type PostgrestSingleResponse, type SupabaseClient } from '@supabase/supabase-js';
 import { z } from 'zod';
+import { knownCode } from '@rules/faults';
 import { codeOf, Fault, unreachable } from '@/lib/fault';
 import { settings } from '@/lib/platform/settings';
 import { createSignal } from '@/lib/signal';
@@ -37,7 +38,7 @@ function clientFor(token: string | null) {
 function faultFor(status: number | undefined, reason?: string, message?: string) {
   if (!status) return unreachable();
   if (status === 401) return new Fault('token_refused', 'The server did not accept this device. Try again.');
-  if (reason) return new Fault(reason, message ?? 'The server refused this.');
+  if (reason) return new Fault(knownCode(reason), message ?? 'The server refused this.');
   return new Fault(status === 429 ? 'rate_limited' : 'server_error', 'The server had a problem. Try again.');
 }
 

@@ -1,7 +1,7 @@
+import { knownCode } from '@rules/faults';
 import type { Member } from '../shop/membership';
 import { describeSubscription } from '../shop/subscription';
 import type { Till } from '../till/till';
-import { knownCode } from './error-log';
 
 interface Sources {
   app: string;

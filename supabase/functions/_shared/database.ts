@@ -3,6 +3,7 @@ import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { Database } from './database-types.ts';
 import { Refusal } from './http.ts';
+import { type FaultCode, knownCode } from './rules/faults.ts';
 import { projectUrl } from './settings.ts';
 
 type Functions = Database['public']['Functions'];
@@ -15,7 +16,7 @@ const connect = (keyName: string) =>
 const publicClient = connect('SUPABASE_ANON_KEY');
 export const serviceClient = connect('SUPABASE_SERVICE_ROLE_KEY');
 
-const STATUSES: Record<string, Refusal['status']> = {
+const STATUSES: Partial<Record<FaultCode, Refusal['status']>> = {
   unauthorized: 401,
   subscription_expired: 402,
   owner_only: 403,
@@ -33,7 +34,8 @@ function unwrap({ data, error, status }: PostgrestSingleResponse<unknown>) {
   if (status === 401) throw notSignedIn();
   if (error.message === 'revoked') throw new Refusal(403, 'revoked', '');
   if (error.code === 'P0001' || error.message === 'owner_only') {
-    throw new Refusal(STATUSES[error.message] ?? 400, error.message, error.details);
+    const reason = knownCode(error.message);
+    throw new Refusal(STATUSES[reason] ?? 400, reason, error.details);
   }
   // Class 22 is a bad value, and class 23 a broken constraint.
   if (/^2[23]/.test(error.code)) throw new Refusal(400, 'invalid', error.message);

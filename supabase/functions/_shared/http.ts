@@ -3,12 +3,13 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { z } from 'zod';
+import type { FaultCode } from './rules/faults.ts';
 
 /** Thrown anywhere under a handler; answered as `{ reason, message }`. */
 export class Refusal extends Error {
   constructor(
     readonly status: ContentfulStatusCode,
-    readonly reason: string,
+    readonly reason: FaultCode,
     message: string,
   ) {
     super(message);
