@@ -7,7 +7,9 @@ export { accountActions };
 const AccountContext = createContext<AccountPhase>({ phase: 'starting' });
 
 // The connectivity flag is only a hint, and each screen offers its own retry.
-const queries = new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
+const queries = new QueryClient({
+  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
 
 export function AccountProvider({ children }: PropsWithChildren) {
   const account = useSyncExternalStore(accountStore.subscribe, accountStore.get);

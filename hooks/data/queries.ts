@@ -1,16 +1,24 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
+import { useMembership } from '@/contexts/AccountContext';
 import { PAGE_SIZE, type PageRow } from '@/services/pages';
 import { useInView } from '../platform/useInView';
 
 /** A query that loads again each time its screen comes into view. */
-export function useScreenQuery<T>(queryKey: unknown[], queryFn: () => Promise<T>) {
+export function useScreenQuery<T>(queryKey: QueryKey, queryFn: () => Promise<T>) {
   return useQuery({ queryKey, queryFn, enabled: useInView() });
 }
 
 /** `isSettling` marks rows that are about to change, so the list is polled while it has any. */
 export function usePages<Row extends PageRow>(
-  queryKey: unknown[],
+  queryKey: QueryKey,
   load: (last: PageRow | null) => Promise<Row[]>,
   isSettling?: (row: Row) => boolean,
 ) {
@@ -28,14 +36,25 @@ export function usePages<Row extends PageRow>(
 export type Pages<Row extends PageRow> = ReturnType<typeof usePages<Row>>;
 export type { PageRow };
 
-/** Wraps a write so that the topics it changes load again. */
-export function useWrite<Args extends unknown[]>(
-  write: (...args: Args) => Promise<unknown>,
-  ...topics: string[]
+interface Effects {
+  /** The queries that load again before the write counts as done. */
+  changes?: QueryKey[];
+  /** Whether it changes a card or the shop, which the till keeps for itself. */
+  changesTill?: boolean;
+}
+
+/** A write to the server, with what it makes out of date. */
+export function useWrite<Input = void, Result = unknown>(
+  mutationFn: (input: Input) => Promise<Result>,
+  { changes = [], changesTill }: Effects,
 ) {
   const queries = useQueryClient();
-  return async (...args: Args) => {
-    await write(...args);
-    await Promise.all(topics.map((topic) => queries.invalidateQueries({ queryKey: [topic] })));
-  };
+  const { till } = useMembership();
+  return useMutation({
+    mutationFn,
+    onSuccess() {
+      if (changesTill) void till.sync();
+      return Promise.all(changes.map((queryKey) => queries.invalidateQueries({ queryKey })));
+    },
+  }).mutateAsync;
 }

@@ -3,7 +3,6 @@ import omitBy from 'lodash/omitBy';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Design } from '@rules/pass-face';
 import type { PictureKind } from '@rules/pictures';
-import { useMembership } from '@/contexts/AccountContext';
 import { type Inputs, inputsSchema, readEdits, toInputs } from '@/lib/design/inputs';
 import { codeOf, explain } from '@/lib/fault';
 import { pickPicture } from '@/lib/platform/pictures';
@@ -11,22 +10,22 @@ import { isUnsent } from '@/lib/shop/links';
 import { design } from '@/services/design';
 import { useInView } from '../platform/useInView';
 import { useStoredDraft } from '../platform/useStoredDraft';
-import { useScreenQuery } from './queries';
+import { useScreenQuery, useWrite } from './queries';
 
 const IDLE_MS = 1000;
-const KEY = ['design'];
+const designKeys = { all: ['design'] };
 
 type Edits = Partial<Inputs>;
 const editsSchema = inputsSchema.partial();
 const NONE: Edits = {};
 const storedOrNone = (stored?: Edits) => stored ?? NONE;
 
-export const useDesign = () => useScreenQuery(KEY, design.get);
+export const useDesign = () => useScreenQuery(designKeys.all, design.get);
 
 /** Saves after a second's pause, and at once when the tab or the app is left. Unsaved edits survive a restart. */
 export function useDesignEditor(saved: Design) {
   const queries = useQueryClient();
-  const { till } = useMembership();
+  const send = useWrite(design.save, { changesTill: true });
   const inView = useInView();
   const [unsaved = NONE, setUnsaved] = useStoredDraft('design', editsSchema, storedOrNone);
   // Fields keep what was typed until the screen is left, so that a save cannot tidy text under the cursor.
@@ -44,12 +43,11 @@ export function useDesignEditor(saved: Design) {
     const settle = (done: (field: keyof Edits, value: unknown) => boolean) =>
       setUnsaved((latest) => omitBy(latest, (value, field) => done(field as keyof Edits, value)));
     try {
-      const result = await design.save(changes);
-      await queries.cancelQueries({ queryKey: KEY });
-      queries.setQueryData<Design>(KEY, (shown) => (shown?.id === result.id ? result : shown));
+      const result = await send(changes);
+      await queries.cancelQueries({ queryKey: designKeys.all });
+      queries.setQueryData<Design>(designKeys.all, (shown) => (shown?.id === result.id ? result : shown));
       settle((field, value) => field in changes && value === unsaved[field]);
       setFailure(undefined);
-      void till.sync();
     } catch (error) {
       if (codeOf(error) !== 'bad_picture') return setFailure(explain(error));
       // No retry can help, and the other edits must not wait on it.

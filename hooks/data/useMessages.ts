@@ -9,15 +9,22 @@ import { messages } from '@/services/messages';
 import { useStoredDraft } from '../platform/useStoredDraft';
 import { useTask } from '../platform/useTask';
 import { usePages, useScreenQuery, useWrite } from './queries';
+import { customerKeys } from './useCustomers';
 
 export type { Message, Reminder } from '@/services/messages';
 
+export const messageKeys = {
+  all: ['messages'],
+  list: () => [...messageKeys.all, 'list'],
+  overview: () => [...messageKeys.all, 'overview'],
+};
+
 export const useSentMessages = () =>
-  usePages(['messages', 'list'], messages.list, ({ status }) => status === 'queued');
+  usePages(messageKeys.list(), messages.list, ({ status }) => status === 'queued');
 
-export const useMessaging = () => useScreenQuery(['messages', 'overview'], messages.overview);
+export const useMessaging = () => useScreenQuery(messageKeys.overview(), messages.overview);
 
-export const useSaveReminder = () => useWrite(messages.saveReminder, 'messages');
+export const useSaveReminder = () => useWrite(messages.saveReminder, { changes: [messageKeys.all] });
 
 // The client_id is stored with the text, so a retry sends once even after a restart.
 const draftSchema = z.object({ client_id: z.string(), text: z.string(), card_id: z.string().optional() });
@@ -34,7 +41,7 @@ export function useComposer(card_id: string | undefined) {
     [card_id],
   );
   const [draft, setDraft] = useStoredDraft(card_id ? 'offer' : 'broadcast', draftSchema, start);
-  const deliver = useWrite(messages.send, 'messages', 'customers');
+  const deliver = useWrite(messages.send, { changes: [messageKeys.all, customerKeys.all] });
 
   const send = useTask(async () => {
     const { data: text, error } = FIELDS.message.safeParse(draft?.text ?? '');
