@@ -1,10 +1,8 @@
-/** Google Wallet. What all of a shop's cards share is on its class, and each card is an object. */
+/** The calls that make and update Google passes. */
 import { callGoogle, GoogleError, signAsGoogle, unless } from '../google-api.ts';
-import { cardCode } from '../rules/codes.ts';
-import { type Design, passFace } from '../rules/pass-face.ts';
-import { PICTURE_SIZES, pictureAddress } from '../rules/pictures.ts';
+import type { Design } from '../rules/pass-face.ts';
 import { addresses, publicUrl, wallets } from '../settings.ts';
-import { logoArt, stripArt } from './art.ts';
+import { classOf, idOf, objectOf, plain } from './google-face.ts';
 import type { PassCard } from './pass.ts';
 
 const MESSAGES_KEPT = 10;
@@ -22,40 +20,13 @@ export const callWallet = (method: string, path: string, body?: object): Promise
     body,
   );
 
-const idOf = (name: string) => `${wallets.google.get().issuer}.${name}`;
-// Google reads some HTML in the bodies of messages and text modules.
-const plain = (text: string) => text.replace(/<(?=[a-z/!])/gi, '<\u200B');
-const image = (path: string) => ({ sourceUri: { uri: pictureAddress(publicUrl, path) } });
-
 /** The worker passes a `call` that keeps to Google's rate, and a limit on drawing. */
 export function googleWallet(call = callWallet, beforeDrawing?: () => void) {
   /** Hands the class to `write`, and again without the location for issuers whom Google refuses it. */
   async function withClass<T>(design: Design, write: (resource: { id: string }) => Promise<T>) {
-    const { reward, places } = passFace(design, { stamps: 0, rewards_open: 0 });
-    const resource = {
-      id: idOf(design.id),
-      issuerName: design.name,
-      programName: 'Stamp card',
-      programLogo: image(design.logo_url ?? (await logoArt(design, PICTURE_SIZES.logo, beforeDrawing)).path),
-      hexBackgroundColor: design.color_bg,
-      reviewStatus: 'UNDER_REVIEW',
-      textModulesData: [{ id: 'reward', header: reward.label, body: plain(reward.value) }],
-    };
-    const located = { ...resource, merchantLocations: places };
+    const located = await classOf(design, beforeDrawing);
+    const { merchantLocations: places, ...resource } = located;
     if (!places.length || !(await write(located).then(() => true, unless(400)))) await write(resource);
-  }
-
-  async function objectOf(serial: string, card: PassCard) {
-    const { stamps, waiting } = passFace(card.design, card);
-    return {
-      id: idOf(serial),
-      classId: idOf(card.design.id),
-      state: 'ACTIVE',
-      barcode: { type: 'QR_CODE', value: serial, alternateText: cardCode(serial) },
-      loyaltyPoints: { label: stamps.label, balance: { string: stamps.value } },
-      secondaryLoyaltyPoints: { label: waiting.label, balance: { string: waiting.value } },
-      heroImage: image((await stripArt(card.design, card.stamps, beforeDrawing)).path),
-    };
   }
 
   async function put(kind: Kind, resource: { id: string }, header: string, news: News) {
@@ -82,7 +53,7 @@ export function googleWallet(call = callWallet, beforeDrawing?: () => void) {
   return {
     /** Makes what is missing and changes nothing, so that it cannot overwrite a newer update from the worker. */
     async saveLink(serial: string, card: PassCard) {
-      const object = await objectOf(serial, card);
+      const object = await objectOf(serial, card, beforeDrawing);
       await withClass(card.design, (resource) => call('POST', 'loyaltyClass', resource).catch(unless(409)));
       await call('POST', 'loyaltyObject', object).catch(unless(409));
       const payload = { loyaltyObjects: [{ id: object.id, classId: object.classId }] };
@@ -96,7 +67,7 @@ export function googleWallet(call = callWallet, beforeDrawing?: () => void) {
     async updateCard(serial: string, card: PassCard | null, news: News) {
       // A 404 means that the enrolment never got as far as Google, so no wallet holds this card.
       const update = card
-        ? put('loyaltyObject', await objectOf(serial, card), card.design.name, news)
+        ? put('loyaltyObject', await objectOf(serial, card, beforeDrawing), card.design.name, news)
         : call('PATCH', `loyaltyObject/${idOf(serial)}`, { state: 'INACTIVE' });
       await update.catch(unless(404));
     },
