@@ -4,11 +4,14 @@ const moduleNameMapper = {
 };
 const modulePathIgnorePatterns = ['<rootDir>/.local/'];
 
+const quiet = '<rootDir>/test/helpers/quiet.ts';
+
 const underNode = (name) => ({
   displayName: name,
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   transform: { '\\.ts$': '@swc/jest' },
+  setupFilesAfterEnv: [quiet],
   moduleNameMapper,
   modulePathIgnorePatterns,
 });
@@ -17,7 +20,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.tsx'],
+  setupFilesAfterEnv: [quiet, '<rootDir>/test/screens/setup.tsx'],
   moduleNameMapper,
   modulePathIgnorePatterns,
 });
@@ -28,7 +31,7 @@ module.exports = {
   projects: [
     underNode('lib'),
     underNode('release'),
-    { ...underNode('server'), setupFilesAfterEnv: ['<rootDir>/test/server/setup.ts'] },
+    { ...underNode('server'), setupFilesAfterEnv: [quiet, '<rootDir>/test/server/setup.ts'] },
     onPhone('ios'),
     onPhone('android'),
   ],

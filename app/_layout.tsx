@@ -3,10 +3,10 @@ import { Crashed } from '@/components/system/Crashed';
 import { Providers } from '@/components/system/Providers';
 import { Routes } from '@/components/system/Routes';
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary(props: ErrorBoundaryProps) {
   return (
     <Providers>
-      <Crashed retry={retry} />
+      <Crashed {...props} />
     </Providers>
   );
 }

@@ -5,13 +5,14 @@ export class Fault extends Error {
   constructor(
     readonly code: FaultCode,
     message: string,
+    cause?: unknown,
   ) {
-    super(message);
+    super(message, { cause });
   }
 }
 
-export const unreachable = () =>
-  new Fault('unreachable', "Can't reach the server. Check the connection and retry.");
+export const unreachable = (cause?: unknown) =>
+  new Fault('unreachable', "Can't reach the server. Check the connection and retry.", cause);
 
 export const codeOf = (error: unknown) => (error instanceof Fault ? error.code : 'other');
 

@@ -8,7 +8,7 @@ import type { BusinessType } from '@/lib/shop/business-types';
 import { type Member, type Membership, membershipSchema } from '@/lib/shop/membership';
 import { createSignal } from '@/lib/signal';
 import { createMutex } from '@/lib/mutex';
-import { forgetErrors, noteError } from '@/lib/support/error-log';
+import { forgetErrors, keepErrorsIn, logError } from '@/lib/error-log';
 import { counted } from '@/lib/text/format';
 import { Till } from '@/lib/till/till';
 import { accessLost, callFunction, callSql, disownCalls } from './api';
@@ -78,7 +78,7 @@ const leave = (why: 'signed_out' | 'session_ended' | 'revoked' | 'deleted') =>
     };
     const forced = why === 'revoked' || why === 'session_ended';
     forgetErrors();
-    if (forced) noteError(why);
+    if (forced) logError(new Fault(why, notices[why]), 'account');
     become({
       phase: 'signedOut',
       waiting: await records.waiting(),
@@ -98,11 +98,12 @@ export const accountActions = {
   start: () =>
     inTurn(async () => {
       if (account.phase !== 'starting' && account.phase !== 'unreadable') return;
+      await keepErrorsIn(storage);
       const signedIn = await records.signedIn();
       if (signedIn) await open(signedIn);
       else become({ phase: 'signedOut', waiting: await records.waiting() });
-    }).catch(() => {
-      noteError('storage_failed');
+    }).catch((cause: unknown) => {
+      logError(new Fault('storage_failed', 'The stored account could not be read.', cause), 'start');
       become({ phase: 'unreadable' });
     }),
 

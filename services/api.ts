@@ -4,7 +4,7 @@ import { knownCode } from '@rules/faults';
 import { codeOf, Fault, unreachable } from '@/lib/fault';
 import { settings } from '@/lib/platform/settings';
 import { createSignal } from '@/lib/signal';
-import { noteError } from '@/lib/support/error-log';
+import { logError } from '@/lib/error-log';
 import type { Database } from '@/types/database';
 import { guardedFetch } from './network';
 import { accessToken } from './session';
@@ -54,7 +54,7 @@ async function asUser<T>(job: (client: Client) => Promise<T>): Promise<T> {
   } catch (error) {
     const code = codeOf(error);
     if (account === accountsSeen) {
-      noteError(code);
+      logError(error, 'request');
       if (code === 'revoked' || code === 'session_ended') accessLost.emit(code);
     }
     throw error;

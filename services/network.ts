@@ -1,3 +1,4 @@
+import { logError } from '@/lib/error-log';
 import { unreachable } from '@/lib/fault';
 
 const TIMEOUT_MS = 10_000;
@@ -28,8 +29,11 @@ export const guardedFetch: typeof fetch = async (input, init) => {
     const parsed: unknown = ok && !body ? null : JSON.parse(body);
     if (url.includes('grant_type=refresh_token') && !isRefreshAnswer(status, parsed)) throw unreachable();
     return new Response(body || null, { status, headers: [...headers] });
-  } catch {
-    throw unreachable();
+  } catch (cause) {
+    const fault = unreachable(cause);
+    // The SDK keeps only the message.
+    logError(fault, 'request');
+    throw fault;
   } finally {
     clearTimeout(timer);
     inFlight.delete(request);

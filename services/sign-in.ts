@@ -1,6 +1,6 @@
 import { type AuthError, isAuthRetryableFetchError } from '@supabase/supabase-js';
 import { codeOf, Fault } from '@/lib/fault';
-import { noteError } from '@/lib/support/error-log';
+import { logError } from '@/lib/error-log';
 import { type Auth, withSession } from './session';
 
 export const signInUnreachable = () => new Fault('unreachable', "Can't reach sign-in, retry");
@@ -12,7 +12,7 @@ async function attempt<T extends { error: AuthError | null }>(job: (auth: Auth) 
     if (answer.error) throw new Fault('sign_in_refused', (answer.error as AuthError).message);
     return answer;
   } catch (error) {
-    noteError(codeOf(error));
+    logError(error, 'sign-in');
     throw codeOf(error) === 'unreachable' ? signInUnreachable() : error;
   }
 }

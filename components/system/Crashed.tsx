@@ -4,17 +4,18 @@ import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportPage } from '@/components/support/SupportPage';
 import { Button } from '@/components/ui';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
-import { noteError } from '@/lib/support/error-log';
+import { logError } from '@/lib/error-log';
+import { Fault } from '@/lib/fault';
 
 /** Shows Support in place, since the navigator may be what crashed. */
-export function Crashed({ retry }: { retry(): unknown }) {
+export function Crashed({ error, retry }: { error?: Error; retry(): unknown }) {
   const [askingForHelp, setAskingForHelp] = useState(false);
   useBackgroundSync();
 
   useEffect(() => {
-    noteError('crash');
+    if (error) logError(new Fault('crash', 'A screen crashed.', error), 'screen');
     SplashScreen.hide();
-  }, []);
+  }, [error]);
 
   if (askingForHelp) return <SupportPage topic="crash" onBack={() => setAskingForHelp(false)} />;
   return (

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { logError } from '@/lib/error-log';
 import { explain } from '@/lib/fault';
 
 /** Runs a job from a tap, once at a time. The lock is a ref, since a second tap can beat the next render. */
@@ -14,6 +15,7 @@ export function useTask<Args extends unknown[]>(job: (...args: Args) => Promise<
       await job(...args);
       setState({ done: true });
     } catch (error) {
+      logError(error, 'tap');
       setState({ error: explain(error) });
     } finally {
       running.current = false;

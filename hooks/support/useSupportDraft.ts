@@ -4,7 +4,7 @@ import { aboutDevice } from '@/lib/platform/device';
 import { randomCode } from '@/lib/platform/random';
 import { deviceDetails } from '@/lib/support/details';
 import { type Draft, draftSchema } from '@/lib/support/draft';
-import { recentErrors } from '@/lib/support/error-log';
+import { recentErrors } from '@/lib/error-log';
 import type { Topic } from '@/lib/support/topics';
 import { useStoredDraft } from '../platform/useStoredDraft';
 import { useTillIfAny } from '../till/useTill';
@@ -41,7 +41,7 @@ export function useSupportDraft({ topic, action }: SupportEntry) {
       signedIn: 'user' in account,
       member,
       till,
-      errors: recentErrors(),
+      errors: recentErrors().map(({ code }) => code),
       action,
     }),
     edit: (change: Partial<Draft>) => setDraft({ ...draft, ...change }),

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+import { knownCode } from '@rules/faults';
 import { useAccount } from '@/contexts/AccountContext';
+import { Fault } from '@/lib/fault';
 import { onReconnect } from '@/lib/platform/network';
-import { noteError } from '@/lib/support/error-log';
+import { logError } from '@/lib/error-log';
 import { abandonRequests } from '@/services/network';
 import { useForeground } from '../platform/useForeground';
 
@@ -15,7 +17,11 @@ export function useBackgroundSync() {
     if (foreground) void till?.sync();
   }, [till, foreground]);
 
-  useEffect(() => till?.refusedByServer.subscribe(({ reason }) => noteError(reason)), [till]);
+  useEffect(
+    () =>
+      till?.refusedByServer.subscribe(({ reason }) => logError(new Fault(knownCode(reason), reason), 'sync')),
+    [till],
+  );
 
   useEffect(
     () =>

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useMembership } from '@/contexts/AccountContext';
 import { codeOf } from '@/lib/fault';
 import { giveFeedback } from '@/lib/platform/feedback';
-import { noteError } from '@/lib/support/error-log';
+import { logError } from '@/lib/error-log';
 import { type Outcome, refusalOutcome, tapOutcome } from '@/lib/till/outcome';
 import type { ScanAction } from '@/lib/till/protocol';
 import { createSightings, type Reading, readScan } from '@/lib/till/reading';
@@ -99,7 +99,7 @@ export function useScanFlow(inView: boolean) {
       tell(tapOutcome(await record(), till.status.shop));
     } catch (error) {
       const reason = codeOf(error);
-      noteError(reason);
+      logError(error, 'scan');
       if (reason === 'subscription_expired') router.push('/subscription');
       else tell(refusalOutcome(reason));
     }

@@ -1,3 +1,4 @@
+import { logError } from '../error-log';
 import { codeOf } from '../fault';
 
 export interface Clock {
@@ -51,6 +52,7 @@ export class SyncLoop {
         this.failures = 0;
       } catch (error) {
         more = false;
+        if (!this.stopped) logError(error, 'sync');
         this.retryLater(codeOf(error) === 'unreachable' ? LONGEST_WAIT_OFFLINE_MS : LONGEST_WAIT_MS);
       }
       for (const resolve of served) resolve(this.failures === 0);

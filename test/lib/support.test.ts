@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { codeOf, Fault } from '@/lib/fault';
+import { Fault } from '@/lib/fault';
 import { checkDevice } from '@/lib/support/checks';
 import { deviceDetails } from '@/lib/support/details';
-import { noteError, recentErrors } from '@/lib/support/error-log';
+import { logError, recentErrors } from '@/lib/error-log';
 import { describeHours, nextOpening } from '@/lib/support/hours';
 import { emailLink, supportLink } from '@/lib/support/link';
 import { messageOf, planHandOver, planQrCode } from '@/lib/support/message';
@@ -108,12 +108,13 @@ test('nothing planted in any source reaches the message', async () => {
     shop: { ...SHOP, reward_text: 'PLANTED' },
   });
   await till.stamp(serialOf(1), 1);
+  jest.spyOn(console, 'error').mockImplementation();
   for (const error of [
     new Error('PLANTED token'),
     new Fault('PLANTED', ''),
     new Fault('server_error', 'PLANTED invite'),
   ])
-    noteError(codeOf(error));
+    logError(error, 'test');
 
   const sources = {
     app: '1.0.0',
@@ -123,7 +124,14 @@ test('nothing planted in any source reaches the message', async () => {
     member: { id: 'PLANTED', role: 'staff', device_name: 'PLANTED' },
   };
   const messages = [action.client_id, 'PLANTED link'].map((id) =>
-    messageOf(draft(''), deviceDetails({ ...sources, errors: [...recentErrors(), 'PLANTED'], action: id })),
+    messageOf(
+      draft(''),
+      deviceDetails({
+        ...sources,
+        errors: [...recentErrors().map(({ code }) => code), 'PLANTED'],
+        action: id,
+      }),
+    ),
   );
   expect(messages[0]).toMatch(new RegExp(`Queue: 1 pending[^]*server_error[^]*Refused: ${action.client_id}`));
   expect(messages.join()).not.toMatch(new RegExp(`PLANTED|AAAAA1|${SHOP.enrol_token}|${SHOP.serial_prefix}`));
