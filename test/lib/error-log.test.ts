@@ -18,6 +18,7 @@ test('the console gets the cause, and the device keeps no text but the latest co
   for (let i = 0; i < 50; i++) logError(unreachable(cause), 'request');
   expect(console.debug.mock.calls).toEqual([['request: unreachable', expect.any(Fault), cause]]);
 
+  await new Promise(setImmediate);
   await jest.isolateModulesAsync(async () => {
     const restarted = jest.requireActual('@/lib/error-log');
     await restarted.keepErrorsIn(storage);

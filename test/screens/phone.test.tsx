@@ -1,6 +1,4 @@
+import { readdirSync } from 'node:fs';
+
 // One file, since each would load React Native anew.
-import './every-screen';
-import './owner';
-import './support';
-import './till';
-import './vault';
+for (const file of readdirSync('test/screens/suites')) jest.requireActual(`./suites/${file}`);

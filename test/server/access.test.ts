@@ -1,119 +1,11 @@
-/** Who may do what to one shop. Anything new must get a row here before these pass. */
+/** Who may do what to one shop. Anything new must get a row in calls/ before these pass. */
 import { readdirSync } from 'node:fs';
-import {
-  action,
-  ago,
-  backend,
-  newAccount,
-  newClient,
-  newId,
-  newShop,
-  newStaff,
-  sql,
-} from '../helpers/backend';
+import { backend, newAccount, newClient, newShop, newStaff, sql } from '../helpers/backend';
 import { busyShop } from '../helpers/busy-shop';
 import { makePng } from '../helpers/pictures';
 import { ourTables, snapshotOf } from '../helpers/snapshot';
-
-const NOBODY = [];
-const OWNER = ['owner'];
-const MEMBERS = ['staff', 'owner'];
-// These act on the caller's own shop, whichever it is.
-const ANY_OWNER = ['rival', 'owner'];
-const ANY_MEMBER = ['rival', ...MEMBERS];
-const NO_SHOP = ['stranger', 'revoked'];
-const SIGNED_IN = [...NO_SHOP, ...ANY_MEMBER];
-const EVERYONE = ['anonymous', ...SIGNED_IN];
-
-const closed = (...names) => Object.fromEntries(names.map((name) => [name, [NOBODY]]));
-
-/** Who sees the shop's rows. Nobody writes any. */
-const TABLES = {
-  'public.businesses': [MEMBERS],
-  'public.members': [MEMBERS],
-  'public.subscriptions': [MEMBERS],
-  'public.cards': [MEMBERS],
-  'public.stamp_events': [MEMBERS],
-  'public.messages': [OWNER],
-  ...closed('public.device_registrations', 'private.passes', 'private.pass_jobs', 'private.sweeps'),
-  ...closed('private.ledgers', 'private.scan_receipts', 'private.invites', 'private.invite_guesses'),
-  ...closed('private.purchases', 'private.closed_shops', 'private.schedule'),
-};
-
-const aboutCard =
-  (more = {}) =>
-  ({ card }) => ({ card_id: card.id, ...more });
-
-const SQL_FUNCTIONS = {
-  server_time: [EVERYONE],
-  my_membership: [SIGNED_IN],
-  scan: [
-    ANY_MEMBER,
-    ({ card }) => ({ sent_at: ago(0), actions: [action('stamp', card)], look_up: card.serial }),
-  ],
-  list_customers: [ANY_MEMBER, ({ card }) => ({ search: card.code, code_start: card.code })],
-  customer: [MEMBERS, aboutCard()],
-  card_history: [MEMBERS, aboutCard()],
-  rename_customer: [OWNER, aboutCard({ display_name: 'Anna' })],
-  send_message: [OWNER, aboutCard({ client_id: newId(), text: 'Hi' })],
-  revoke_member: [OWNER, ({ spare }) => ({ member_id: spare.member.id })],
-  owned_business: [ANY_OWNER],
-  create_invite: [ANY_OWNER],
-  list_staff: [ANY_OWNER],
-  list_messages: [ANY_OWNER],
-  messaging: [ANY_OWNER],
-  shop_design: [ANY_OWNER],
-  save_reminder: [ANY_OWNER, () => ({ enabled: false, days: 9, text: 'Hi' })],
-  save_design: [
-    ANY_OWNER,
-    ({ owner }) => ({ changes: { id: owner.shop.id, name: 'Mine' }, editor: 'a', edit: 1 }),
-  ],
-  ...closed(
-    'enrol_design',
-    'enrol_card',
-    'open_pass',
-    'register_device',
-    'unregister_device',
-    'changed_passes',
-  ),
-  ...closed('advance_sweep', 'claim_pass_jobs', 'finish_pass_jobs', 'settle_messages', 'tidy_closed_shops'),
-  ...closed('queue_reminders', 'record_purchase', 'claim_due_purchases'),
-  // Last, since they change who the callers are.
-  join_business: [NO_SHOP, () => ({ code: 'AAAAAAAA', device_name: 'Till' })],
-  create_business: [NO_SHOP, () => ({ name: 'Mine', type: 'bar' })],
-  delete_account: [SIGNED_IN],
-};
-
-const json = (body) => ({ method: 'POST', body: JSON.stringify(body) });
-const passPath = ({ wallet: { pass } }) => `${pass.passTypeIdentifier}/${pass.serialNumber}`;
-
-const EDGE_FUNCTIONS = [
-  [
-    'scan',
-    ANY_MEMBER,
-    ({ card }) => json({ sent_at: ago(0), actions: [action('stamp', card)], look_up: card.code }),
-  ],
-  ['messages', OWNER, ({ card }) => json({ client_id: newId(), text: 'Hi', card_id: card.id })],
-  ['billing', OWNER, ({ purchase }) => json({ store: 'apple', key: purchase })],
-  ['pictures/stamp', ANY_OWNER, () => ({ method: 'POST', body: makePng(8) })],
-  ['billing/recheck', NOBODY, () => json({})],
-  ['pass-worker', NOBODY, () => json({})],
-  ['reminders', NOBODY, () => json({})],
-  ['enrol/', EVERYONE, ({ owner }) => ({ rest: owner.shop.enrol_token })],
-  // A pass opens to its own secret alone.
-  [
-    'enrol/',
-    NOBODY,
-    ({ owner, card }) => ({ rest: `${owner.shop.enrol_token}/${card.serial}/${card.serial}` }),
-  ],
-  ['passes/v1/passes/', NOBODY, (shop) => ({ rest: passPath(shop) })],
-  [
-    'passes/v1/devices/x/registrations/',
-    NOBODY,
-    (shop) => ({ rest: passPath(shop), ...json({ pushToken: 'x' }) }),
-  ],
-  ['passes/v1/devices/y/registrations/', NOBODY, (shop) => ({ rest: passPath(shop), method: 'DELETE' })],
-];
+import { EDGE_FUNCTIONS, SQL_FUNCTIONS, TABLES } from './calls';
+import { EVERYONE, MEMBERS, NOBODY } from './calls/who';
 
 const png = [makePng(4), { contentType: 'image/png', upsert: true }];
 const STORAGE = {
@@ -163,7 +55,7 @@ const ourFunctions = () =>
        from pg_proc p join pg_namespace n on n.oid = pronamespace
        where nspname in ('public', 'private') and proname !~ '^_' order by proname`);
 
-test('every table, SQL function, bucket and Edge Function has a row here', async () => {
+test('every table, SQL function, bucket and Edge Function has a row', async () => {
   const same = (found, listed) => expect(new Set(found)).toEqual(new Set(listed));
   const names = (rows) => rows.map(({ name }) => name);
   const functions = await ourFunctions();

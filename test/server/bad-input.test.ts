@@ -3,6 +3,7 @@ import { action, ago, backend, newAccount, newId } from '../helpers/backend';
 import { busyShop } from '../helpers/busy-shop';
 import { makePng } from '../helpers/pictures';
 import { snapshotOf } from '../helpers/snapshot';
+import { EDGE_REQUESTS, SQL_REQUESTS } from './calls';
 
 const check = (arbitrary, numRuns, holds, examples = []) =>
   fc.assert(fc.asyncProperty(arbitrary, holds), {
@@ -41,41 +42,13 @@ const asOwner = () => `Bearer ${shop.owner.token}`;
 const asSchedule = () => `Bearer ${backend.keys.WORKER_SECRET}`;
 const asWallet = () => `ApplePass ${shop.wallet.pass.authenticationToken}`;
 const asNewcomer = async () => `Bearer ${(await newAccount()).token}`;
-const aCard = (more) => () => ({ card_id: shop.card.id, ...more });
-const page = { before_at: ago(0), before_id: '00000000-0000-0000-0000-000000000000' };
+const CALLERS = { owner: asOwner, schedule: asSchedule, wallet: asWallet, newcomer: asNewcomer };
 
-/** Each takes JSON, and is listed with a request that it accepts. */
-const EDGE = [
-  [
-    'scan',
-    asOwner,
-    () => ({ sent_at: ago(0), actions: [], cursor: 0, look_up: 'AAAAAA', member_id: shop.owner.member.id }),
-  ],
-  ['messages', asOwner, () => ({ client_id: newId(), text: 'Hi', card_id: shop.card.id })],
-  ['billing', asOwner, () => ({ store: 'google', key: shop.purchase })],
-  ['pass-worker', asSchedule, () => ({ only: 'urgent', began: ago(0) })],
-  ['passes/v1/log', asWallet, () => ({ logs: [] })],
-  ['passes/v1/devices/phone/registrations/:type/:serial', asWallet, () => ({ pushToken: 'abc' })],
-].map(([path, ...rest]) => [`functions/v1/${path}`, ...rest]);
-
-const SQL = [
-  [
-    'scan',
-    asOwner,
-    () => ({ sent_at: ago(0), actions: [action('stamp', shop.card)], cursor: 0, look_up: 'A' }),
-  ],
-  ['list_customers', asOwner, () => ({ search: 'ann', code_start: 'ANN', ...page })],
-  ['list_messages', asOwner, () => page],
-  ['customer', asOwner, aCard()],
-  ['card_history', asOwner, aCard(page)],
-  ['rename_customer', asOwner, aCard({ display_name: 'Anna' })],
-  ['send_message', asOwner, () => ({ client_id: newId(), text: 'Hi', card_id: shop.card.id })],
-  ['save_reminder', asOwner, () => ({ enabled: false, days: 30, text: 'Hi' })],
-  ['save_design', asOwner, () => ({ changes: {}, editor: newId(), edit: 1 })],
-  ['revoke_member', asOwner, () => ({ member_id: shop.spare.member.id })],
-  ['join_business', asNewcomer, () => ({ code: 'AAAAAAAA', device_name: 'Till' })],
-  ['create_business', asNewcomer, () => ({ name: 'A', type: 'bar', stamp_goal: 5, time_zone: 'UTC' })],
-].map(([name, ...rest]) => [`rest/v1/rpc/${name}`, ...rest]);
+const under =
+  (root) =>
+  ([name, caller, valid]) => [`${root}/${name}`, CALLERS[caller], () => valid(shop)];
+const EDGE = EDGE_REQUESTS.map(under('functions/v1'));
+const SQL = SQL_REQUESTS.map(under('rest/v1/rpc'));
 
 /** Whatever is sent, the answer is no 5xx. A refusal names its cause and has changed nothing. */
 async function send(path, authorization, body?, method = 'POST') {

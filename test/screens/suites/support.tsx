@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import { support } from '@/hooks/support/useHandOver';
 import { readSupportSettings } from '@/lib/support/settings';
-import { openApp, see, soon, tap, type } from './app';
+import { openApp, see, soon, tap, type } from '../app';
 
 const WORDS = 'Tea & cake #1 + 100% 🍰\nمرحبا こんにちは';
 const asBuilt = { ...support };

@@ -1,5 +1,5 @@
 import { vault } from '@/lib/platform/vault';
-import { held, setItemAsync } from './native/secure-store';
+import { held, setItemAsync } from '../native/secure-store';
 
 const long = (character) => `x${character.repeat(1700)}`;
 

@@ -4,9 +4,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { screen } from '@testing-library/react-native';
-import { newShop } from '../helpers/backend';
-import { makePng } from '../helpers/pictures';
-import { openApp, see, soon, switchApp, tap, type } from './app';
+import { newShop } from '../../helpers/backend';
+import { makePng } from '../../helpers/pictures';
+import { openApp, see, soon, switchApp, tap, type } from '../app';
 
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),

@@ -5,9 +5,9 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { AccessibilityInfo } from 'react-native';
-import { addCard, eventsOf, newShop } from '../helpers/backend';
-import { holdUp, openApp, pressBack, see, soon, switchApp, tap } from './app';
-import { camera } from './native/camera';
+import { addCard, eventsOf, newShop } from '../../helpers/backend';
+import { holdUp, openApp, pressBack, see, soon, switchApp, tap } from '../app';
+import { camera } from '../native/camera';
 
 async function openTill(...states) {
   const owner = await newShop();

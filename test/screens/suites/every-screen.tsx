@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { ErrorBoundary } from '@/app/_layout';
 import { NotSetUp } from '@/components/system/NotSetUp';
 import { Providers } from '@/components/system/Providers';
-import { addCard, newAccount, newShop, newStaff } from '../helpers/backend';
-import { closeApp, openApp, pressBack, ROUTE_FILES, see, tap } from './app';
+import { addCard, newAccount, newShop, newStaff } from '../../helpers/backend';
+import { closeApp, openApp, pressBack, ROUTE_FILES, see, tap } from '../app';
 
 const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'Reachable', '+not-found': 'No such page' };
 const NEWCOMER = { onboarding: 'Set up your shop' };

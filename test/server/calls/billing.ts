@@ -1,0 +1,12 @@
+import { closed, json, MEMBERS, NOBODY, OWNER } from './who';
+
+export const tables = { 'public.subscriptions': [MEMBERS], ...closed('private.purchases') };
+
+export const sqlFunctions = { ...closed('record_purchase', 'claim_due_purchases') };
+
+export const edgeFunctions = [
+  ['billing', OWNER, ({ purchase }) => json({ store: 'apple', key: purchase })],
+  ['billing/recheck', NOBODY, () => json({})],
+];
+
+export const edgeRequests = [['billing', 'owner', ({ purchase }) => ({ store: 'google', key: purchase })]];

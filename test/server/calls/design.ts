@@ -1,0 +1,12 @@
+import { newId } from '../../helpers/backend';
+import { ANY_OWNER } from './who';
+
+export const sqlFunctions = {
+  shop_design: [ANY_OWNER],
+  save_design: [
+    ANY_OWNER,
+    ({ owner }) => ({ changes: { id: owner.shop.id, name: 'Mine' }, editor: 'a', edit: 1 }),
+  ],
+};
+
+export const sqlRequests = [['save_design', 'owner', () => ({ changes: {}, editor: newId(), edit: 1 })]];
