@@ -33,6 +33,12 @@ export default {
   experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
+    // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND.ground }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
