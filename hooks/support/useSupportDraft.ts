@@ -14,6 +14,8 @@ export interface SupportEntry {
   topic?: Topic;
   /** The client_id of a refused action. */
   action?: string;
+  /** A card's six-character code. */
+  card?: string;
 }
 
 const blank = () => ({ words: '', reference: `SF-${randomCode(6)}` });

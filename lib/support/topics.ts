@@ -1,6 +1,7 @@
 export const TOPICS = {
   scanning: 'Scanning',
   refused: 'Refused scan',
+  customer: "A customer's card",
   sign_in: 'Signing in',
   setup: 'Setting up',
   design: 'Card design',
@@ -42,6 +43,7 @@ export const ANSWERS: Record<Topic, Record<string, string>> = {
     'Two tills redeemed one reward':
       "The first to reach the server counts. The owner sees the second in the card's history.",
   },
+  customer: { ...stalePass, ...newCards },
   sign_in: {
     'No code arrives': 'Check the address and your spam folder. Only the newest code works.',
     'I forgot my password': 'Choose "Forgot password?" or "E-mail me a code" on the sign-in screen.',
