@@ -21,6 +21,8 @@ create table public.cards (
   deleted boolean not null default false,
   -- Not a generated column, which every stamp would work out again.
   search_name text,
+  -- The card that this one was moved to, which may have been moved in its turn.
+  replaced_by uuid,
   unique (business_id, code)
 );
 create index cards_by_revision on public.cards (business_id, revision);

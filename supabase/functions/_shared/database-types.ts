@@ -97,6 +97,7 @@ export type Database = {
           last_visit_at: string | null
           platform: Database["public"]["Enums"]["card_platform"]
           reminder_sent_at: string | null
+          replaced_by: string | null
           revision: number
           rewards_open: number
           search_name: string | null
@@ -115,6 +116,7 @@ export type Database = {
           last_visit_at?: string | null
           platform: Database["public"]["Enums"]["card_platform"]
           reminder_sent_at?: string | null
+          replaced_by?: string | null
           revision?: number
           rewards_open?: number
           search_name?: string | null
@@ -133,6 +135,7 @@ export type Database = {
           last_visit_at?: string | null
           platform?: Database["public"]["Enums"]["card_platform"]
           reminder_sent_at?: string | null
+          replaced_by?: string | null
           revision?: number
           rewards_open?: number
           search_name?: string | null
@@ -268,7 +271,9 @@ export type Database = {
       }
       stamp_events: {
         Row: {
+          arrived_at: string
           at: string
+          business_id: string
           card_id: string
           client_id: string
           delta: number
@@ -277,13 +282,20 @@ export type Database = {
           last_stamp_before: string | null
           last_visit_before: string | null
           member_id: string
+          offer_id: string | null
+          other_card_id: string | null
+          reason: string | null
           revision: number | null
           rewards_before: number | null
+          rewards_delta: number
           stamps_before: number | null
+          typed: boolean
           undoes: string | null
         }
         Insert: {
+          arrived_at?: string
           at?: string
+          business_id: string
           card_id: string
           client_id: string
           delta: number
@@ -292,13 +304,20 @@ export type Database = {
           last_stamp_before?: string | null
           last_visit_before?: string | null
           member_id: string
+          offer_id?: string | null
+          other_card_id?: string | null
+          reason?: string | null
           revision?: number | null
           rewards_before?: number | null
+          rewards_delta?: number
           stamps_before?: number | null
+          typed?: boolean
           undoes?: string | null
         }
         Update: {
+          arrived_at?: string
           at?: string
+          business_id?: string
           card_id?: string
           client_id?: string
           delta?: number
@@ -307,9 +326,14 @@ export type Database = {
           last_stamp_before?: string | null
           last_visit_before?: string | null
           member_id?: string
+          offer_id?: string | null
+          other_card_id?: string | null
+          reason?: string | null
           revision?: number | null
           rewards_before?: number | null
+          rewards_delta?: number
           stamps_before?: number | null
+          typed?: boolean
           undoes?: string | null
         }
         Relationships: [
@@ -321,9 +345,9 @@ export type Database = {
           },
           {
             foreignKeyName: "stamp_events_member_id_fkey"
-            columns: ["member_id"]
+            columns: ["business_id", "member_id"]
             referencedRelation: "members"
-            referencedColumns: ["id"]
+            referencedColumns: ["business_id", "id"]
           },
         ]
       }
@@ -491,7 +515,15 @@ export type Database = {
         | "nails"
         | "other"
       card_platform: "apple" | "google"
-      event_kind: "stamp" | "redeem" | "offer"
+      event_kind:
+        | "stamp"
+        | "redeem"
+        | "offer"
+        | "use_offer"
+        | "adjust"
+        | "move_out"
+        | "move_in"
+        | "remove"
       member_role: "owner" | "staff"
       message_kind: "broadcast" | "offer" | "reminder"
       message_status: "queued" | "sent" | "failed"
@@ -638,7 +670,16 @@ export const Constants = {
         "other",
       ],
       card_platform: ["apple", "google"],
-      event_kind: ["stamp", "redeem", "offer"],
+      event_kind: [
+        "stamp",
+        "redeem",
+        "offer",
+        "use_offer",
+        "adjust",
+        "move_out",
+        "move_in",
+        "remove",
+      ],
       member_role: ["owner", "staff"],
       message_kind: ["broadcast", "offer", "reminder"],
       message_status: ["queued", "sent", "failed"],
