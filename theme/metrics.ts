@@ -1,4 +1,5 @@
 export const TYPE = {
+  hero: { fontSize: 44, lineHeight: 50, fontWeight: '700' },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800' },
   bar: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   empty: { fontSize: 16, lineHeight: 22, fontWeight: '800' },
@@ -24,3 +25,5 @@ export const SIDE_SPACE = { page: 20, signIn: 24 };
 export const TOUCH = 48;
 export const MOTION_MS = 220;
 export const DOUBLE_TAP_MS = 320;
+/** How far apart the two halves of a double tap may land. */
+export const DOUBLE_TAP_REACH = 24;

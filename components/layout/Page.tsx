@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Heading, layout } from '@/components/ui';
+import { Heading, layout, RevealingScroll } from '@/components/ui';
 import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
 import { BackFrame } from './Frame';
 
@@ -19,14 +19,15 @@ export function Scroller({
   children,
 }: PropsWithChildren<{ width?: number; style?: ViewStyle }>) {
   return (
-    <KeyboardAwareScrollView
+    <RevealingScroll
+      as={KeyboardAwareScrollView}
       bottomOffset={100}
       keyboardShouldPersistTaps="handled"
       style={layout.fill}
       contentContainerStyle={[useColumn(width), layout.form, style]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </RevealingScroll>
   );
 }
 

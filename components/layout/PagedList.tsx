@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, RefreshControl, View } from 'react-native';
-import { Button, Group, layout, Loaded } from '@/components/ui';
+import { Button, Group, layout, Loaded, RevealingScroll } from '@/components/ui';
 import type { PageRow, Pages } from '@/hooks/data/queries';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { WIDTH } from '@/theme/metrics';
@@ -34,6 +34,7 @@ export function PagedList<Row extends PageRow>({
   return (
     <FlatList
       data={pages.data}
+      renderScrollComponent={(props) => <RevealingScroll {...props} />}
       renderItem={({ item }) => <Group>{row(item)}</Group>}
       contentContainerStyle={[useColumn(width), { gap: 8 }]}
       keyboardShouldPersistTaps="handled"

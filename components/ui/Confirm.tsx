@@ -1,4 +1,6 @@
-import { Animated, ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTask } from '@/hooks/platform/useTask';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
@@ -7,18 +9,33 @@ import { Button } from './Button';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
+import { RevealingScroll } from './Reveal';
 import { Heading, Text } from './Text';
 
 interface Props {
   title: string;
   text: string;
   action: string;
+  /** Primary for a step that destroys nothing. */
+  kind?: 'danger' | 'primary';
+  cancel?: string;
+  /** Between the text and the buttons. */
+  children?: ReactNode;
   onConfirm(): Promise<unknown>;
   onClose(): void;
 }
 
-/** Asks before something that cannot be taken back, and stays open to show a failure. */
-export function Confirm({ title, text, action, onConfirm, onClose }: Props) {
+/** Asks before something that cannot be taken back, and stays open until the answer has come. */
+export function Confirm({
+  title,
+  text,
+  action,
+  kind = 'danger',
+  cancel = 'Cancel',
+  children,
+  onConfirm,
+  onClose,
+}: Props) {
   const { sheet } = usePalette();
   const opacity = useTween(1);
   const task = useTask(() => onConfirm().then(onClose));
@@ -32,22 +49,30 @@ export function Confirm({ title, text, action, onConfirm, onClose }: Props) {
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={() => task.busy || onClose()}
       opacity={opacity}
-      style={{ justifyContent: 'center', padding: SIDE_SPACE.page }}
+      style={{ padding: SIDE_SPACE.page }}
     >
-      <Animated.View style={[layout.column, box, { opacity }]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={[layout.stack, { padding: SIDE_SPACE.page }]}
-        >
-          <Heading variant="bar">{title}</Heading>
-          <Text tone="secondary">{text}</Text>
-          <Notice kind="error" text={task.error} />
-          <Button kind="danger" label={action} busy={task.busy} onPress={task.run} />
-          <Button kind="secondary" label="Cancel" onPress={onClose} />
-        </ScrollView>
-      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.middle}>
+        <Animated.View style={[layout.column, box, { opacity }]}>
+          <RevealingScroll
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.stack, { padding: SIDE_SPACE.page }]}
+          >
+            <Heading variant="bar">{title}</Heading>
+            <Text tone="secondary">{text}</Text>
+            {children}
+            <Notice kind="error" text={task.error} />
+            <Button kind={kind} label={action} busy={task.busy} onPress={task.run} />
+            <Button kind="secondary" label={cancel} disabled={task.busy} onPress={onClose} />
+          </RevealingScroll>
+        </Animated.View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({
+  middle: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+});

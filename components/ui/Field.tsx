@@ -1,21 +1,24 @@
-import type { PropsWithChildren, Ref } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { usePalette } from '@/hooks/theme/usePalette';
-import { TYPE } from '@/theme/metrics';
+import { TOUCH, TYPE } from '@/theme/metrics';
 import { layout } from './layout';
+import { Reveal } from './Reveal';
 import { Meta, Text } from './Text';
 
 interface Notes {
   label: string;
   hint?: string;
   error?: string;
+  /** Counts the tries to submit. Each brings an error into view. */
+  attempt?: number;
 }
 
 /** Any control, with its label above and its error or hint below. */
-export function Labelled({ label, hint, error, children }: PropsWithChildren<Notes>) {
+export function Labelled({ label, hint, error, attempt, children }: PropsWithChildren<Notes>) {
   return (
-    <View style={layout.tight}>
+    <Reveal when={error && (attempt ?? true)} style={layout.tight}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>
@@ -27,27 +30,35 @@ export function Labelled({ label, hint, error, children }: PropsWithChildren<Not
       ) : hint ? (
         <Meta>{hint}</Meta>
       ) : null}
-    </View>
+    </Reveal>
   );
 }
 
 export type FieldProps = Notes &
   Omit<TextInputProps, 'selectionColor' | 'cursorColor' | 'placeholderTextColor'> & {
     ref?: Ref<NativeInput>;
+    /** An IconButton at the field's end. */
+    trail?: ReactNode;
   };
 
-export function Field({ label, hint, error, ...input }: FieldProps) {
+export function Field({ label, hint, error, attempt, trail, ...input }: FieldProps) {
   const { card } = usePalette();
   return (
-    <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        mode="outlined"
-        aria-label={label}
-        error={Boolean(error)}
-        style={[TYPE.input, { backgroundColor: card }]}
-        contentStyle={input.multiline && { minHeight: 96, paddingTop: 14, paddingBottom: 14 }}
-        {...input}
-      />
+    <Labelled label={label} hint={hint} error={error} attempt={attempt}>
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          error={Boolean(error)}
+          style={[TYPE.input, { backgroundColor: card }]}
+          contentStyle={[
+            input.multiline && { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
+            Boolean(trail) && { paddingRight: TOUCH },
+          ]}
+          {...input}
+        />
+        {trail ? <View style={layout.fieldEnd}>{trail}</View> : null}
+      </View>
     </Labelled>
   );
 }

@@ -5,6 +5,7 @@ import { RADIUS } from '@/theme/metrics';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { Reveal } from './Reveal';
 import { Text } from './Text';
 
 const KINDS = {
@@ -18,23 +19,33 @@ type Props = PropsWithChildren<{
   kind: keyof typeof KINDS;
   title?: string;
   text: string | false | undefined;
+  /** Whether it scrolls into view, as the answer to a tap must. Errors and successes do. */
+  reveal?: boolean;
 }>;
 
 /** Draws nothing without a text. Its children are its buttons. */
-export function Notice({ kind, title, text, children }: Props) {
+export function Notice({
+  kind,
+  title,
+  text,
+  reveal = kind === 'error' || kind === 'success',
+  children,
+}: Props) {
   const palette = usePalette();
   const { icon, tone, tint } = KINDS[kind];
   if (!text) return null;
   return (
-    <Card style={{ backgroundColor: palette[tint], borderRadius: RADIUS.control, padding: 12, gap: 8 }}>
-      <View style={layout.row} role={kind === 'error' ? 'alert' : 'status'} aria-live="polite">
-        <Icon name={icon} tone={tone} />
-        <View style={layout.fill}>
-          {title ? <Text variant="heading">{title}</Text> : null}
-          <Text>{text}</Text>
+    <Reveal when={reveal && text}>
+      <Card style={{ backgroundColor: palette[tint], borderRadius: RADIUS.control, padding: 12, gap: 8 }}>
+        <View style={layout.row} role={kind === 'error' ? 'alert' : 'status'} aria-live="polite">
+          <Icon name={icon} tone={tone} />
+          <View style={layout.fill}>
+            {title ? <Text variant="heading">{title}</Text> : null}
+            <Text>{text}</Text>
+          </View>
         </View>
-      </View>
-      {children ? <View style={layout.wrap}>{children}</View> : null}
-    </Card>
+        {children ? <View style={layout.wrap}>{children}</View> : null}
+      </Card>
+    </Reveal>
   );
 }

@@ -1,21 +1,24 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
-import { DOUBLE_TAP_MS, SIDE_SPACE, RADIUS, WIDTH } from '@/theme/metrics';
+import { MOTION_MS, SIDE_SPACE, RADIUS, WIDTH } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
+import { RevealingScroll } from './Reveal';
 import { Heading, Meta } from './Text';
 
 interface HeadProps {
   title: string;
   subtitle?: string;
+  /** Icon buttons before Close. */
+  actions?: ReactNode;
   onClose(): void;
 }
 
-export function SheetHead({ title, subtitle, onClose }: HeadProps) {
+export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
   return (
     <View style={[layout.row, styles.head]}>
       <View style={layout.fill}>
@@ -24,32 +27,35 @@ export function SheetHead({ title, subtitle, onClose }: HeadProps) {
         </Heading>
         {subtitle ? <Meta>{subtitle}</Meta> : null}
       </View>
+      {actions}
       <IconButton icon="close" label="Close" onPress={onClose} />
     </View>
   );
 }
 
-type Props = PropsWithChildren<HeadProps & { open: boolean; footer?: ReactNode }>;
+type Props = PropsWithChildren<HeadProps & { open: boolean; footer?: ReactNode; overlay?: typeof Overlay }>;
 
 /** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
-export function Sheet({ open, footer, children, ...head }: Props) {
+export function Sheet({ open, footer, overlay: Layer = Overlay, children, ...head }: Props) {
   const { sheet } = usePalette();
   const insets = useSafeAreaInsets();
   const shown = useTween(open ? 1 : 0);
+  // Readable at once. A plain 1 would not do: a phone ignores it once the property has been animated.
+  const opacity = useTween(open ? 1 : 0, open ? 0 : MOTION_MS);
 
-  // It lingers once closed, so that the second half of a double tap hits nothing underneath.
+  // It stays, once closed, while it slides away.
   const [present, setPresent] = useState(open);
   if (open && !present) setPresent(true);
   useEffect(() => {
     if (open || !present) return;
-    const timer = setTimeout(() => setPresent(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setPresent(false), MOTION_MS);
     return () => clearTimeout(timer);
   }, [open, present]);
   if (!present) return null;
 
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [40, 0] });
   return (
-    <Overlay
+    <Layer
       label={head.title}
       onClose={head.onClose}
       opacity={shown}
@@ -62,24 +68,24 @@ export function Sheet({ open, footer, children, ...head }: Props) {
           {
             backgroundColor: sheet,
             paddingBottom: insets.bottom + 16,
-            opacity: open ? 1 : shown,
+            opacity,
             transform: [{ translateY }],
           },
           !open && styles.leaving,
         ]}
       >
         <SheetHead {...head} />
-        <ScrollView
+        <RevealingScroll
           alwaysBounceVertical={false}
           tabIndex={0}
           style={styles.body}
           contentContainerStyle={styles.part}
         >
           {children}
-        </ScrollView>
+        </RevealingScroll>
         {footer ? <View style={styles.part}>{footer}</View> : null}
       </Animated.View>
-    </Overlay>
+    </Layer>
   );
 }
 

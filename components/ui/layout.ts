@@ -9,5 +9,6 @@ export const layout = StyleSheet.create({
   tight: { gap: 6 },
   stack: { gap: 12 },
   form: { gap: 16 },
+  fieldEnd: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
   column: { width: '100%', alignSelf: 'center' },
 });

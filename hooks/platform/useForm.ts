@@ -10,12 +10,12 @@ export function useForm<Shape extends Record<string, z.ZodType>>(
 ) {
   const [edits, setEdits] = useState<typeof saved>({});
   const typed = { ...saved, ...edits };
-  const [tried, setTried] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const values = Object.fromEntries(Object.keys(shape).map((name) => [name, typed[name] ?? '']));
   const parsed = z.object(shape).safeParse(values);
 
   const { run, reset, ...task } = useTask(async () => {
-    setTried(true);
+    setAttempt((before) => before + 1);
     if (parsed.success) await onValid(parsed.data as z.output<z.ZodObject<Shape>>);
   });
 
@@ -23,11 +23,12 @@ export function useForm<Shape extends Record<string, z.ZodType>>(
     value: typed[name] ?? '',
     onChangeText: (text: string) => setEdits((before) => ({ ...before, [name]: text })),
     onSubmitEditing: run,
-    error: tried ? parsed.error?.issues.find(({ path }) => path[0] === name)?.message : undefined,
+    attempt,
+    error: attempt ? parsed.error?.issues.find(({ path }) => path[0] === name)?.message : undefined,
   });
 
   function clearErrors() {
-    setTried(false);
+    setAttempt(0);
     reset();
   }
 

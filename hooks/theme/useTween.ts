@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MOTION_MS } from '@/theme/metrics';
@@ -7,10 +7,10 @@ const settle = Easing.out(Easing.cubic);
 
 /** A value that starts at 0 and moves to `target`, at once when the system asks for less motion. */
 export function useTween(target: number, duration = MOTION_MS, easing = settle) {
-  const still = useReducedMotion();
+  const still = useReducedMotion() || duration === 0;
   const [value] = useState(() => new Animated.Value(still ? target : 0));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (still) return value.setValue(target);
     const motion = Animated.timing(value, {
       toValue: target,
