@@ -33,10 +33,10 @@ export function Routes() {
       <Stack.Protected guard={phase === 'signedOut'}>{screens('sign-in')}</Stack.Protected>
       <Stack.Protected guard={phase === 'newcomer'}>{screens('onboarding')}</Stack.Protected>
       <Stack.Protected guard={phase === 'member'}>
-        {screens('(tabs)', 'account', 'activity', 'subscription', 'customer/[id]')}
+        {screens('(tabs)', 'account', 'activity', 'subscription', 'customer/[id]', 'guide')}
       </Stack.Protected>
       <Stack.Protected guard={phase === 'member' && account.member.role === 'owner'}>
-        {screens('compose', 'choose-customer', 'reminder', 'counter-display', 'staff', 'guide')}
+        {screens('compose', 'choose-customer', 'reminder', 'counter-display', 'staff')}
       </Stack.Protected>
     </Stack>
   );
