@@ -1,4 +1,4 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
@@ -17,6 +17,7 @@ export interface ButtonProps {
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function Button({
   small,
   busy,
   disabled,
+  repeats,
   style,
 }: ButtonProps) {
   const palette = usePalette();
@@ -44,6 +46,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      repeats={repeats}
       onPress={onPress}
       style={[layout.center, styles.button, small && styles.small, paint, disabled && styles.off, style]}
     >
@@ -59,19 +62,23 @@ export function Button({
   );
 }
 
-type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'style'> & {
+type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'repeats' | 'style'> & {
   icon: IconName;
   tone?: Tone;
+  /** Marks that something new lies behind it, and says what to a screen reader. */
+  dot?: string | false;
 };
 
-export function IconButton({ label, icon, tone, style, ...rest }: IconButtonProps) {
+export function IconButton({ label, icon, tone, dot, style, ...rest }: IconButtonProps) {
+  const { danger } = usePalette();
   return (
     <Touch
-      aria-label={label}
+      aria-label={dot ? `${label}: ${dot}` : label}
       {...rest}
       style={[layout.center, styles.round, rest.disabled && styles.off, style]}
     >
       <Icon name={icon} size={22} tone={tone} />
+      {dot ? <View style={[styles.dot, { backgroundColor: danger }]} /> : null}
     </Touch>
   );
 }
@@ -88,5 +95,6 @@ const styles = StyleSheet.create({
   small: { minHeight: TOUCH, paddingHorizontal: 14, borderRadius: RADIUS.control },
   quiet: { minHeight: TOUCH, paddingHorizontal: 10 },
   round: { width: TOUCH, height: TOUCH, borderRadius: RADIUS.round },
+  dot: { position: 'absolute', top: 10, right: 10, width: 10, height: 10, borderRadius: RADIUS.round },
   off: { opacity: 0.4 },
 });

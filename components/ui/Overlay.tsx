@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Animated, Modal, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTapGuard } from '@/hooks/platform/useTapGuard';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { layout } from './layout';
 
@@ -14,6 +15,7 @@ type Props = PropsWithChildren<{
 /** What sheets and dialogs stand on. A native modal gives them Android's back button, Escape and a focus trap. */
 export function Overlay({ label, onClose, opacity, style, children }: Props) {
   const { scrim } = usePalette();
+  const guard = useTapGuard();
   return (
     <Modal
       transparent
@@ -27,7 +29,8 @@ export function Overlay({ label, onClose, opacity, style, children }: Props) {
         <Animated.View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => guard.allows() && onClose()}
+          {...guard.watch}
           style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity }]}
         />
         {children}

@@ -26,6 +26,7 @@ export function Stepper({ unit, value, min, max, onChange }: Props) {
       style={[frame, { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', minHeight: 56 }]}
     >
       <IconButton
+        repeats
         icon="remove"
         label={`Fewer ${unit}`}
         disabled={value <= min}
@@ -35,6 +36,7 @@ export function Stepper({ unit, value, min, max, onChange }: Props) {
         {value}
       </Text>
       <IconButton
+        repeats
         icon="add"
         label={`More ${unit}`}
         disabled={value >= max}

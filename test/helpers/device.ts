@@ -1,6 +1,9 @@
 /** The web build in a phone-sized browser, with a camera and a network that the test controls. */
+import { setTimeout as sleep } from 'node:timers/promises';
+import once from 'lodash/once';
 import QRCode from 'qrcode';
 import { WEB_URL } from '../../scripts/web-build';
+import { DOUBLE_TAP_MS } from '../../theme/metrics';
 import { backend } from './backend';
 
 // The camera films a canvas, so every code goes through the real decoder.
@@ -27,6 +30,24 @@ const CANVAS_CAMERA = `
     paint();
     return streams[0];
   };`;
+
+const lastClicks = new WeakMap();
+
+/** A person cannot aim at one spot twice within a double tap's time, so a test's clicks wait that out. */
+const clickLikeAPerson = once((locator) => {
+  const { click } = Object.getPrototypeOf(locator);
+  Object.getPrototypeOf(locator).click = async function (options) {
+    const [box, last] = [await this.boundingBox({ timeout: options?.timeout }), lastClicks.get(this.page())];
+    const onScreen = (area) => area?.y >= 0 && area.y + area.height <= this.page().viewportSize().height;
+    const farApart =
+      onScreen(box) &&
+      onScreen(last) &&
+      (box.y > last.y + last.height + 64 || last.y > box.y + box.height + 64);
+    if (last && !farApart) await sleep(Math.max(0, last.at + DOUBLE_TAP_MS + 30 - Date.now()));
+    await click.call(this, options);
+    lastClicks.set(this.page(), { ...box, at: Date.now() });
+  };
+});
 
 const CORS = { 'access-control-allow-origin': '*' };
 const NETWORKS = {
@@ -55,6 +76,7 @@ export async function openDevice(browser, { camera = true, ...options } = {}) {
   });
   if (camera) await context.addInitScript(CANVAS_CAMERA);
   const page = await context.newPage();
+  clickLikeAPerson(page.locator('body'));
 
   const problems = [];
   const chatLinks = [];
@@ -128,6 +150,21 @@ export async function openDevice(browser, { camera = true, ...options } = {}) {
 
     /** Long enough for the till to take the next showing of the same code as a new one. */
     leaveView: () => page.waitForTimeout(2000),
+
+    /** Two taps at one spot, 180 ms apart by their own times however busy the machine is. */
+    async doubleTap(target) {
+      await target.hover();
+      await sleep(DOUBLE_TAP_MS);
+      const box = await target.boundingBox();
+      const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2, button: 'left', clickCount: 1 };
+      const [input, began] = [await context.newCDPSession(page), Date.now()];
+      for (const after of [0, 180]) {
+        await sleep(after);
+        for (const type of ['mousePressed', 'mouseReleased'])
+          await input.send('Input.dispatchMouseEvent', { ...spot, type, timestamp: (began + after) / 1000 });
+      }
+      await sleep(DOUBLE_TAP_MS);
+    },
 
     async tapAndClose(name) {
       await device.button(name).click();
