@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { Icon, layout, Text, Touch } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
@@ -56,15 +57,17 @@ export function ShopTabs() {
   const { isOwner } = useMembership();
   usePurchaseCatchUp();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
-      <Tabs.Screen name="scan" />
-      <Tabs.Screen name="customers" />
-      <Tabs.Protected guard={isOwner}>
-        <Tabs.Screen name="messages" />
-        <Tabs.Screen name="design" />
-        <Tabs.Screen name="more" />
-      </Tabs.Protected>
-    </Tabs>
+    <Portal.Host>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabStrip {...props} />}>
+        <Tabs.Screen name="scan" />
+        <Tabs.Screen name="customers" />
+        <Tabs.Protected guard={isOwner}>
+          <Tabs.Screen name="messages" />
+          <Tabs.Screen name="design" />
+          <Tabs.Screen name="more" />
+        </Tabs.Protected>
+      </Tabs>
+    </Portal.Host>
   );
 }
 

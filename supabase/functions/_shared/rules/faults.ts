@@ -33,6 +33,7 @@ export const FAULT_CODES = [
   'outbox_full',
   'several',
   'subscription_expired',
+  'too_few_stamps',
   'unknown_card',
   // Passes, messages and design
   'already_sent',
