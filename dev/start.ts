@@ -3,7 +3,7 @@ import { connect as dial, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { load as loadDotEnv } from '@expo/env';
 import { lanNetwork } from 'lan-network';
-import { run } from '../scripts/run';
+import { run } from './run';
 import { connect } from './accounts';
 import { localAppSettings } from './app-settings';
 import { startBackend } from './backend';

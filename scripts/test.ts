@@ -1,7 +1,7 @@
 /** `npm test` runs every step. `npm test -- server browser` runs the steps that it names. */
 import { cpSync, readdirSync } from 'node:fs';
 import once from 'lodash/once';
-import { run } from './run';
+import { run } from '../dev/run';
 import { startTestBackend } from './test-backend';
 import { exportApp, prepareBrowser } from './web-build';
 

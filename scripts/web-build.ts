@@ -3,7 +3,7 @@ import sirv from 'sirv';
 import which from 'which';
 import { localAppSettings } from '../dev/app-settings';
 import type { StackAddress } from '../dev/stack';
-import { run } from './run';
+import { run } from '../dev/run';
 import { PORTS } from '../dev/ports';
 
 const WEB_PORT = PORTS.web;

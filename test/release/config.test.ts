@@ -1,4 +1,4 @@
-import { run } from '../../scripts/run';
+import { run } from '../../dev/run';
 
 const expoConfig = (env, ...flags) =>
   run('npx', ['expo', 'config', ...flags], { env: { EXPO_PUBLIC_SUPPORT_CHANNEL: '', ...env } });
