@@ -1,13 +1,16 @@
 import { zipSync } from 'fflate';
 import { sha1 } from 'hono/utils/crypto';
 import { cardCode } from '../rules/codes.ts';
-import { passFace } from '../rules/pass-face.ts';
+import { NEW_PHONE, passFace, VOID_FACE } from '../rules/pass-face.ts';
+import { STRIP } from '../rules/strip.ts';
 import { publicUrl, wallets } from '../settings.ts';
 import { signManifest } from './apple-signature.ts';
-import { LOGO, logoArt, SCALE, stripArt, voidIcon } from './art.ts';
+import { type Art, logoArt, stampsArt, VOID_BRAND } from './art.ts';
 import type { Pass, PassCard } from './pass.ts';
 
+// In points.
 const ICON = 38;
+const LOGO = 50;
 
 const rgb = (hex: string) => `rgb(${[1, 3, 5].map((i) => parseInt(hex.slice(i, i + 2), 16)).join(', ')})`;
 const encode = (value: object) => new TextEncoder().encode(JSON.stringify(value));
@@ -49,6 +52,7 @@ function content(serial: string, card: PassCard) {
           value: message ? `${message.text}\n${message.sent}` : 'None yet',
           changeMessage: '%@',
         },
+        { key: 'new-phone', ...NEW_PHONE },
         { key: 'issuer', label: 'Issued by', value: `${design.name}, with Stampfinch` },
         {
           key: 'notifications',
@@ -62,29 +66,27 @@ function content(serial: string, card: PassCard) {
 
 const VOID = {
   voided: true,
-  organizationName: 'Stampfinch',
-  description: 'Closed stamp card',
-  storeCard: {
-    secondaryFields: [{ key: 'closed', label: 'Stamp card', value: 'This card is no longer valid' }],
-  },
+  organizationName: VOID_FACE.issuer,
+  description: VOID_FACE.title,
+  storeCard: { secondaryFields: [{ key: 'closed', ...VOID_FACE.notice }] },
 };
 
-async function pictures(card: PassCard | null): Promise<Record<string, Uint8Array>> {
-  if (!card) return { 'icon.png': await voidIcon(ICON) };
-  const { design, stamps } = card;
-  const [icon, icon3, logo, strip] = await Promise.all([
-    logoArt(design, ICON),
-    logoArt(design, ICON * SCALE),
-    logoArt(design, LOGO * SCALE),
-    stripArt(design, stamps),
-  ]);
-  // Wallet scales the sharpest down for other screens.
-  return {
-    'icon.png': icon.png,
-    'icon@3x.png': icon3.png,
-    'logo@3x.png': logo.png,
-    'strip@3x.png': strip.png,
-  };
+/** One picture's files, each at so many pixels to a point. */
+const atScales = (name: string, scales: number[], draw: (scale: number) => Promise<Art>) =>
+  scales.map(
+    async (scale) => [`${name}${scale > 1 ? `@${scale}x` : ''}.png`, (await draw(scale)).png] as const,
+  );
+
+async function pictures(card: PassCard | null) {
+  // No phone with Wallet has a 1x screen, but a pass without icon.png is invalid.
+  const files = atScales('icon', [1, 2, 3], (scale) => logoArt(card?.design ?? VOID_BRAND, ICON * scale));
+  if (card) {
+    files.push(
+      ...atScales('logo', [2, 3], (scale) => logoArt(card.design, LOGO * scale, { transparent: true })),
+      ...atScales('strip', [2, 3], (scale) => stampsArt(card.design, card, STRIP, STRIP.width * scale)),
+    );
+  }
+  return Object.fromEntries(await Promise.all(files));
 }
 
 /** The signed .pkpass file. */

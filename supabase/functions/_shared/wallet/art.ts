@@ -5,14 +5,12 @@ import { Buffer } from 'node:buffer';
 import { pictureBucket, storePicture } from '../pictures.ts';
 import { remember } from '../remember.ts';
 import type { Design } from '../rules/pass-face.ts';
-import { layOutStamps, shownStamps, STRIP, stripSvg, symbolPath } from '../rules/strip.ts';
+import { type CardCounts, circlesOf, type Frame, stampsSvg, symbolPath } from '../rules/strip.ts';
 
-/** Pixels to a point on the sharpest phones. */
-export const SCALE = 3;
-/** Apple's logo, in points. */
-export const LOGO = 50;
+/** Logos up to this many pixels are all drawn from one small copy, so that the upload is decoded once. */
+const SMALL_LOGO = 150;
 
-interface Art {
+export interface Art {
   path: string;
   png: Uint8Array;
 }
@@ -41,7 +39,8 @@ const asDataUri = (png: Uint8Array) => `data:image/png;base64,${Buffer.from(png)
 
 const square = (content: string) =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 40">${content}</svg>`;
-const squarePicture = (image: string) => square(`<image width="40" height="40" href="${image}"/>`);
+const picture = (image: string, margin = 0) =>
+  `<image x="${margin}%" y="${margin}%" width="${100 - 2 * margin}%" height="${100 - 2 * margin}%" href="${image}"/>`;
 
 const uploads = remember<string>({ maxSize: 4 });
 
@@ -50,20 +49,20 @@ const shrunk = (path: string, size: number) =>
   uploads(`${size} ${path}`, async () => {
     const png = await download(path);
     if (!png) throw new Error(`Could not read ${path} from storage.`);
-    return asDataUri(await render(squarePicture(asDataUri(png)), size));
+    return asDataUri(await render(square(picture(asDataUri(png))), size));
   });
 
 const drawn = remember<Art>({ maxSize: 100 });
 
 /** `beforeDrawing` may throw, to put off work that would not fit the caller's CPU time. */
 async function drawOnce(
-  design: Design,
+  folder: string,
   width: number,
   [upload, uploadSize]: [string | null, number],
   svg: (image?: string) => string,
   beforeDrawing?: () => void,
 ) {
-  const path = `${design.id}/art-${await sha256(width + svg(upload ?? undefined))}.png`;
+  const path = `${folder}/art-${await sha256(width + svg(upload ?? undefined))}.png`;
   return drawn(path, async () => {
     const stored = await download(path);
     if (stored) return { path, png: stored };
@@ -74,27 +73,56 @@ async function drawOnce(
   });
 }
 
-export const stripArt = (design: Design, stamps: number, beforeDrawing?: () => void) =>
+export const stampsArt = (
+  design: Design,
+  card: CardCounts,
+  frame: Frame,
+  width: number,
+  beforeDrawing?: () => void,
+) =>
   drawOnce(
-    design,
-    STRIP.width * SCALE,
-    [design.stamp_image_url, Math.ceil(2 * layOutStamps(design.stamp_goal)[0]!.r * SCALE)],
-    (image) => stripSvg(design, shownStamps(stamps, design.stamp_goal), image),
+    design.id,
+    width,
+    [
+      design.stamp_image_url,
+      Math.ceil((2 * circlesOf(design.stamp_goal, card, frame)[0]!.r * width) / frame.width),
+    ],
+    (image) => stampsSvg(design, card, { image, frame }),
     beforeDrawing,
   );
 
-const badge = ({ color_bg, color_fg, stamp_icon }: Pick<Design, 'color_bg' | 'color_fg' | 'stamp_icon'>) =>
-  `<rect width="40" height="40" fill="${color_bg}"/><path transform="translate(8 8)" fill="${color_fg}" d="${symbolPath(stamp_icon)}"/>`;
+type Brand = Pick<Design, 'id' | 'color_bg' | 'color_fg' | 'stamp_icon' | 'logo_url'>;
+
+/** The look of a void pass. Its pictures have a folder of their own, since a closed shop's are deleted. */
+export const VOID_BRAND: Brand = {
+  id: 'void',
+  color_bg: '#565D68',
+  color_fg: '#FFFFFF',
+  stamp_icon: 'star',
+  logo_url: null,
+};
+
+interface LogoOptions {
+  /** Percent of the side to keep free round the shop's picture. */
+  margin?: number;
+  /** For a logo that is shown on the card itself. Elsewhere it brings the card's colour, which it was chosen to suit. */
+  transparent?: boolean;
+  beforeDrawing?: () => void;
+}
 
 /** Both wallets need a logo, so a shop without one gets its stamp symbol. */
-export const logoArt = (design: Design, size: number, beforeDrawing?: () => void) =>
-  drawOnce(
-    design,
+export function logoArt(
+  brand: Brand,
+  size: number,
+  { margin, transparent, beforeDrawing }: LogoOptions = {},
+) {
+  const ground = transparent ? '' : `<rect width="40" height="40" fill="${brand.color_bg}"/>`;
+  const symbol = `<path transform="translate(8 8)" fill="${brand.color_fg}" d="${symbolPath(brand.stamp_icon)}"/>`;
+  return drawOnce(
+    brand.id,
     size,
-    [design.logo_url, Math.max(size, LOGO * SCALE)],
-    (image) => (image ? squarePicture(image) : square(badge(design))),
+    [brand.logo_url, Math.max(size, SMALL_LOGO)],
+    (image) => square(ground + (image ? picture(image, margin) : symbol)),
     beforeDrawing,
   );
-
-export const voidIcon = (size: number) =>
-  render(square(badge({ color_bg: '#565D68', color_fg: '#FFFFFF', stamp_icon: 'star' })), size);
+}
