@@ -24,11 +24,18 @@ create table private.passes (
   -- A hash of the random number by which a browser gets the same card again.
   visitor bytea,
   created_at timestamptz not null default now(),
-  voided_at timestamptz
+  voided_at timestamptz,
+  -- When the counter display gave it out, which is what enrolment's limits count.
+  enrolled_at timestamptz,
+  -- Whether Google has taken it. Null when its answer was not kept.
+  in_google boolean default false
 );
 create index on private.passes (business_id, serial);
 create unique index on private.passes (business_id, visitor, platform) where visitor is not null;
 create index on private.passes (business_id, platform, created_at) where visitor is not null;
+create index on private.passes (business_id, visitor) where visitor is not null;
+create index on private.passes (business_id, enrolled_at) where enrolled_at is not null;
+create index passes_in_google on private.passes (business_id) where in_google is not false;
 alter table private.passes enable row level security;
 
 create function private.issue_pass() returns trigger
@@ -39,6 +46,16 @@ begin
 end $$;
 
 create trigger issue_pass after insert on public.cards for each row execute function private.issue_pass();
+
+-- Null when there is no wallet to tell.
+create function private.wallet_holding(pass_serial text) returns public.card_platform
+language plpgsql stable as $$
+begin
+  return case
+    when exists (select from public.device_registrations where serial = pass_serial) then 'apple'
+    when exists (select from private.passes where serial = pass_serial and in_google is not false) then 'google'
+  end;
+end $$;
 
 -- Last-Modified counts whole seconds, so a real time would hide the second of two quick changes.
 -- This one moves on by at least a second with every change.
@@ -92,6 +109,12 @@ language sql stable security definer set search_path = '' as $$
   select private.pass_json(private.unlock_pass(pass_serial, pass_secret))
 $$;
 grant execute on function public.open_pass to service_role;
+
+create function public.note_google_pass(pass_serial text) returns void
+language sql security definer set search_path = '' as $$
+  update private.passes set in_google = true where serial = pass_serial
+$$;
+grant execute on function public.note_google_pass to service_role;
 
 -- Answers whether the registration is new.
 create function public.register_device(pass_serial text, pass_secret text, device text, token text) returns boolean

@@ -46,22 +46,12 @@ begin
     refusals = 0;
 end $$;
 
--- Whether there is a wallet to tell.
-create function private.in_a_wallet(p private.passes) returns boolean
-language plpgsql stable as $$
-begin
-  if p.platform = 'google' then
-    return p.visitor is not null or p.voided_at is not null;
-  end if;
-  return exists (select from public.device_registrations r where r.serial = p.serial);
-end $$;
-
 -- Answers whether there was a wallet to tell.
 create function private.mark_pass_due(pass_serial text, urgent boolean, message uuid default null) returns boolean
 language plpgsql as $$
 begin
   perform private.mark_due(p.serial, p.business_id, urgent, message)
-  from private.passes p where p.serial = pass_serial and private.in_a_wallet(p);
+  from private.passes p where p.serial = pass_serial and private.wallet_holding(p.serial) is not null;
   return found;
 end $$;
 
@@ -73,7 +63,7 @@ begin
   values (coalesce(message, business), business, strip_changed, due)
   on conflict (id) do update set google_too = s.google_too or strip_changed, after_serial = '', due_at = due;
   perform private.mark_due(business::text, business, false, message, due)
-  where exists (select from private.passes where business_id = business and platform = 'google' and visitor is not null);
+  where exists (select from private.passes where business_id = business and in_google is not false);
 end $$;
 
 create function private.card_changed() returns trigger

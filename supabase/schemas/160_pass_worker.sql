@@ -24,7 +24,7 @@ begin
     order by serial limit slice
   loop
     seen := seen + 1;
-    if (pass.platform = 'apple' or sweep.google_too) and private.in_a_wallet(pass) then
+    if private.wallet_holding(pass.serial) in ('apple', case when sweep.google_too then 'google'::public.card_platform end) then
       perform private.mark_due(pass.serial, pass.business_id, false, message);
     end if;
   end loop;

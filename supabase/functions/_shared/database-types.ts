@@ -446,6 +446,7 @@ export type Database = {
       list_staff: { Args: never; Returns: Json }
       messaging: { Args: never; Returns: Json }
       my_membership: { Args: never; Returns: Json }
+      note_google_pass: { Args: { pass_serial: string }; Returns: undefined }
       open_pass: {
         Args: { pass_secret: string; pass_serial: string }
         Returns: Json

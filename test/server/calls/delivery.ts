@@ -15,6 +15,7 @@ export const sqlFunctions = {
   messaging: [ANY_OWNER],
   save_reminder: [ANY_OWNER, () => ({ enabled: false, days: 9, text: 'Hi' })],
   ...closed('open_pass', 'register_device', 'unregister_device', 'changed_passes', 'queue_reminders'),
+  ...closed('note_google_pass'),
   ...closed('advance_sweep', 'claim_pass_jobs', 'finish_pass_jobs', 'settle_messages', 'tidy_closed_shops'),
 };
 

@@ -1,4 +1,6 @@
 /** The calls that make and update Google passes. */
+import { z } from 'zod';
+import { callAsService } from '../database.ts';
 import { callGoogle, GoogleError, signAsGoogle, unless } from '../google-api.ts';
 import type { Design } from '../rules/pass-face.ts';
 import { addresses, publicUrl, wallets } from '../settings.ts';
@@ -56,6 +58,7 @@ export function googleWallet(call = callWallet, beforeDrawing?: () => void) {
       const object = await objectOf(serial, card, beforeDrawing);
       await withClass(card.design, (resource) => call('POST', 'loyaltyClass', resource).catch(unless(409)));
       await call('POST', 'loyaltyObject', object).catch(unless(409));
+      await callAsService('note_google_pass', z.unknown(), { pass_serial: serial });
       const payload = { loyaltyObjects: [{ id: object.id, classId: object.classId }] };
       const claims = { aud: 'google', typ: 'savetowallet', origins: [publicUrl], payload };
       return `${addresses.googleSave}/${await signAsGoogle(wallets.google.get(), claims)}`;
