@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, use, useEffect, useSyncExternalStore } from 'react';
-import { type AccountPhase, accountActions, accountStore } from '@/services/account';
+import { accountActions, accountStore } from '@/services/account';
+import type { AccountPhase } from '@/services/factories/account';
 
 export { accountActions };
 

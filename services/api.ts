@@ -1,92 +1,12 @@
-import { createClient, type PostgrestSingleResponse, type SupabaseClient } from '@supabase/supabase-js';
-import { z } from 'zod';
-import { knownCode } from '@rules/faults';
-import { codeOf, Fault, unreachable } from '@/lib/fault';
+/** This device's session and API. What makes them is in factories/, which knows nothing of the device. */
 import { settings } from '@/lib/platform/settings';
-import { createSignal } from '@/lib/signal';
-import { logError } from '@/lib/error-log';
-import type { Database } from '@/types/database';
+import { vault } from '@/lib/platform/vault';
+import { createApi } from './factories/api';
+import { createSession } from './factories/session';
 import { guardedFetch } from './network';
-import { accessToken } from './session';
 
-type Client = SupabaseClient<Database>;
-type Functions = Database['public']['Functions'];
+const project = { url: settings.supabaseUrl, key: settings.supabaseKey, fetch: guardedFetch };
 
-/** Fires when any call finds that this device may no longer act for its account. */
-export const accessLost = createSignal<'revoked' | 'session_ended'>();
-
-let connected: { token: string | null; client: Client } | undefined;
-let accountsSeen = 0;
-
-/** Late answers to the last account's calls must not sign the next one out. */
-export function disownCalls() {
-  accountsSeen++;
-  connected = undefined;
-}
-
-function clientFor(token: string | null) {
-  if (connected?.token !== token) {
-    const options = { accessToken: async () => token, global: { fetch: guardedFetch } };
-    connected = {
-      token,
-      client: createClient<Database>(settings.supabaseUrl, settings.supabaseKey, options),
-    };
-  }
-  return connected.client;
-}
-
-function faultFor(status: number | undefined, reason?: string, message?: string) {
-  if (!status) return unreachable();
-  if (status === 401) return new Fault('token_refused', 'The server did not accept this device. Try again.');
-  if (reason) return new Fault(knownCode(reason), message ?? 'The server refused this.');
-  return new Fault(status === 429 ? 'rate_limited' : 'server_error', 'The server had a problem. Try again.');
-}
-
-/** Every call made for the signed-in user goes through here, and never with the public key alone. */
-async function asUser<T>(job: (client: Client) => Promise<T>): Promise<T> {
-  const account = accountsSeen;
-  try {
-    return await job(clientFor(await accessToken())).catch(async (error: unknown) => {
-      // On a device whose clock is behind, the SDK takes an expired token for a good one.
-      if (codeOf(error) !== 'token_refused' || account !== accountsSeen) throw error;
-      return job(clientFor(await accessToken(true)));
-    });
-  } catch (error) {
-    const code = codeOf(error);
-    if (account === accountsSeen) {
-      logError(error, 'request');
-      if (code === 'revoked' || code === 'session_ended') accessLost.emit(code);
-    }
-    throw error;
-  }
-}
-
-function unwrap({ data, error, status }: PostgrestSingleResponse<unknown>) {
-  if (!error) return data;
-  // Our SQL refuses with a reason as the message and a sentence as the details.
-  const ours = ['P0001', '42501'].includes(error.code) && error.details;
-  throw ours ? faultFor(status, error.message, error.details) : faultFor(status);
-}
-
-export function callSql<Name extends keyof Functions, T>(
-  name: Name,
-  reply: z.ZodType<T>,
-  args?: Functions[Name]['Args'],
-) {
-  return asUser(async (client) => reply.parse(unwrap(await client.rpc(name as keyof Functions, args))));
-}
-
-const refusalBody = z.object({ reason: z.string(), message: z.string().optional() });
-
-export function callFunction(name: string, body: object) {
-  return asUser(async (client): Promise<unknown> => {
-    const { data, error, response } = await client.functions.invoke<unknown>(name, { body });
-    if (!error) return data;
-    const refusal = refusalBody.safeParse(await response?.json()).data;
-    throw faultFor(response?.status, refusal?.reason, refusal?.message);
-  });
-}
-
-/** Works signed out too. */
-export const serverTime = async () =>
-  Date.parse(z.string().parse(unwrap(await clientFor(null).rpc('server_time'))));
+export const session = createSession(project, vault);
+export const api = createApi(project, session);
+export const { callSql, callFunction, serverTime } = api;

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { z } from 'zod';
 import { FIELDS } from '@/lib/text/fields';
-import { accountActions } from '@/services/account';
-import { type CodePurpose, signIn } from '@/services/sign-in';
+import { accountActions, signIn } from '@/services/account';
+import type { CodePurpose } from '@/services/factories/sign-in';
 import { useForm } from '../platform/useForm';
 import { useTask } from '../platform/useTask';
 

@@ -1,8 +1,7 @@
 /** What the device remembers of its accounts. The app starts from this, never from the network. */
 import { z } from 'zod';
-import { storage } from '../platform/storage';
 import { membershipSchema } from '../shop/membership';
-import { keysUnder, parseStored, removeKeys } from '../storage';
+import { type DeviceStorage, keysUnder, parseStored, removeKeys } from '../storage';
 import { CACHE, outboxPrefix } from '../till/keys';
 import { countUnsent } from '../till/outbox';
 
@@ -18,35 +17,39 @@ const signedInSchema = z.object({
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-const removeUnder = async (prefix: string) => removeKeys(storage, await keysUnder(storage, prefix));
+export function createRecords(storage: DeviceStorage) {
+  const read = async (key: string) => (await storage.multiGet([key]))[0]?.[1];
+  const write = (key: string, value: string) => storage.multiSet([[key, value]]);
+  const removeUnder = async (prefix: string) => removeKeys(storage, await keysUnder(storage, prefix));
 
-export const records = {
-  signedIn: async () => parseStored(signedInSchema, await storage.getItem(SIGNED_IN)),
+  return {
+    signedIn: async () => parseStored(signedInSchema, await read(SIGNED_IN)),
 
-  async remember(signedIn: SignedIn) {
-    const { user, membership } = signedIn;
-    await removeUnder(CACHE);
-    if (membership) await storage.setItem(userKey(user.id, 'member'), membership.member.id);
-    await storage.setItem(SIGNED_IN, JSON.stringify(signedIn));
-  },
+    async remember(signedIn: SignedIn) {
+      const { user, membership } = signedIn;
+      await removeUnder(CACHE);
+      if (membership) await write(userKey(user.id, 'member'), membership.member.id);
+      await write(SIGNED_IN, JSON.stringify(signedIn));
+    },
 
-  /** The outbox stays for the member's next sign-in. */
-  async forget() {
-    await storage.removeItem(SIGNED_IN);
-    await removeUnder(CACHE);
-  },
+    /** The outbox stays for the member's next sign-in. */
+    async forget() {
+      await storage.multiRemove([SIGNED_IN]);
+      await removeUnder(CACHE);
+    },
 
-  /** Unsent scans of everyone who has used this device. */
-  waiting: () => countUnsent(storage),
+    /** Unsent scans of everyone who has used this device. */
+    waiting: () => countUnsent(storage),
 
-  /** Drops the outbox of a membership that has ended, and says how many scans it had not sent. */
-  async dropEndedOutbox(userId: string, currentMemberId?: string) {
-    const memberId = await storage.getItem(userKey(userId, 'member'));
-    if (!memberId || memberId === currentMemberId) return 0;
-    const unsent = await countUnsent(storage, memberId);
-    await removeUnder(outboxPrefix(memberId));
-    return unsent;
-  },
+    /** Drops the outbox of a membership that has ended, and says how many scans it had not sent. */
+    async dropEndedOutbox(userId: string, currentMemberId?: string) {
+      const memberId = await read(userKey(userId, 'member'));
+      if (!memberId || memberId === currentMemberId) return 0;
+      const unsent = await countUnsent(storage, memberId);
+      await removeUnder(outboxPrefix(memberId));
+      return unsent;
+    },
 
-  erase: (userId: string) => removeUnder(userKey(userId)),
-};
+    erase: (userId: string) => removeUnder(userKey(userId)),
+  };
+}

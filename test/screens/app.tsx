@@ -3,8 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { AppState, Linking, Modal } from 'react-native';
-import { accountActions } from '@/services/account';
-import { signIn } from '@/services/sign-in';
+import { accountActions, signIn } from '@/services/account';
 import { camera } from './native/camera';
 
 export const ROUTE_FILES = readdirSync('app', { recursive: true })
