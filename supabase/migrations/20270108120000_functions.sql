@@ -4,6 +4,17 @@ set check_function_bodies = off;
 
 drop function private.in_a_wallet;
 
+create or replace function private.note_contact(member public.members, app_version text) returns void
+language plpgsql as $$
+begin
+  if member.last_contact_at > now() - interval '1 minute' then
+    return;
+  end if;
+  update public.members m
+  set last_contact_at = now(), app_version = coalesce(left(note_contact.app_version, 40), m.app_version)
+  where m.id = (select id from public.members where id = member.id for no key update skip locked);
+end $$;
+
 create or replace function private.fill_event_shop() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin

@@ -7,7 +7,8 @@ create type public.business_type as enum (
 
 create table public.businesses (
   id uuid primary key default gen_random_uuid(),
-  owner_id uuid not null references auth.users on delete cascade,
+  -- Null while a closed shop is being cleared.
+  owner_id uuid references auth.users on delete cascade,
   name text not null check (char_length(name) between 1 and 40 and name ~ '\S'),
   type public.business_type not null,
   color_bg text not null default '#0D2E2A' check (color_bg ~* '^#[0-9A-F]{6}$'),

@@ -10,7 +10,10 @@ create table public.members (
   role public.member_role not null,
   device_name text not null check (char_length(device_name) between 1 and 40 and device_name ~ '\S'),
   revoked boolean not null default false,
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  -- When the member's till last reached the server, to the minute, and the version that it ran.
+  last_contact_at timestamptz,
+  app_version text check (char_length(app_version) <= 40)
 );
 create unique index members_one_active_per_account on public.members (user_id) where not revoked;
 create index on public.members (business_id);
@@ -44,6 +47,18 @@ begin
   return member;
 end $$;
 grant execute on function private.calling_owner to authenticated;
+
+-- Every request of a till passes here, so it writes at most once a minute and never waits for a lock.
+create function private.note_contact(member public.members, app_version text) returns void
+language plpgsql as $$
+begin
+  if member.last_contact_at > now() - interval '1 minute' then
+    return;
+  end if;
+  update public.members m
+  set last_contact_at = now(), app_version = coalesce(left(note_contact.app_version, 40), m.app_version)
+  where m.id = (select id from public.members where id = member.id for no key update skip locked);
+end $$;
 
 -- How an Edge Function learns that its caller is an owner, and of what.
 create function public.owned_business() returns uuid

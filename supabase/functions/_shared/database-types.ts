@@ -23,7 +23,7 @@ export type Database = {
           lng: number | null
           logo_url: string | null
           name: string
-          owner_id: string
+          owner_id: string | null
           reminder_days: number
           reminder_enabled: boolean
           reminder_text: string
@@ -47,7 +47,7 @@ export type Database = {
           lng?: number | null
           logo_url?: string | null
           name: string
-          owner_id: string
+          owner_id?: string | null
           reminder_days?: number
           reminder_enabled?: boolean
           reminder_text?: string
@@ -71,7 +71,7 @@ export type Database = {
           lng?: number | null
           logo_url?: string | null
           name?: string
-          owner_id?: string
+          owner_id?: string | null
           reminder_days?: number
           reminder_enabled?: boolean
           reminder_text?: string
@@ -185,28 +185,34 @@ export type Database = {
       }
       members: {
         Row: {
+          app_version: string | null
           business_id: string
           created_at: string
           device_name: string
           id: string
+          last_contact_at: string | null
           revoked: boolean
           role: Database["public"]["Enums"]["member_role"]
           user_id: string | null
         }
         Insert: {
+          app_version?: string | null
           business_id: string
           created_at?: string
           device_name: string
           id?: string
+          last_contact_at?: string | null
           revoked?: boolean
           role: Database["public"]["Enums"]["member_role"]
           user_id?: string | null
         }
         Update: {
+          app_version?: string | null
           business_id?: string
           created_at?: string
           device_name?: string
           id?: string
+          last_contact_at?: string | null
           revoked?: boolean
           role?: Database["public"]["Enums"]["member_role"]
           user_id?: string | null
