@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { cleanCode } from '@rules/codes';
 import { lengthOf, tidy } from './tidy';
 
-export const LIMITS = { name: 40, reward: 60, customerName: 60, message: 150 };
+export const LIMITS = { name: 40, reward: 60, customerName: 60, message: 150, reason: 150 };
 
 const within = (longest: number) =>
   z.string().refine((text) => lengthOf(text) <= longest, {
@@ -19,7 +19,9 @@ const code = z.string().transform(cleanCode);
 export const FIELDS = {
   email: plainLine
     .transform((text) => text.toLowerCase())
-    .pipe(z.email('Enter an e-mail address, with its @.')),
+    // The pattern that Supabase Auth applies. Zod's own refuses b&b@example.com.
+    .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an e-mail address, with its @.' }))
+    .pipe(z.string().regex(/@.+\./, 'Add the end of the address, such as .com.')),
   password: z.string().min(1, 'Enter your password.'),
   newPassword: z.string().min(8, 'Use at least 8 characters.'),
   emailCode: code.pipe(z.string().regex(/^\d{6,10}$/, 'Enter the digits from the e-mail.')),
@@ -31,5 +33,6 @@ export const FIELDS = {
     .transform((text) => Number(text.replace(/ ?days?$/i, '').replace(',', '.')))
     .pipe(z.int('Enter a whole number of days from 7 to 180.').min(7).max(180)),
   customerName: oneLine.pipe(within(LIMITS.customerName)),
+  reason: oneLine.pipe(required(LIMITS.reason, 'Say why, in a few words.')),
   message: z.string().transform(tidy).pipe(required(LIMITS.message, 'Write a message.')),
 };
