@@ -18,13 +18,25 @@ export type Entry = z.infer<typeof storedEntry> & { key: string };
 export type RefusedEntry = Entry & { reason: string };
 
 export const isRefused = (entry: Entry): entry is RefusedEntry => entry.reason !== undefined;
-const isUnanswered = ({ revision, reason }: z.infer<typeof storedEntry>) => revision === undefined && !reason;
+export const isUnanswered = ({ revision, reason }: z.infer<typeof storedEntry>) =>
+  revision === undefined && !reason;
 const asPair = ({ key, ...entry }: Entry): [string, unknown] => [key, entry];
 
 export async function countUnsent(storage: DeviceStorage, memberId?: string) {
   const stored = await readUnder(storage, outboxPrefix(memberId));
   return [...stored.values()].flatMap((text) => parseStored(storedEntry, text) ?? []).filter(isUnanswered)
     .length;
+}
+
+export function readEntries(stored: Map<string, string | null>) {
+  const entries: Entry[] = [];
+  const damaged: string[] = [];
+  for (const [key, text] of stored) {
+    const entry = parseStored(storedEntry, text);
+    if (entry) entries.push({ ...entry, key });
+    else damaged.push(key);
+  }
+  return { entries: entries.sort((a, b) => a.order - b.order), damaged };
 }
 
 /** Every action from its tap until the roster holds it. One key an action, so a tap is one small write. */
@@ -43,13 +55,9 @@ export class Outbox {
   ) {}
 
   async load() {
-    const entries: Entry[] = [];
-    for (const [key, text] of await this.disk.read(this.prefix)) {
-      const entry = parseStored(storedEntry, text);
-      if (entry) entries.push({ ...entry, key });
-      else this.damaged.add(key);
-    }
-    for (const entry of entries.sort((a, b) => a.order - b.order)) this.file(entry);
+    const { entries, damaged } = readEntries(await this.disk.read(this.prefix));
+    for (const entry of entries) this.file(entry);
+    for (const key of damaged) this.damaged.add(key);
     this.lastOrder = entries.at(-1)?.order ?? 0;
   }
 
