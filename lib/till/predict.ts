@@ -25,7 +25,7 @@ export const inCooldown = (card: Card, now: number) =>
 export const canRedeem = (card: Card) => card.rewards_open > 0 && !isNew(card);
 
 export function addStamps(card: Pick<Card, 'stamps' | 'rewards_open'>, count: number, goal: number) {
-  const total = Math.min(card.stamps, goal - 1) + count;
+  const total = card.stamps + count;
   return { stamps: total % goal, rewards_open: card.rewards_open + Math.floor(total / goal) };
 }
 

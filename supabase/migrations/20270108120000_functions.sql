@@ -22,6 +22,76 @@ begin
   return new;
 end $$;
 
+create or replace function private.add_stamps(card public.cards, added int, goal int) returns public.cards
+language plpgsql immutable as $$
+begin
+  card.rewards_open := card.rewards_open + (card.stamps + added) / goal;
+  card.stamps := (card.stamps + added) % goal;
+  return card;
+end $$;
+
+create or replace function private.apply_action(
+  member public.members, card public.cards, action jsonb, happened timestamptz, goal int,
+  service_ends timestamptz, out new_revision bigint, out reason text
+) language plpgsql as $$
+declare
+  after public.cards := card;
+  original public.stamp_events;
+  kind text := action->>'kind';
+  delta int := coalesce(action->'count', '1')::text::int;
+begin
+  after.last_visit_at := greatest(card.last_visit_at, happened);
+  after.undoable_client_id := action->>'client_id';
+
+  if happened is null or kind is null or kind not in ('stamp', 'redeem', 'undo') or delta not between 1 and 10 then
+    reason := 'invalid';
+  elsif card.id is null then
+    reason := 'unknown_card';
+  elsif card.deleted then
+    reason := 'card_removed';
+  elsif kind = 'stamp' then
+    if happened >= service_ends or now() > service_ends + interval '7 days' then
+      reason := 'subscription_expired';
+    end if;
+    after := private.add_stamps(after, delta, goal);
+    after.last_stamp_at := greatest(card.last_stamp_at, happened);
+  elsif kind = 'redeem' then
+    if card.rewards_open = 0 then
+      reason := 'no_reward';
+    end if;
+    delta := -1;
+    after.rewards_open := card.rewards_open - 1;
+  else
+    select * into original from public.stamp_events e
+    where e.card_id = card.id and e.client_id = action->>'undoes' and e.client_id = card.undoable_client_id
+      and e.member_id = member.id and happened <= e.at + interval '5 minutes';
+    if not found then
+      reason := 'cannot_undo';
+    end if;
+    kind := original.kind;
+    delta := -original.delta;
+    after.stamps := original.stamps_before;
+    after.rewards_open := original.rewards_before;
+    after.last_visit_at := original.last_visit_before;
+    after.last_stamp_at := original.last_stamp_before;
+    after.undoable_client_id := null;
+  end if;
+  if reason is not null then
+    return;
+  end if;
+
+  update public.cards
+  set stamps = after.stamps, rewards_open = after.rewards_open, last_visit_at = after.last_visit_at,
+    last_stamp_at = after.last_stamp_at, undoable_client_id = after.undoable_client_id
+  where id = card.id
+  returning revision into new_revision;
+
+  insert into public.stamp_events (card_id, member_id, kind, delta, client_id, at, undoes, revision,
+    stamps_before, rewards_before, last_visit_before, last_stamp_before)
+  values (card.id, member.id, kind::public.event_kind, delta, action->>'client_id', happened,
+    original.client_id, new_revision, card.stamps, card.rewards_open, card.last_visit_at, card.last_stamp_at);
+end $$;
+
 create or replace function private.wallet_holding(pass_serial text) returns public.card_platform
 language plpgsql stable as $$
 begin

@@ -20,6 +20,15 @@ alter table private.scan_receipts enable row level security;
 -- A time outside these years would put a date on the card that no till could read.
 create domain private.device_time as timestamptz check (value between '1900-01-01Z' and '2900-01-01Z');
 
+-- Every full goal becomes a reward and the rest stay, also on a card above a lowered goal. Writes nothing.
+create function private.add_stamps(card public.cards, added int, goal int) returns public.cards
+language plpgsql immutable as $$
+begin
+  card.rewards_open := card.rewards_open + (card.stamps + added) / goal;
+  card.stamps := (card.stamps + added) % goal;
+  return card;
+end $$;
+
 -- Writes one action's event and its card, or names the reason not to.
 create function private.apply_action(
   member public.members, card public.cards, action jsonb, happened timestamptz, goal int,
@@ -30,7 +39,6 @@ declare
   original public.stamp_events;
   kind text := action->>'kind';
   delta int := coalesce(action->'count', '1')::text::int;
-  total int;
 begin
   after.last_visit_at := greatest(card.last_visit_at, happened);
   after.undoable_client_id := action->>'client_id';
@@ -45,10 +53,7 @@ begin
     if happened >= service_ends or now() > service_ends + interval '7 days' then
       reason := 'subscription_expired';
     end if;
-    -- A card above a lowered goal counts as one short of it: one reward, never several.
-    total := least(card.stamps, goal - 1) + delta;
-    after.stamps := total % goal;
-    after.rewards_open := card.rewards_open + total / goal;
+    after := private.add_stamps(after, delta, goal);
     after.last_stamp_at := greatest(card.last_stamp_at, happened);
   elsif kind = 'redeem' then
     if card.rewards_open = 0 then

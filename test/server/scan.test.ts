@@ -56,10 +56,10 @@ describe('stamping', () => {
     );
   });
 
-  test('a card above a lowered goal earns one reward with its next stamp', async () => {
+  test('a card above a lowered goal loses no stamp', async () => {
     const card = await addCard(owner, { stamps: 25 });
     await scan(owner, [action('stamp', card)]);
-    expect(await cardRow(card)).toMatchObject({ stamps: 0, rewards_open: 1 });
+    expect(await cardRow(card)).toMatchObject({ stamps: 6, rewards_open: 2 });
   });
 
   test("another shop's card is as unknown as one that does not exist", async () => {
