@@ -1,2 +1,5 @@
-// jest-expo's iOS and Android presets read this. Metro would do the same without it.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the parts of Paper that the app does not import.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};
