@@ -3,7 +3,9 @@ const { defineConfig } = require('eslint/config');
 
 // Each layer imports only from itself and the layers after it.
 const LAYERS = [
-  ['dev', 'test', 'bench', 'scripts'],
+  ['test', 'bench'],
+  ['scripts'],
+  ['dev'],
   ['app'],
   ['components'],
   ['hooks', 'contexts'],
@@ -12,6 +14,7 @@ const LAYERS = [
   ['theme', 'types', 'modules'],
   ['supabase'],
 ];
+const handedIn = 'The till is handed its storage, transport and clock.';
 const zones = [
   ...LAYERS.slice(1).map((target, i) => ({ target, from: LAYERS.slice(0, i + 1).flat() })),
   {
@@ -19,11 +22,13 @@ const zones = [
     from: ['services'],
     message: 'Reach services through a hook or a context.',
   },
+  { target: 'lib/till', from: ['lib/platform', 'modules'], message: handedIn },
 ];
 
-const onThePhone = LAYERS.slice(1, -1)
+const onThePhone = LAYERS.slice(3, -1)
   .flat()
   .map((folder) => `${folder}/**`);
+const supabaseSdk = { name: '@supabase/supabase-js', message: 'Only services/ talks to Supabase.' };
 const message = 'Hermes does not have this.';
 
 module.exports = defineConfig([
@@ -72,9 +77,15 @@ module.exports = defineConfig([
     files: onThePhone,
     ignores: ['services/**'],
     rules: {
+      'no-restricted-imports': ['error', supabaseSdk],
+    },
+  },
+  {
+    files: ['lib/till/**'],
+    rules: {
       'no-restricted-imports': [
         'error',
-        { name: '@supabase/supabase-js', message: 'Only services/ talks to Supabase.' },
+        { paths: [supabaseSdk], patterns: [{ regex: '^@?(react|expo)', message: handedIn }] },
       ],
     },
   },
