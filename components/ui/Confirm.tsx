@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Animated } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTask } from '@/hooks/platform/useTask';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
@@ -19,6 +19,7 @@ interface Props {
   /** Primary for a step that destroys nothing. */
   kind?: 'danger' | 'primary';
   cancel?: string;
+  disabled?: boolean;
   /** Between the text and the buttons. */
   children?: ReactNode;
   onConfirm(): Promise<unknown>;
@@ -32,12 +33,14 @@ export function Confirm({
   action,
   kind = 'danger',
   cancel = 'Cancel',
+  disabled,
   children,
   onConfirm,
   onClose,
 }: Props) {
   const { sheet } = usePalette();
   const opacity = useTween(1);
+  const keyboard = useKeyboardState(({ height }) => height);
   const task = useTask(() => onConfirm().then(onClose));
   const box = {
     maxWidth: WIDTH.dialog,
@@ -51,28 +54,26 @@ export function Confirm({
       label={title}
       onClose={() => task.busy || onClose()}
       opacity={opacity}
-      style={{ padding: SIDE_SPACE.page }}
+      style={{
+        justifyContent: 'center',
+        padding: SIDE_SPACE.page,
+        paddingBottom: SIDE_SPACE.page + keyboard,
+      }}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.middle}>
-        <Animated.View style={[layout.column, box, { opacity }]}>
-          <RevealingScroll
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.stack, { padding: SIDE_SPACE.page }]}
-          >
-            <Heading variant="bar">{title}</Heading>
-            <Text tone="secondary">{text}</Text>
-            {children}
-            <Notice kind="error" text={task.error} />
-            <Button kind={kind} label={action} busy={task.busy} onPress={task.run} />
-            <Button kind="secondary" label={cancel} disabled={task.busy} onPress={onClose} />
-          </RevealingScroll>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <Animated.View style={[layout.column, box, { opacity }]}>
+        <RevealingScroll
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.stack, { padding: SIDE_SPACE.page }]}
+        >
+          <Heading variant="bar">{title}</Heading>
+          <Text tone="secondary">{text}</Text>
+          {children}
+          <Notice kind="error" text={task.error} />
+          <Button kind={kind} label={action} disabled={disabled} busy={task.busy} onPress={task.run} />
+          <Button kind="secondary" label={cancel} disabled={task.busy} onPress={onClose} />
+        </RevealingScroll>
+      </Animated.View>
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
-});
