@@ -31,6 +31,7 @@ module.exports = {
   projects: [
     underNode('lib'),
     underNode('release'),
+    underNode('tools'),
     { ...underNode('server'), setupFilesAfterEnv: [quiet, '<rootDir>/test/server/setup.ts'] },
     onPhone('ios'),
     onPhone('android'),

@@ -42,7 +42,7 @@ export function PagedList<Row extends PageRow>({
       refreshControl={
         <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={accentText} colors={[accentText]} />
       }
-      onEndReached={pages.isError ? undefined : loadMore}
+      onEndReached={pages.error ? undefined : loadMore}
       ListHeaderComponent={
         <View style={layout.form}>
           {header}

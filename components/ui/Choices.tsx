@@ -9,7 +9,7 @@ import { Touch } from './Touch';
 interface Props<Key extends string> {
   label: string;
   options: Record<Key, string>;
-  value: Key;
+  value: Key | undefined;
   onChange(value: NoInfer<Key>): void;
 }
 

@@ -33,7 +33,17 @@ export function usePages<Row extends PageRow>(
     enabled: useInView(),
   });
 }
-export type Pages<Row extends PageRow> = ReturnType<typeof usePages<Row>>;
+
+/** What a list needs of `usePages`, so that rows from elsewhere can stand in. */
+export interface Pages<Row extends PageRow> {
+  data: Row[] | undefined;
+  error: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(options: { cancelRefetch: boolean }): unknown;
+  refetch(): Promise<unknown>;
+}
 export type { PageRow };
 
 interface Effects {

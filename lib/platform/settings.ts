@@ -6,6 +6,7 @@ export const settings = {
   supabaseKey: given(process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY) ?? '',
   termsUrl: given(process.env.EXPO_PUBLIC_TERMS_URL),
   privacyUrl: given(process.env.EXPO_PUBLIC_PRIVACY_URL),
+  companionName: given(process.env.EXPO_PUBLIC_COMPANION_NAME),
   support: {
     channel: given(process.env.EXPO_PUBLIC_SUPPORT_CHANNEL),
     email: given(process.env.EXPO_PUBLIC_SUPPORT_EMAIL),

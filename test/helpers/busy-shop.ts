@@ -1,4 +1,4 @@
-import { action, cardRow, newId, newShop, newStaff, scan } from './backend';
+import { action, addCard, cardRow, newId, newShop, newStaff, scan } from './backend';
 import { buy } from './fakes';
 import { addToAppleWallet, posterUrl } from './phone';
 import { makePng, uploadPicture } from './pictures';
@@ -12,5 +12,6 @@ export async function busyShop() {
   await scan(staff, [action('stamp', card)]);
   await owner.call('send_message', { client_id: newId(), text: 'Hello', card_id: card.id });
   const { path: logo } = await uploadPicture(owner, 'logo', makePng(8));
-  return { owner, staff, spare, wallet, card, logo, purchase: await buy(owner) };
+  const spareCards = [await addCard(owner), await addCard(owner), await addCard(owner)];
+  return { spareCards, owner, staff, spare, wallet, card, logo, purchase: await buy(owner) };
 }
