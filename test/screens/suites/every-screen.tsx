@@ -7,7 +7,7 @@ import { addCard, newAccount, newShop, newStaff } from '../../helpers/backend';
 import { closeApp, openApp, pressBack, ROUTE_FILES, see, tap } from '../app';
 
 const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'Reachable', '+not-found': 'No such page' };
-const NEWCOMER = { onboarding: 'Set up your shop' };
+const NEWCOMER = { onboarding: 'Join a shop' };
 const OWNER = {
   scan: 'Point at the card',
   customers: 'Anna',
