@@ -4,7 +4,15 @@ import { useState } from 'react';
 import { Confirm } from '@/components/ui';
 
 /** Asks before a screen is left with `unsaved` changes, whichever way back is taken. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+export function LeaveGuard({
+  unsaved,
+  ...wording
+}: {
+  unsaved: boolean;
+  title?: string;
+  text?: string;
+  action?: string;
+}) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
@@ -14,6 +22,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
       title="Leave without saving?"
       text="What you changed here will be lost."
       action="Discard changes"
+      {...wording}
       onConfirm={async () => navigation.dispatch(leaving)}
       onClose={() => setLeaving(undefined)}
     />
