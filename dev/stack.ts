@@ -1,9 +1,10 @@
-/** Runs a local Supabase stack through the CLI on the PATH, from a copy of supabase/ under .local/. */
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+/** Runs a local Supabase stack through the CLI. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { parse, stringify } from 'smol-toml';
-import { run } from './run';
+import { DOCKER_NETWORK, makeLoopbackNetwork } from './docker';
+import { needFreePort } from './listen';
+import { PlainError } from './plain-error';
+import { type StackOptions, stackPorts, writeStackFolder } from './stack-folder';
+import { findCli } from './supabase-cli';
 
 export interface StackAddress {
   url: string;
@@ -15,82 +16,59 @@ export interface StackAddress {
   logFile?: string;
 }
 
-/** The CLI runs in Docker with ports from config.toml. Builds without Docker take a --port flag. */
-export const runsInDocker = async () => !(await run('supabase', ['--help'])).includes('--port');
-
-function writeConfig(file: string, name: string, port: number, confirmEmail: boolean) {
-  const config = parse(readFileSync(file, 'utf8'));
-  const section = (key: string) => config[key] as Record<string, object>;
-  const patched = {
-    ...config,
-    project_id: `stampfinch-${name}`,
-    api: { ...section('api'), port },
-    db: { ...section('db'), port: port + 1, shadow_port: port - 1 },
-    inbucket: { port: port + 3 },
-    edge_runtime: { policy: 'per_worker', inspector_port: port + 4 },
-    auth: {
-      ...section('auth'),
-      email: { ...section('auth').email, enable_confirmations: confirmEmail },
-      rate_limit: { sign_in_sign_ups: 10_000, token_refresh: 10_000 },
-    },
+/** Every command that a stack gives the CLI. The stand-in takes its port from a flag, not from config.toml. */
+export function stackCommands(workdir: string, { port, reset }: StackOptions, inDocker: boolean) {
+  const place = inDocker ? ['--network-id', DOCKER_NETWORK] : ['--port', String(port)];
+  const command = (words: string) => [...words.split(' '), '--workdir', workdir, ...place];
+  return {
+    clear: command(reset ? 'stop --no-backup' : 'stop'),
+    // The stand-in keeps its database through any stop.
+    start: command(reset && !inDocker ? 'db reset' : 'start'),
+    migrate: command('migration up'),
+    status: command('status -o json'),
+    stop: command('stop'),
   };
-  writeFileSync(file, stringify(patched));
 }
 
 /** The first start downloads their libraries. */
 async function functionsAnswer(url: string) {
+  let answer = '';
   for (let tries = 0; tries < 600; tries++) {
-    if ((await fetch(`${url}/functions/v1/scan`, { method: 'OPTIONS' })).ok) return;
+    const response = await fetch(`${url}/functions/v1/scan`, { method: 'OPTIONS' });
+    if (response.ok) return;
+    answer = `${response.status} ${await response.text()}`;
     await sleep(250);
   }
-  throw new Error('The Edge Functions did not start.');
+  throw new PlainError(`The Edge Functions did not start. Their last answer: ${answer}`);
 }
 
-export interface StackOptions {
-  name: string;
-  port: number;
-  /** Empties the database first. */
-  reset?: boolean;
-  confirmEmail?: boolean;
-  secrets?: Record<string, string>;
-  /** May change the stack's copy of supabase/ before it starts. */
-  prepare?(copy: string): void;
-}
+export async function startStack(options: StackOptions) {
+  const { call, inDocker } = await findCli();
+  const commands = stackCommands(writeStackFolder(options), options, inDocker);
+  const stop = () => call(commands.stop);
 
-export async function startStack({
-  name,
-  port,
-  reset,
-  confirmEmail = false,
-  secrets = {},
-  prepare,
-}: StackOptions) {
-  const workdir = path.resolve('.local', name);
-  const copy = path.join(workdir, 'supabase');
-  rmSync(copy, { recursive: true, force: true });
-  cpSync('supabase', copy, { recursive: true });
-  writeConfig(path.join(copy, 'config.toml'), name, port, confirmEmail);
-  const lines = Object.entries(secrets).map(([key, value]) => `${key}=${JSON.stringify(value)}\n`);
-  writeFileSync(path.join(copy, 'functions/.env'), lines.join(''));
+  // A run that was killed may have left this stack up.
+  await call(commands.clear);
+  for (const port of Object.values(stackPorts(options.port))) await needFreePort(port);
+  if (inDocker) await makeLoopbackNetwork();
 
-  prepare?.(copy);
-
-  const inDocker = await runsInDocker();
-  const flags = ['--workdir', workdir, ...(inDocker ? [] : ['--port', String(port)])];
-  const cli = (...args: string[]) => run('supabase', [...args, ...flags]);
-  await (reset ? cli('stop', '--no-backup') : cli('stop'));
-  const started = await (reset && !inDocker ? cli('db', 'reset') : cli('start'));
-  if (inDocker) await cli('migration', 'up');
-
-  const status = JSON.parse(await cli('status', '-o', 'json')) as Record<string, string | undefined>;
-  const address: StackAddress = {
-    url: status.API_URL!,
-    anonKey: status.ANON_KEY!,
-    serviceKey: status.SERVICE_ROLE_KEY!,
-    databaseUrl: status.DB_URL!,
-    mailUrl: status.MAILPIT_URL,
-    logFile: /^Log.*: (.+)$/m.exec(started)?.[1],
-  };
-  await functionsAnswer(address.url);
-  return { address, stop: () => cli('stop') };
+  try {
+    const started = await call(commands.start);
+    // The CLI's start migrates only a new database.
+    if (inDocker) await call(commands.migrate);
+    const status = JSON.parse(await call(commands.status)) as Record<string, string | undefined>;
+    const address: StackAddress = {
+      url: status.API_URL!,
+      anonKey: status.PUBLISHABLE_KEY!,
+      serviceKey: status.SECRET_KEY!,
+      databaseUrl: status.DB_URL!,
+      mailUrl: status.MAILPIT_URL,
+      logFile: /^Log.*: (.+)$/m.exec(started)?.[1],
+    };
+    await functionsAnswer(address.url);
+    return { address, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

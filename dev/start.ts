@@ -1,82 +1,89 @@
 /** `npm run dev`: starts Expo, and with no project in .env a local backend with the demo café too. */
-import { connect as dial, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { parseArgs } from 'node:util';
 import { load as loadDotEnv } from '@expo/env';
 import { lanNetwork } from 'lan-network';
-import { run } from './run';
 import { connect } from './accounts';
 import { localAppSettings } from './app-settings';
-import { startBackend } from './backend';
+import { type Backend, startBackend } from './backend';
 import { DEMO_LOGINS, loadDemo } from './demo';
+import { publishesOnEveryInterface } from './docker';
 import { FAKES_PORT_OFFSET } from './fakes/address';
+import { forward, LOOPBACK, needFreePort } from './listen';
+import { exitWith, PlainError } from './plain-error';
 import { PORTS } from './ports';
+import { onInterrupt, run } from './run';
+import { runSchedule } from './schedule';
+import { findCli } from './supabase-cli';
 
-const STACK_PORT = PORTS.demo;
-const PHONE_PORT = PORTS.phones;
+const { values: flags } = parseArgs({
+  strict: false,
+  options: { port: { type: 'string', short: 'p', default: '8081' } },
+});
+const forExpo = process.argv.slice(2).filter((flag) => !['--phone', '--reset'].includes(flag));
+const interrupted = new AbortController();
 
-/** The stack may listen on 127.0.0.1 alone, which a phone cannot reach. */
-function openToPhones(offset: number) {
-  createServer((phone) => pipeline(phone, dial(STACK_PORT + offset, '127.0.0.1'), phone, () => {})).listen(
-    PHONE_PORT + offset,
-  );
+const runExpo = (args: string[]) =>
+  run('npx', ['expo', 'start', ...args], { show: true, signal: interrupted.signal });
+
+/** Gives the address at which a phone reaches the stack. The database and the mail stay closed to it. */
+async function openToPhones() {
+  for (const offset of [0, FAKES_PORT_OFFSET])
+    await forward('0.0.0.0', PORTS.phones + offset, PORTS.demo + offset);
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address;
+  return `http://${host}:${PORTS.phones}`;
 }
 
-async function startDemo() {
-  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address;
-  const url = `http://${host}:${PHONE_PORT}`;
-  console.log('Starting a local Supabase stack…');
-  const { address, stop } = await startBackend(
-    { name: 'dev', port: STACK_PORT, reset: process.argv.includes('--reset') },
-    url,
-  );
-  [0, FAKES_PORT_OFFSET].forEach(openToPhones);
-
+async function showDemo(address: Backend['address'], url: string) {
   const local = connect(address);
   const { enrolment, cardsPage } = await loadDemo(local, url);
-
-  // A local stack has no pg_cron to run the schedule.
-  for (const { path, every_minutes } of await local.sql<{ path: string; every_minutes: number }>(
-    'table private.schedule',
-  )) {
-    const request = {
-      method: 'POST',
-      headers: { Authorization: `Bearer ${address.keys.WORKER_SECRET}` },
-      body: '{}',
-    };
-    const call = () => void fetch(`${address.url}/functions/v1/${path}`, request).catch(console.error);
-    call();
-    setInterval(call, every_minutes * 60_000);
-  }
+  await runSchedule(local, address);
+  await local.pool.end();
 
   for (const [name, value] of Object.entries(localAppSettings(url, address.anonKey)))
     process.env[name] ||= value;
   process.env.STAMPFINCH_FAKES = '1';
   console.log(`
-  App         http://localhost:8081, or Expo's QR code below on a phone in the same network
+  App         http://localhost:${flags.port}
+  Phone       ${flags.phone ? 'Scan the QR code below with Expo Go for SDK 57, from https://expo.dev/go' : 'npm run dev -- --phone'}
   Owner       ${DEMO_LOGINS.owner.email} / ${DEMO_LOGINS.owner.password}
   Staff       ${DEMO_LOGINS.staff.email} / ${DEMO_LOGINS.staff.password}
   Demo cards  ${cardsPage}
   Enrolment   ${enrolment}
   E-mails     ${address.mailUrl ?? address.logFile}
 `);
-  return stop;
+  // Expo listens on every interface by default, and takes only one flag that says where.
+  const placed = ['phone', 'host', 'lan', 'tunnel', 'offline'].some((name) => name in flags);
+  await runExpo(placed ? forExpo : [...forExpo, '--localhost']);
 }
 
-async function main() {
-  process.env.NODE_ENV ??= 'development';
-  loadDotEnv(process.cwd(), { silent: true });
-  const ownProject = process.env.EXPO_PUBLIC_SUPABASE_URL || process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY;
-  const stop = ownProject ? undefined : await startDemo();
-  // Ctrl+C reaches Expo too. The stack is stopped once Expo has gone.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+async function runDemo() {
+  const { inDocker } = await findCli();
+  await needFreePort(Number(flags.port), 'choose another with `npm run dev -- --port <number>`');
+  const url = flags.phone ? await openToPhones() : `http://${LOOPBACK}:${PORTS.demo}`;
+
+  console.log('Starting a local Supabase stack. The first time, its downloads take some minutes…');
+  const { address, stop } = await startBackend(
+    { name: 'dev', port: PORTS.demo, reset: 'reset' in flags },
+    url,
+  );
   try {
-    await run('npx', ['expo', 'start', ...process.argv.slice(2).filter((flag) => flag !== '--reset')], {
-      show: true,
-    });
+    if (inDocker && !flags.phone && (await publishesOnEveryInterface())) {
+      throw new PlainError(
+        'Docker opens the demo to your whole network: choose "Localhost by default" under its Settings > Resources > Network, or allow this with `npm run dev -- --phone`.',
+      );
+    }
+    await showDemo(address, url);
   } finally {
-    await stop?.();
+    await stop();
   }
-  process.exit();
 }
 
-void main();
+process.env.NODE_ENV ??= 'development';
+loadDotEnv(process.cwd(), { silent: true });
+onInterrupt(() => interrupted.abort());
+
+const ownProject = process.env.EXPO_PUBLIC_SUPABASE_URL || process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY;
+(ownProject ? runExpo(forExpo) : runDemo()).then(
+  () => process.exit(),
+  (error: unknown) => (interrupted.signal.aborted ? process.exit() : exitWith(error)),
+);

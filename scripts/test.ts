@@ -1,6 +1,7 @@
 /** `npm test` runs every step. `npm test -- server browser` runs the steps that it names. */
 import { cpSync, readdirSync } from 'node:fs';
 import once from 'lodash/once';
+import { exitWith } from '../dev/plain-error';
 import { run } from '../dev/run';
 import { startTestBackend } from './test-backend';
 import { exportApp, prepareBrowser } from './web-build';
@@ -39,6 +40,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
     await npx(`deno check --quiet --config supabase/functions/deno.json ${functions.join(' ')}`);
   },
   unit: () => npx('jest --runInBand --selectProjects lib'),
+  tools: () => npx('jest --runInBand --selectProjects tools'),
   // The query cache's timers would keep Jest alive for five minutes.
   screens: () => backend().then(() => npx('jest --runInBand --forceExit --selectProjects ios android')),
   async server() {
@@ -67,10 +69,12 @@ const lanes = chosen.length
   ? [chosen]
   : [
       ['server', 'browser'],
-      ['lint', 'types', 'unit', 'release', 'screens'],
+      ['lint', 'types', 'unit', 'tools', 'release', 'screens'],
     ];
 
 async function main() {
+  // Whatever keeps a stack from starting is said once and at once, not by every step.
+  if (!chosen.length) await backend();
   const report: string[] = [];
   await Promise.all(
     lanes.map(async (names) => {
@@ -79,7 +83,10 @@ async function main() {
         const step =
           STEPS[name] ??
           (() => Promise.reject(new Error(`The steps are: ${Object.keys(STEPS).join(', ')}.`)));
-        const failure = await step().then(() => '', String);
+        const failure = await step().then(
+          () => '',
+          ({ message }: Error) => message,
+        );
         if (failure) process.exitCode = 1;
         report.push(
           `${failure ? 'FAILED' : 'ok    '} ${name} (${Math.round((Date.now() - began) / 1000)} s) ${failure}`,
@@ -92,4 +99,4 @@ async function main() {
   process.exit();
 }
 
-void main();
+main().catch(exitWith);

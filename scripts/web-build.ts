@@ -2,9 +2,9 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 import which from 'which';
 import { localAppSettings } from '../dev/app-settings';
-import type { StackAddress } from '../dev/stack';
-import { run } from '../dev/run';
 import { PORTS } from '../dev/ports';
+import { run } from '../dev/run';
+import type { StackAddress } from '../dev/stack';
 
 const WEB_PORT = PORTS.web;
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;

@@ -16,7 +16,9 @@ test.each(['ios', 'android', 'web'])(
     expect(ours).toEqual(expect.arrayContaining(['/lib/till/till.ts', '/lib/platform/store.ts']));
     expect(
       ours.filter((source) =>
-        /^\/(dev|test|bench|scripts|supabase(?!\/functions\/_shared\/rules))\//.test(source),
+        /^\/(dev|test|bench|scripts|supabase(?!\/functions\/_shared\/(rules\/|database-types)))\//.test(
+          source,
+        ),
       ),
     ).toEqual([]);
     expect(ours.some((source) => source.includes('.web.'))).toBe(platform === 'web');
