@@ -1,9 +1,6 @@
 import * as asn1 from 'asn1js';
-import { decodeBase64 } from 'hono/utils/encode';
-import { importPKCS8 } from 'jose';
 import * as pki from 'pkijs';
-import { remember } from '../remember.ts';
-import { wallets } from '../settings.ts';
+import { passSigner } from './apple-certificate.ts';
 
 const ATTRIBUTES = {
   contentType: '1.2.840.113549.1.9.3',
@@ -11,18 +8,9 @@ const ATTRIBUTES = {
   time: '1.2.840.113549.1.9.5',
 };
 
-const certificate = (pem: string) =>
-  pki.Certificate.fromBER(decodeBase64(/CERTIFICATE-----([^-]+)/.exec(pem)?.[1] ?? ''));
-
-async function readSigner() {
-  const { cert, wwdr, key } = wallets.apple.get();
-  return { own: certificate(cert), issuer: certificate(wwdr), key: await importPKCS8(key, 'RS256') };
-}
-const signers = remember<Awaited<ReturnType<typeof readSigner>>>({ maxSize: 1 });
-
 /** A detached PKCS #7 signature with Apple's intermediate certificate and the signing time, as Wallet requires. */
 export async function signManifest(manifest: Uint8Array<ArrayBuffer>) {
-  const { own, issuer, key } = await signers('pass', readSigner);
+  const { own, issuer, key } = await passSigner();
   const attribute = (type: string, value: object) => new pki.Attribute({ type, values: [value] });
 
   const signed = new pki.SignedData({
