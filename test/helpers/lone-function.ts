@@ -19,7 +19,7 @@ export const deno = (args, secrets) =>
     },
   );
 
-/** Runs one real function beside the stack with other secrets, for as long as `work` takes. */
+/** Runs one real function beside the stack with other secrets, while `work` uses its address and its log. */
 export async function withFunction(name, secrets, work) {
   const child = deno([`supabase/functions/${name}/index.ts`], {
     ...secrets,
@@ -34,7 +34,7 @@ export async function withFunction(name, secrets, work) {
     });
   });
   try {
-    await work(`${origin}/${name}`);
+    await work(`${origin}/${name}`, () => printed);
   } finally {
     process.kill(-child.pid);
   }

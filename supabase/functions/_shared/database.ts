@@ -1,6 +1,6 @@
 import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-js';
 import type { Context } from 'hono';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Database } from './database-types.ts';
 import { Refusal } from './http.ts';
 import { type FaultCode, knownCode } from './rules/faults.ts';
@@ -8,18 +8,25 @@ import { projectUrl } from './settings.ts';
 
 type Functions = Database['public']['Functions'];
 
-const connect = (keyName: string) =>
-  createClient<Database>(projectUrl, Deno.env.get(keyName) ?? '', {
+const keysByName = z.record(z.string(), z.string());
+
+/** Supabase sets the legacy key even once it is turned off, so that one comes last. */
+function connect(keysVariable: string, legacyVariable: string) {
+  const keys = keysByName.parse(JSON.parse(Deno.env.get(keysVariable) || '{}'));
+  const key = keys.default ?? Object.values(keys)[0] ?? Deno.env.get(legacyVariable) ?? '';
+  return createClient<Database>(projectUrl, key, {
     auth: { persistSession: false, autoRefreshToken: false },
   });
+}
 
-const publicClient = connect('SUPABASE_ANON_KEY');
-export const serviceClient = connect('SUPABASE_SERVICE_ROLE_KEY');
+const publicClient = connect('SUPABASE_PUBLISHABLE_KEYS', 'SUPABASE_ANON_KEY');
+export const serviceClient = connect('SUPABASE_SECRET_KEYS', 'SUPABASE_SERVICE_ROLE_KEY');
 
 const STATUSES: Partial<Record<FaultCode, Refusal['status']>> = {
   unauthorized: 401,
   subscription_expired: 402,
   owner_only: 403,
+  session_ended: 403,
   unknown_card: 404,
   already_sent: 409,
   card_removed: 410,
@@ -31,9 +38,9 @@ const notSignedIn = () => new Refusal(401, 'not_signed_in', 'This call needs a s
 
 function unwrap({ data, error, status }: PostgrestSingleResponse<unknown>) {
   if (!error) return data;
-  if (status === 401) throw notSignedIn();
+  if (status === 401) throw new Error(`Supabase refused this function's own key: ${error.message}`);
   if (error.message === 'revoked') throw new Refusal(403, 'revoked', '');
-  if (error.code === 'P0001' || error.message === 'owner_only') {
+  if (error.code === 'P0001' || error.message in STATUSES) {
     const reason = knownCode(error.message);
     throw new Refusal(STATUSES[reason] ?? 400, reason, error.details);
   }
@@ -51,9 +58,12 @@ export async function callAsUser<Name extends keyof Functions, T>(
 ) {
   const authorization = c.req.header('Authorization');
   if (!authorization) throw notSignedIn();
-  return reply.parse(
-    unwrap(await publicClient.rpc(name as keyof Functions, args).setHeader('Authorization', authorization)),
-  );
+  const answer = await publicClient
+    .rpc(name as keyof Functions, args)
+    .setHeader('Authorization', authorization);
+  // The database judges the caller's token, and gives a code. The gateway judges our key, and gives none.
+  if (answer.status === 401 && answer.error?.code) throw notSignedIn();
+  return reply.parse(unwrap(answer));
 }
 
 export async function callAsService<Name extends keyof Functions, T>(
