@@ -1,20 +1,24 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { checkBuildSettings } from './lib/build-settings';
 import { settings } from './lib/platform/settings';
 import { readSupportSettings } from './lib/support/settings';
 import { version } from './package.json';
+import { withNoTransfer } from './plugins/no-transfer';
+import { withSingleTop } from './plugins/single-top';
 import { BRAND } from './theme/palette';
 
-// A wrong support setting stops every build here, and a missing channel stops a store build.
+// `eas build` first reads this file without the settings, so eas.json must not set STORE_BUILD.
+// EAS_BUILD_PROFILE is set only on the builder, which has them.
+const forStore = Boolean(process.env.STORE_BUILD) || process.env.EAS_BUILD_PROFILE === 'production';
+// A wrong support setting stops every build here.
 const support = readSupportSettings(settings.support);
-if (!support.chat && (process.env.STORE_BUILD || process.env.EAS_BUILD_PROFILE === 'production')) {
-  throw new Error('EXPO_PUBLIC_SUPPORT_CHANNEL: a store build needs a support channel. See docs/support.md.');
-}
+checkBuildSettings(settings, support, forStore);
 
 const APP_ID = 'com.stampfinch.app';
 const cameraPermission = "Stampfinch uses the camera to scan your customers' stamp cards.";
 
-export default {
+const config: ExpoConfig = {
   name: 'Stampfinch',
   slug: 'stampfinch',
   scheme: 'stampfinch',
@@ -31,6 +35,7 @@ export default {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { typedRoutes: true },
+  extra: { support },
   plugins: [
     'expo-router',
     // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.
@@ -51,4 +56,6 @@ export default {
       },
     ],
   ],
-} satisfies ExpoConfig;
+};
+
+export default withSingleTop(withNoTransfer(config));
