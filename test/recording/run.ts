@@ -1,12 +1,13 @@
-/** `npm run fixtures` records one shop's database rows and one till's storage, as this release writes them. */
+/** `npm run fixtures` records two shops' database rows and one till's storage, as this release writes them. */
 import { chromium } from '@playwright/test';
-import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { version } from '../../package.json';
 import { launchOptions, prepareBrowser, serveWebBuild } from '../../scripts/web-build';
-import { action, addCard, backend, eventually, newId, post, scan, sql } from './backend';
-import { busyShop } from './busy-shop';
-import { openDevice } from './device';
-import { ourTables } from './snapshot';
+import { action, addCard, backend, eventually, newId, post, scan, sql } from '../helpers/backend';
+import { busyShop } from '../helpers/busy-shop';
+import { openDevice } from '../helpers/device';
+import { recordRows } from './rows';
+import { recordWaitingPasses } from './waiting-passes';
 
 async function main() {
   await prepareBrowser(backend);
@@ -65,18 +66,11 @@ async function main() {
     expires_at: 1,
   });
 
-  const tables = {};
-  for (const name of await ourTables()) {
-    const rows = await sql(
-      `select to_json(t) as row from ${name} t where t::text ~ $1`,
-      [owner.shop.id, anna.id, zoe.id].join('|'),
-    );
-    if (rows.length) tables[name] = rows.map(({ row }) => row);
-  }
-  const database = { lastMigration: readdirSync('supabase/migrations').at(-1), tables };
+  const database = await recordRows(owner.shop.id, anna.id, zoe.id);
+  const passes = await recordWaitingPasses();
 
   mkdirSync(`test/fixtures/${version}`);
-  for (const [name, content] of Object.entries({ database, device }))
+  for (const [name, content] of Object.entries({ database, device, passes }))
     writeFileSync(`test/fixtures/${version}/${name}.json`, `${JSON.stringify(content, null, 1)}\n`);
   await browser.close();
   process.exit();
