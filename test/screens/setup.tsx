@@ -47,6 +47,15 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
 }));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const { readSupportSettings } = jest.requireActual('@/lib/support/settings');
+  const { settings } = jest.requireActual('@/lib/platform/settings');
+  const { version } = jest.requireActual('../../package.json');
+  const extra = { support: readSupportSettings(settings.support) };
+  const expoConfig = { ...actual.default.expoConfig, version, extra };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
