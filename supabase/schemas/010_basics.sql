@@ -27,7 +27,7 @@ begin
   raise exception using
     message = reason,
     detail = explanation,
-    errcode = case when reason in ('revoked', 'owner_only') then '42501' else 'P0001' end;
+    errcode = case when reason in ('revoked', 'session_ended', 'owner_only') then '42501' else 'P0001' end;
 end $$;
 
 -- Trims what a person typed, and refuses it when it is empty or too long.

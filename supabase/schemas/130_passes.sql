@@ -1,19 +1,4 @@
--- Passes: describing one, and Apple's web service. Only our own functions call these.
-
--- A registration outlives its card for a while, since the phone must be told that the pass is void.
-create table public.device_registrations (
-  id uuid primary key default gen_random_uuid(),
-  card_id uuid references public.cards on delete set null,
-  serial text,
-  device_library_id text not null check (char_length(device_library_id) between 1 and 200),
-  push_token text check (char_length(push_token) between 1 and 400),
-  unique (serial, device_library_id)
-);
-create index on public.device_registrations (card_id);
-create index on public.device_registrations (device_library_id);
-
-alter table public.device_registrations enable row level security;
-grant select, insert, update, delete on public.device_registrations to service_role;
+-- Describing a pass. Only our own functions call these.
 
 -- A pass outlives its card, since a voided pass must stay fetchable.
 create table private.passes (
@@ -28,7 +13,9 @@ create table private.passes (
   -- When the counter display gave it out, which is what enrolment's limits count.
   enrolled_at timestamptz,
   -- Whether Google has taken it. Null when its answer was not kept.
-  in_google boolean default false
+  in_google boolean default false,
+  -- Counts its changes that are not changes of the card, such as a reminder.
+  version int not null default 0
 );
 create index on private.passes (business_id, serial);
 create unique index on private.passes (business_id, visitor, platform) where visitor is not null;
@@ -58,36 +45,30 @@ begin
 end $$;
 
 -- Last-Modified counts whole seconds, so a real time would hide the second of two quick changes.
--- This one moves on by at least a second with every change.
+-- This one adds up counters that only grow, so it moves on by at least a second with every change.
 create function private.pass_modified(p private.passes) returns timestamptz
 language sql stable as $$
-  select coalesce(p.voided_at, (
-    select timestamptz '2020-01-01Z' + interval '1 second'
-      * (c.revision + l.shared_version + (select count(*) from public.messages m where m.card_id = c.id))
-    from public.cards c join private.ledgers l using (business_id) where c.serial = p.serial
-  ))
+  select coalesce(
+    p.voided_at,
+    (select closed_at from private.closed_shops s where s.business_id = p.business_id),
+    (select timestamptz '2020-01-01Z' + interval '1 second' * (c.revision + l.shared_version + p.version)
+     from public.cards c join private.ledgers l using (business_id) where c.serial = p.serial)
+  )
 $$;
 
 -- The one description that both wallets are drawn from. A voided pass has no card.
 create function private.pass_json(p private.passes) returns json
 language plpgsql stable as $$
+declare
+  shop public.businesses := private.open_shop(p.business_id);
+  card public.cards;
 begin
+  select * into card from public.cards c where c.serial = p.serial and not c.deleted and shop.id is not null;
   return json_build_object(
-    'serial', p.serial, 'platform', p.platform, 'secret', p.secret, 'modified', private.pass_modified(p),
-    'card', (
-      select json_build_object('stamps', c.stamps, 'rewards_open', c.rewards_open, 'design', private.design_json(b),
-        'message', (
-          select json_build_object('text', m.text,
-            'sent', to_char(m.created_at at time zone b.time_zone, 'FMDD Mon YYYY, HH24:MI'))
-          from (
-            (select * from public.messages where card_id = c.id order by created_at desc limit 1)
-            union all
-            (select * from public.messages where business_id = b.id and card_id is null order by created_at desc limit 1)
-          ) m order by m.created_at desc limit 1
-        ))
-      from public.cards c join public.businesses b on b.id = c.business_id
-      where c.serial = p.serial and not c.deleted
-    )
+    'serial', p.serial, 'secret', p.secret, 'shop_id', p.business_id, 'platform', card.platform,
+    'in_google', p.in_google, 'modified', private.pass_modified(p),
+    'card', case when found then json_build_object('stamps', card.stamps, 'rewards_open', card.rewards_open,
+      'design', private.design_json(shop), 'messages', private.pass_messages(card, shop)) end
   );
 end $$;
 
@@ -110,50 +91,23 @@ language sql stable security definer set search_path = '' as $$
 $$;
 grant execute on function public.open_pass to service_role;
 
-create function public.note_google_pass(pass_serial text) returns void
-language sql security definer set search_path = '' as $$
-  update private.passes set in_google = true where serial = pass_serial
-$$;
-grant execute on function public.note_google_pass to service_role;
-
--- Answers whether the registration is new.
-create function public.register_device(pass_serial text, pass_secret text, device text, token text) returns boolean
+-- Google has taken a pass. `as_of` is the `modified` of what it holds, if that is known.
+create function public.note_google_pass(pass_serial text, as_of timestamptz default null) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
-  pass private.passes := private.unlock_pass(pass_serial, pass_secret);
-  is_new boolean;
+  business uuid := (select business_id from private.passes where serial = pass_serial);
+  pass private.passes;
 begin
-  perform private.lock_ledger(pass.business_id);
-  insert into public.device_registrations (card_id, serial, device_library_id, push_token)
-  select id, serial, device, token from public.cards where serial = pass.serial
-  on conflict (serial, device_library_id) do update set push_token = excluded.push_token
-  returning xmax = 0 into is_new;
-  -- The pass may have changed between its download and now, with no phone to tell.
-  perform private.mark_due(pass.serial, pass.business_id, urgent => false) where is_new;
-  return coalesce(is_new, false);
-end $$;
-grant execute on function public.register_device to service_role;
+  perform private.lock_ledger(business);
+  -- Nothing kept the class up to date while no pass used it.
+  perform private.mark_due(business::text, business, 'google', urgent => false)
+  where not private.uses_google(business);
 
-create function public.unregister_device(pass_serial text, pass_secret text, device text) returns void
-language plpgsql security definer set search_path = '' as $$
-begin
-  perform private.unlock_pass(pass_serial, pass_secret);
-  delete from public.device_registrations where serial = pass_serial and device_library_id = device;
+  update private.passes set in_google = true where serial = pass_serial returning * into pass;
+  perform private.mark_pass_due(pass_serial, business, urgent => true, messages_changed => true)
+  from public.cards c
+  where c.serial = pass_serial
+    and (as_of is distinct from private.pass_modified(pass) or exists (select from private.own_messages(c)));
+  perform private.deliver_missed(c) from public.cards c where c.serial = pass_serial;
 end $$;
-grant execute on function public.unregister_device to service_role;
-
--- The tag lists a fingerprint of each pass as the phone last heard of it. A time would miss a change
--- that commits late.
-create function public.changed_passes(device text, tag text default '') returns json
-language sql stable security definer set search_path = '' as $$
-  select json_build_object(
-    'serialNumbers', json_agg(serial) filter (where strpos(tag, fingerprint) = 0),
-    'lastUpdated', string_agg(fingerprint, '-' order by serial)
-  )
-  from (
-    select p.serial, left(md5(p.serial || extract(epoch from private.pass_modified(p))), 10) fingerprint
-    from public.device_registrations r join private.passes p using (serial)
-    where r.device_library_id = device
-  ) held
-$$;
-grant execute on function public.changed_passes to service_role;
+grant execute on function public.note_google_pass to service_role;

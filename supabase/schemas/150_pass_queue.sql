@@ -1,79 +1,112 @@
 -- Marking passes as due, in the same transaction as the change that makes them so.
 
 create table private.pass_jobs (
-  -- A pass's serial, or a business's id for what its Google passes share.
+  -- A pass's serial, or a business's id for the class that its Google passes share.
   target text primary key,
   business_id uuid not null,
   urgent boolean not null,
-  -- Messages that count as sent once no job lists them.
+  -- The messages that it is still to announce.
   message_ids uuid[] not null,
   -- Moves on with each change, so that a worker can tell that its push is already out of date.
   version bigint not null default 0,
+  -- Infinity once it is given up. The next change starts it again.
   due_at timestamptz not null,
   leased_until timestamptz not null default '-infinity',
-  refusals int not null default 0
+  refusals int not null default 0,
+  wallet public.card_platform not null,
+  -- Whether a message has come onto the pass or gone from it.
+  messages_changed boolean not null default false,
+  -- Whether a worker has had it before, and so may have done part of it.
+  tried boolean not null default false,
+  -- The registrations that have been told of this version.
+  told uuid[] not null default '{}',
+  -- The wallet's last refusal.
+  answer text,
+  -- Since when the pass is out of date.
+  since timestamptz not null default now()
 ) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 1000);
-create index pass_jobs_in_order on private.pass_jobs (urgent, due_at);
+create index pass_jobs_by_shop on private.pass_jobs (wallet, urgent, business_id, due_at);
+create index pass_jobs_leased on private.pass_jobs (wallet, urgent, leased_until) where leased_until > '-infinity';
 create index on private.pass_jobs using gin (message_ids) with (fastupdate = off) where message_ids <> '{}';
 alter table private.pass_jobs enable row level security;
 
--- A change to all of a shop's passes. The worker turns it into jobs, a slice at a time.
+-- A change to all of a shop's passes in one wallet. The worker turns it into jobs, a slice at a time.
 create table private.sweeps (
   -- A broadcast's id, or the business's own for its design.
-  id uuid primary key,
+  id uuid not null,
   business_id uuid not null,
-  google_too boolean not null default false,
   after_serial text not null default '',
-  due_at timestamptz not null default now()
+  due_at timestamptz not null default now(),
+  wallet public.card_platform not null,
+  primary key (id, wallet)
 );
+create index on private.sweeps (wallet, due_at);
 alter table private.sweeps enable row level security;
 
--- Shops whose pictures are still to be removed from storage, which SQL cannot do.
-create table private.closed_shops (business_id uuid primary key);
-alter table private.closed_shops enable row level security;
-
 create function private.mark_due(
-  job_target text, business uuid, urgent boolean, message uuid default null, due timestamptz default now()
+  job_target text, business uuid, job_wallet public.card_platform, urgent boolean,
+  messages_changed boolean default false, message uuid default null, due timestamptz default now()
 ) returns void language plpgsql as $$
 begin
-  insert into private.pass_jobs as j (target, business_id, urgent, message_ids, due_at)
-  values (job_target, business, mark_due.urgent, array_remove(array[message], null), due)
+  insert into private.pass_jobs as j (target, business_id, wallet, urgent, messages_changed, message_ids, due_at)
+  values (job_target, business, job_wallet, mark_due.urgent, mark_due.messages_changed,
+    array_remove(array[message], null), due)
   on conflict (target) do update set
     urgent = j.urgent or excluded.urgent,
+    messages_changed = j.messages_changed or excluded.messages_changed,
     message_ids = j.message_ids || excluded.message_ids,
     version = j.version + 1,
     due_at = excluded.due_at,
-    refusals = 0;
+    refusals = 0,
+    told = '{}';
 end $$;
 
 -- Answers whether there was a wallet to tell.
-create function private.mark_pass_due(pass_serial text, urgent boolean, message uuid default null) returns boolean
-language plpgsql as $$
+create function private.mark_pass_due(
+  pass_serial text, business uuid, urgent boolean, messages_changed boolean default false, message uuid default null
+) returns boolean language plpgsql as $$
+declare
+  wallet public.card_platform := private.wallet_holding(pass_serial);
 begin
-  perform private.mark_due(p.serial, p.business_id, urgent, message)
-  from private.passes p where p.serial = pass_serial and private.wallet_holding(p.serial) is not null;
-  return found;
+  if wallet is not null then
+    perform private.mark_due(pass_serial, business, wallet, urgent, messages_changed, message);
+  end if;
+  return wallet is not null;
 end $$;
 
-create function private.mark_shop_due(business uuid, message uuid, due timestamptz, strip_changed boolean)
+create function private.uses_google(business uuid) returns boolean
+language sql stable as $$
+  select exists (select from private.passes where business_id = business and in_google is not false)
+$$;
+
+create function private.mark_shop_due(business uuid, message uuid, due timestamptz, google_cards_too boolean)
 returns void language plpgsql as $$
 begin
   update private.ledgers set shared_version = shared_version + 1 where business_id = business;
-  insert into private.sweeps as s (id, business_id, google_too, due_at)
-  values (coalesce(message, business), business, strip_changed, due)
-  on conflict (id) do update set google_too = s.google_too or strip_changed, after_serial = '', due_at = due;
-  perform private.mark_due(business::text, business, false, message, due)
-  where exists (select from private.passes where business_id = business and in_google is not false);
+  insert into private.sweeps (id, business_id, wallet, due_at)
+  select coalesce(message, business), business, wallet, due
+  from unnest(enum_range(null::public.card_platform)) wallet where wallet = 'apple' or google_cards_too
+  on conflict (id, wallet) do update set after_serial = '', due_at = due;
+  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
+  where private.uses_google(business);
 end $$;
 
 create function private.card_changed() returns trigger
 language plpgsql security definer set search_path = '' as $$
+declare
+  was_reminded boolean := (old.reminder_sent_at > old.last_visit_at) is true;
+  is_reminded boolean := (new.reminder_sent_at > new.last_visit_at) is true;
 begin
-  perform private.mark_pass_due(new.serial, urgent => true);
+  -- Undoing a visit puts its reminder back on the pass.
+  if is_reminded and not was_reminded then
+    update public.messages set quiet = true where card_id = new.id and kind = 'reminder';
+  end if;
+  perform private.mark_pass_due(new.serial, new.business_id, urgent => true,
+    messages_changed => is_reminded <> was_reminded or new.deleted <> old.deleted);
   return null;
 end $$;
 
-create trigger card_changed after update of stamps, rewards_open, deleted on public.cards
+create trigger card_changed after update of stamps, rewards_open, last_visit_at, deleted on public.cards
   for each row execute function private.card_changed();
 
 -- Each edit puts the update off again, so a run of edits makes one.
@@ -90,30 +123,3 @@ end $$;
 
 create trigger design_changed after update on public.businesses
   for each row execute function private.design_changed();
-
-create function private.message_written() returns trigger
-language plpgsql security definer set search_path = '' as $$
-begin
-  if new.card_id is null then
-    perform private.mark_shop_due(new.business_id, new.id, now(), false);
-  elsif not private.mark_pass_due((select serial from public.cards where id = new.card_id), new.kind = 'offer', new.id) then
-    -- It is on the pass, and no phone has asked to be told.
-    update public.messages set status = 'sent', sent_at = now() where id = new.id;
-  end if;
-  return null;
-end $$;
-
-create trigger message_written after insert on public.messages
-  for each row when (new.status = 'queued') execute function private.message_written();
-
-create function private.shop_closed() returns trigger
-language plpgsql security definer set search_path = '' as $$
-begin
-  update private.passes set voided_at = now(), visitor = null where business_id = old.id;
-  delete from private.sweeps where business_id = old.id;
-  perform private.mark_shop_due(old.id, null, now(), true);
-  insert into private.closed_shops values (old.id);
-  return null;
-end $$;
-
-create trigger shop_closed after delete on public.businesses for each row execute function private.shop_closed();

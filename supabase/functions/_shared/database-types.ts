@@ -158,6 +158,7 @@ export type Database = {
           device_library_id: string
           id: string
           push_token: string | null
+          registered_at: string
           serial: string | null
         }
         Insert: {
@@ -165,6 +166,7 @@ export type Database = {
           device_library_id: string
           id?: string
           push_token?: string | null
+          registered_at?: string
           serial?: string | null
         }
         Update: {
@@ -172,6 +174,7 @@ export type Database = {
           device_library_id?: string
           id?: string
           push_token?: string | null
+          registered_at?: string
           serial?: string | null
         }
         Relationships: [
@@ -231,34 +234,52 @@ export type Database = {
           business_id: string
           card_id: string | null
           client_id: string | null
+          closed_as: Database["public"]["Enums"]["offer_end"] | null
           created_at: string
+          given_up: number
           id: string
           kind: Database["public"]["Enums"]["message_kind"]
+          not_in_wallet: number
+          quiet: boolean
           sent_at: string | null
           status: Database["public"]["Enums"]["message_status"]
-          text: string
+          text: string | null
+          told: number | null
+          trying: number
         }
         Insert: {
           business_id: string
           card_id?: string | null
           client_id?: string | null
+          closed_as?: Database["public"]["Enums"]["offer_end"] | null
           created_at?: string
+          given_up?: number
           id?: string
           kind: Database["public"]["Enums"]["message_kind"]
+          not_in_wallet?: number
+          quiet?: boolean
           sent_at?: string | null
           status?: Database["public"]["Enums"]["message_status"]
-          text: string
+          text?: string | null
+          told?: number | null
+          trying?: number
         }
         Update: {
           business_id?: string
           card_id?: string | null
           client_id?: string | null
+          closed_as?: Database["public"]["Enums"]["offer_end"] | null
           created_at?: string
+          given_up?: number
           id?: string
           kind?: Database["public"]["Enums"]["message_kind"]
+          not_in_wallet?: number
+          quiet?: boolean
           sent_at?: string | null
           status?: Database["public"]["Enums"]["message_status"]
-          text?: string
+          text?: string | null
+          told?: number | null
+          trying?: number
         }
         Relationships: [
           {
@@ -396,17 +417,27 @@ export type Database = {
       [_ in never]: never
     }
     Functions: {
-      advance_sweep: { Args: never; Returns: boolean }
+      advance_sweep: {
+        Args: { for_wallet: Database["public"]["Enums"]["card_platform"] }
+        Returns: boolean
+      }
       card_history: {
         Args: { before_at?: string; before_id?: string; card_id: string }
         Returns: Json
       }
+      card_pass: { Args: { card_id: string }; Returns: Json }
       changed_passes: { Args: { device: string; tag?: string }; Returns: Json }
       claim_due_purchases: { Args: never; Returns: Json }
       claim_pass_jobs: {
-        Args: { bulk: boolean; retry_before?: string; size: number }
+        Args: {
+          bulk: boolean
+          for_wallet: Database["public"]["Enums"]["card_platform"]
+          retry_before?: string
+          size: number
+        }
         Returns: Json
       }
+      clear_closed_shop: { Args: never; Returns: boolean }
       create_business: {
         Args: {
           name: string
@@ -429,7 +460,7 @@ export type Database = {
       }
       enrol_design: { Args: { token: string }; Returns: Json }
       finish_pass_jobs: {
-        Args: { dead_devices: Json; outcomes: Json }
+        Args: { business: string; outcomes: Json }
         Returns: undefined
       }
       join_business: {
@@ -452,12 +483,16 @@ export type Database = {
       list_staff: { Args: never; Returns: Json }
       messaging: { Args: never; Returns: Json }
       my_membership: { Args: never; Returns: Json }
-      note_google_pass: { Args: { pass_serial: string }; Returns: undefined }
+      note_google_pass: {
+        Args: { as_of?: string; pass_serial: string }
+        Returns: undefined
+      }
       open_pass: {
         Args: { pass_secret: string; pass_serial: string }
         Returns: Json
       }
       owned_business: { Args: never; Returns: string }
+      pause_google_calls: { Args: { seconds: number }; Returns: undefined }
       queue_reminders: { Args: { from_shop?: string }; Returns: string }
       record_purchase: {
         Args: { business: string; purchase: Json; replaces?: string }
@@ -476,6 +511,7 @@ export type Database = {
         Args: { card_id: string; display_name: string }
         Returns: undefined
       }
+      resend_pass: { Args: { card_id: string }; Returns: undefined }
       revoke_member: { Args: { member_id: string }; Returns: undefined }
       save_design: {
         Args: { changes: Json; edit: number; editor: string }
@@ -499,14 +535,19 @@ export type Database = {
         Args: { card_id?: string; client_id: string; text: string }
         Returns: undefined
       }
+      sent_message: { Args: { client_id: string }; Returns: Json }
       server_time: { Args: never; Returns: string }
-      settle_messages: { Args: never; Returns: undefined }
       shop_design: { Args: never; Returns: Json }
+      take_google_call: {
+        Args: { purpose: Database["public"]["Enums"]["google_purpose"] }
+        Returns: number
+      }
       tidy_closed_shops: { Args: never; Returns: Json }
       unregister_device: {
         Args: { device: string; pass_secret: string; pass_serial: string }
         Returns: undefined
       }
+      withdraw_offer: { Args: { message_id: string }; Returns: undefined }
     }
     Enums: {
       business_type:
@@ -531,9 +572,11 @@ export type Database = {
         | "move_out"
         | "move_in"
         | "remove"
+      google_purpose: "bulk" | "stamp" | "enrolment"
       member_role: "owner" | "staff"
       message_kind: "broadcast" | "offer" | "reminder"
       message_status: "queued" | "sent" | "failed"
+      offer_end: "used" | "withdrawn" | "lapsed"
       subscription_plan: "monthly" | "yearly"
       subscription_status: "trial" | "active" | "grace" | "expired"
     }
@@ -687,9 +730,11 @@ export const Constants = {
         "move_in",
         "remove",
       ],
+      google_purpose: ["bulk", "stamp", "enrolment"],
       member_role: ["owner", "staff"],
       message_kind: ["broadcast", "offer", "reminder"],
       message_status: ["queued", "sent", "failed"],
+      offer_end: ["used", "withdrawn", "lapsed"],
       subscription_plan: ["monthly", "yearly"],
       subscription_status: ["trial", "active", "grace", "expired"],
     },

@@ -34,11 +34,14 @@ async function fetchToken(account: ServiceAccount, scope: string) {
 }
 
 export class GoogleError extends Error {
-  constructor(
-    readonly status: number,
-    body: string,
-  ) {
+  readonly status: number;
+  /** In seconds. */
+  readonly retryAfter?: number;
+
+  constructor({ status, headers }: Response, body: string) {
     super(`Google answered ${status}: ${body}`);
+    this.status = status;
+    this.retryAfter = z.coerce.number().int().positive().safeParse(headers.get('Retry-After')).data;
   }
 }
 
@@ -65,6 +68,6 @@ export async function callGoogle(
     signal: outsideTimeout(),
   });
   const text = await response.text();
-  if (!response.ok) throw new GoogleError(response.status, text);
+  if (!response.ok) throw new GoogleError(response, text);
   return JSON.parse(text || '{}') as object;
 }

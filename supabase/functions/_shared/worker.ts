@@ -8,11 +8,15 @@ declare const EdgeRuntime: { waitUntil(work: Promise<unknown>): void } | undefin
 
 const GATHER_MS = 200;
 
+export const WORKER_TASKS = ['apple', 'google', 'closed_shops'] as const;
+
 /** With no fields it is the schedule's run, which also retries what was refused. */
 export const workerRun = z.object({
   only: z.enum(['urgent', 'new']).optional(),
   /** Set when one run hands over to the next, so that the two do not retry each other's refusals. */
   began: z.iso.datetime({ offset: true }).optional(),
+  /** The one task that it hands over. */
+  task: z.enum(WORKER_TASKS).optional(),
 });
 export type WorkerRun = z.infer<typeof workerRun>;
 
@@ -27,20 +31,22 @@ export const ownCallsOnly: MiddlewareHandler = async (c, next) => {
   await next();
 };
 
-const callWorker = (run: WorkerRun) =>
-  fetch(`${projectUrl}/functions/v1/pass-worker`, {
+const callFunction = (path: string, body: object) =>
+  fetch(`${projectUrl}/functions/v1/${path}`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${workerSecret}` },
-    body: JSON.stringify(run),
+    body: JSON.stringify(body),
   }).then((response) => response.text());
 
-/** A failure is only logged: the schedule starts the worker within a minute anyway. */
+/** A failure is only logged: the schedule starts the same work again anyway. */
 function inBackground(work: Promise<unknown>) {
   const settled = work.catch(console.error);
   if (typeof EdgeRuntime !== 'undefined') EdgeRuntime.waitUntil(settled);
 }
 
-export const wakeWorker = (run: WorkerRun) => inBackground(callWorker(run));
+export const startFunction = (path: string, body = {}) => inBackground(callFunction(path, body));
+
+export const wakeWorker = (run: WorkerRun) => startFunction('pass-worker', run);
 
 let gathering = false;
 
@@ -51,7 +57,7 @@ export function wakeWorkerForStamps() {
   inBackground(
     new Promise((resolve) => setTimeout(resolve, GATHER_MS)).then(() => {
       gathering = false;
-      return callWorker({ only: 'urgent' });
+      return callFunction('pass-worker', { only: 'urgent' } satisfies WorkerRun);
     }),
   );
 }

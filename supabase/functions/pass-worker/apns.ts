@@ -1,4 +1,14 @@
+import { z } from 'zod';
 import { addresses, outsideTimeout, wallets } from '../_shared/settings.ts';
+
+export class AppleError extends Error {
+  constructor(
+    readonly status: number,
+    readonly reason: string,
+  ) {
+    super(`Apple answered ${status} ${reason}`);
+  }
+}
 
 let client: Deno.HttpClient | undefined;
 let firstPush: Promise<unknown> | undefined;
@@ -14,9 +24,8 @@ async function push(token: string) {
     signal: outsideTimeout(),
   });
   const answer = await response.text();
-  if (response.ok) return 'pushed';
-  if (response.status === 410 || answer.includes('BadDeviceToken')) return 'dead';
-  throw new Error(`Apple answered ${response.status}: ${answer}`);
+  if (response.ok) return;
+  throw new AppleError(response.status, z.object({ reason: z.string() }).parse(JSON.parse(answer)).reason);
 }
 
 /** Tells one phone to fetch its passes. The others wait for the first, or each would open its own connection. */

@@ -1,25 +1,26 @@
 import { z } from 'zod';
 import { callAsService } from '../_shared/database.ts';
 import { createRouter, readJson } from '../_shared/http.ts';
-import { pictureBucket } from '../_shared/pictures.ts';
-import { ownCallsOnly, wakeWorker, workerRun } from '../_shared/worker.ts';
+import { ownCallsOnly, wakeWorker, WORKER_TASKS, workerRun } from '../_shared/worker.ts';
+import { clearClosedShops } from './closed-shops.ts';
 import { runWorker } from './run.ts';
-
-/** A shop stays on the list until its folder is empty, so whatever fails here is tried again. */
-async function removePicturesOfClosedShops() {
-  const paths = await callAsService('tidy_closed_shops', z.array(z.string()));
-  if (paths.length) await pictureBucket().remove(paths);
-}
+import { walletPush } from './wallet-push.ts';
 
 const app = createRouter('pass-worker').post('/', ownCallsOnly, async (c) => {
   const run = await readJson(c, workerRun);
-  const scheduled = !run.only && !run.began;
-  if (scheduled) run.began = new Date(await callAsService('server_time', z.string())).toISOString();
+  if (!run.only) run.began ??= new Date(await callAsService('server_time', z.string())).toISOString();
+  const parts = { callSql: callAsService, pushFor: walletPush() };
 
-  const more = await runWorker(run);
-  if (more) wakeWorker(run);
-  if (scheduled) await removePicturesOfClosedShops();
-  return c.json({ more });
+  // Each task hands over to a next run of its own, so none holds up another.
+  const left = await Promise.all(
+    (run.task ? [run.task] : WORKER_TASKS).map(async (task) => {
+      const more =
+        task === 'closed_shops' ? !run.only && (await clearClosedShops()) : await runWorker(task, run, parts);
+      if (more) wakeWorker({ ...run, task });
+      return more;
+    }),
+  );
+  return c.json({ more: left.includes(true) });
 });
 
 Deno.serve(app.fetch);
