@@ -23,6 +23,9 @@ export const publicUrl = customUrl || projectUrl;
 
 export const workerSecret = optional('WORKER_SECRET');
 
+/** An app below this version is told to update. */
+export const minAppVersion = optional('MIN_APP_VERSION');
+
 const serviceAccount = { email: 'GOOGLE_SERVICE_EMAIL', key: 'GOOGLE_SERVICE_KEY' };
 
 export const wallets = {

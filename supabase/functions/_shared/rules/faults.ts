@@ -17,6 +17,7 @@ export const FAULT_CODES = [
   'owner_only',
   'revoked',
   'session_ended',
+  'shop_in_use',
   'sign_in_again',
   'sign_in_refused',
   'token_refused',
