@@ -1,50 +1,21 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { Till } from '@/lib/till/till';
-import { connect } from '../../dev/accounts';
-import { startStack } from '../../dev/stack';
-import { backend, newId, newLogin } from '../helpers/backend';
+import { backend, newId } from '../helpers/backend';
 import { memoryStorage } from '../helpers/memory-storage';
 import { verifiedPass } from '../helpers/phone';
 import { RELEASES, storedBy } from '../helpers/releases';
+import { upgradeFrom } from '../helpers/upgrade';
 import { virtualTime } from '../helpers/virtual-time';
-import { PORTS } from '../../dev/ports';
-
-async function restore({ pool }, tables) {
-  const connection = await pool.connect();
-  // Triggers stay off, so that the rows land exactly as they were written.
-  await connection.query('set session_replication_role = replica');
-  for (const [name, rows] of Object.entries(tables)) {
-    const stored = await connection.query(
-      "select string_agg(quote_ident(attname), ',') as names from pg_attribute where attrelid = $1::regclass and attnum > 0 and attgenerated = '' and not attisdropped",
-      [name],
-    );
-    const { names } = stored.rows[0];
-    await connection.query(
-      `insert into ${name} (${names}) select ${names} from json_populate_recordset(null::${name}, $1)`,
-      [JSON.stringify(rows)],
-    );
-  }
-  connection.release(true);
-}
 
 describe.each(RELEASES)('data stored by release %s', (release) => {
-  const { lastMigration, tables } = storedBy(release, 'database');
-  let stack, local, owner;
+  const database = storedBy(release, 'database');
+  const { tables } = database;
+  let stack, owner;
 
   beforeAll(async () => {
-    const later = readdirSync('supabase/migrations').filter((file) => file > lastMigration);
-    const prepare = (copy) => later.forEach((file) => rmSync(`${copy}/migrations/${file}`));
-    const secrets = { ...backend.keys, WORKER_SECRET: '' };
-    stack = await startStack({ name: 'stored-data', port: PORTS.storedData, reset: true, secrets, prepare });
-    local = connect(stack.address);
-    owner = await local.signUp(newLogin());
-    await restore(
-      local,
-      JSON.parse(JSON.stringify(tables).replaceAll(tables['public.businesses'][0].owner_id, owner.userId)),
-    );
-    for (const file of later) await local.pool.query(readFileSync(`supabase/migrations/${file}`, 'utf8'));
+    stack = await upgradeFrom(database);
+    owner = stack.owner;
   });
-  afterAll(() => local.pool.end().then(stack.stop));
+  afterAll(() => stack.stop());
 
   test('the shop is whole', async () => {
     const customers = await owner.call('list_customers');
@@ -71,8 +42,9 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
   });
 
   test('a pass in a wallet still opens with its old secret', async () => {
-    const { serial, secret } = tables['private.passes'].find(({ visitor }) => visitor);
-    const url = `${stack.address.url}/functions/v1/passes/v1/passes/${backend.keys.APPLE_PASS_TYPE_ID}/${serial}`;
+    const [{ serial }] = tables['public.device_registrations'];
+    const { secret } = tables['private.passes'].find((pass) => pass.serial === serial);
+    const url = `${stack.url}/functions/v1/passes/v1/passes/${backend.keys.APPLE_PASS_TYPE_ID}/${serial}`;
     const pass = await verifiedPass(await fetch(url, { headers: { authorization: `ApplePass ${secret}` } }));
     expect(pass.fields).toMatchObject({ stamps: '2 of 10', reward: 'A free bun' });
   });
@@ -92,7 +64,7 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
     await till.sync();
     expect(till.status).toMatchObject({ pending: 0, needAttention: 1 });
     expect(
-      await local.sql('select display_name, stamps, rewards_open from cards where not deleted order by 1'),
+      await stack.sql('select display_name, stamps, rewards_open from cards where not deleted order by 1'),
     ).toEqual([
       { display_name: 'Anna', stamps: 2, rewards_open: 0 },
       { display_name: 'Zoë 🍰', stamps: 0, rewards_open: 0 },
