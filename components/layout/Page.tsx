@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,12 @@ export function Scroller({
 }
 
 /** A screen above the tabs. */
-export function Page({ title, onBack, children }: PropsWithChildren<{ title: string; onBack?(): void }>) {
+export function Page({
+  title,
+  onBack,
+  footer,
+  children,
+}: PropsWithChildren<{ title: string; onBack?(): void; footer?: ReactNode }>) {
   return (
     <BackFrame width={WIDTH.form} onBack={onBack}>
       <Scroller width={WIDTH.form}>
@@ -41,6 +46,7 @@ export function Page({ title, onBack, children }: PropsWithChildren<{ title: str
         </Heading>
         {children}
       </Scroller>
+      {footer}
     </BackFrame>
   );
 }
