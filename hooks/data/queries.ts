@@ -11,9 +11,20 @@ import { useMembership } from '@/contexts/AccountContext';
 import { PAGE_SIZE, type PageRow } from '@/services/pages';
 import { useInView } from '../platform/useInView';
 
-/** A query that loads again each time its screen comes into view. */
-export function useScreenQuery<T>(queryKey: QueryKey, queryFn: () => Promise<T>) {
-  return useQuery({ queryKey, queryFn, enabled: useInView() });
+const POLL_MS = 2000;
+
+/** A query that loads again each time its screen comes into view, and is polled while it `isSettling`. */
+export function useScreenQuery<T>(
+  queryKey: QueryKey,
+  queryFn: () => Promise<T>,
+  isSettling?: (data: T) => boolean,
+) {
+  return useQuery({
+    queryKey,
+    queryFn,
+    refetchInterval: ({ state }) => state.data !== undefined && isSettling?.(state.data) && POLL_MS,
+    enabled: useInView(),
+  });
 }
 
 /** `isSettling` marks rows that are about to change, so the list is polled while it has any. */
@@ -29,7 +40,7 @@ export function usePages<Row extends PageRow>(
     getNextPageParam: (page: Row[]) => page[PAGE_SIZE - 1],
     select: ({ pages }) => uniqBy(pages.flat(), 'id'),
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => (isSettling && state.data?.pages[0]?.some(isSettling) ? 2000 : false),
+    refetchInterval: ({ state }) => (isSettling && state.data?.pages[0]?.some(isSettling) ? POLL_MS : false),
     enabled: useInView(),
   });
 }

@@ -11,7 +11,8 @@ export async function busyShop() {
   const card = await cardRow(wallet);
   await scan(staff, [action('stamp', card)]);
   await owner.call('send_message', { client_id: newId(), text: 'Hello', card_id: card.id });
+  const [{ id: offer }] = await owner.call('list_messages');
   const { path: logo } = await uploadPicture(owner, 'logo', makePng(8));
   const spareCards = [await addCard(owner), await addCard(owner), await addCard(owner)];
-  return { spareCards, owner, staff, spare, wallet, card, logo, purchase: await buy(owner) };
+  return { spareCards, owner, staff, spare, wallet, card, offer, logo, purchase: await buy(owner) };
 }
