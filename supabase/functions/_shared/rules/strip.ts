@@ -93,8 +93,3 @@ ${image ? '' : symbol(`fill="${color_fg}" fill-opacity="0.16"`)}
 <rect width="${frame.width}" height="${frame.height}" fill="${color_bg}"/>${card.rewards_open ? ticket : ''}${stamps.join('')}
 </svg>`;
 }
-
-export const shownStamps = (stamps: number, _goal: number) => stamps;
-
-export const stripSvg = (design: StripDesign, stamps: number, image?: string, id?: string) =>
-  stampsSvg(design, { stamps, rewards_open: 0 }, { image, id });

@@ -7,8 +7,10 @@ import { remember } from '../remember.ts';
 import type { Design } from '../rules/pass-face.ts';
 import { type CardCounts, circlesOf, type Frame, stampsSvg, symbolPath } from '../rules/strip.ts';
 
-/** Logos up to this many pixels are all drawn from one small copy, so that the upload is decoded once. */
-const SMALL_LOGO = 150;
+/** Smaller copies of an upload are made from one of this many pixels, so that the upload is decoded once. */
+const FIRST_COPY = 150;
+/** How the renderer places a picture. Copying takes half the time, and suits one that has its final size. */
+const PLACING = { resample: 0, copy: 1 } as const;
 
 export interface Art {
   path: string;
@@ -17,12 +19,15 @@ export interface Art {
 
 let started: Promise<void> | undefined;
 
-async function render(svg: string, width: number) {
+async function render(svg: string, width: number, placing: keyof typeof PLACING) {
   started ??= Deno.readFile(new URL('index_bg.wasm', import.meta.resolve('@resvg/resvg-wasm'))).then(
     initWasm,
   );
   await started;
-  const drawing = new Resvg(svg, { fitTo: { mode: 'width', value: width } });
+  const drawing = new Resvg(svg, {
+    fitTo: { mode: 'width', value: width },
+    imageRendering: PLACING[placing],
+  });
   const image = drawing.render();
   const png = image.asPng();
   image.free();
@@ -42,14 +47,19 @@ const square = (content: string) =>
 const picture = (image: string, margin = 0) =>
   `<image x="${margin}%" y="${margin}%" width="${100 - 2 * margin}%" height="${100 - 2 * margin}%" href="${image}"/>`;
 
-const uploads = remember<string>({ maxSize: 4 });
+async function original(path: string) {
+  const png = await download(path);
+  if (!png) throw new Error(`Could not read ${path} from storage.`);
+  return asDataUri(png);
+}
+
+const copies = remember<string>({ maxSize: 16 });
 
 /** The renderer decodes a picture anew for each use, so it is first brought down to the size that is needed. */
-const shrunk = (path: string, size: number) =>
-  uploads(`${size} ${path}`, async () => {
-    const png = await download(path);
-    if (!png) throw new Error(`Could not read ${path} from storage.`);
-    return asDataUri(await render(square(picture(asDataUri(png))), size));
+const shrunk = (path: string, size: number): Promise<string> =>
+  copies(`${size} ${path}`, async () => {
+    const source = await (size < FIRST_COPY ? shrunk(path, FIRST_COPY) : original(path));
+    return asDataUri(await render(square(picture(source)), size, 'resample'));
   });
 
 const drawn = remember<Art>({ maxSize: 100 });
@@ -67,7 +77,7 @@ async function drawOnce(
     const stored = await download(path);
     if (stored) return { path, png: stored };
     beforeDrawing?.();
-    const png = await render(svg(upload ? await shrunk(upload, uploadSize) : undefined), width);
+    const png = await render(svg(upload ? await shrunk(upload, uploadSize) : undefined), width, 'copy');
     await storePicture(path, png);
     return { path, png };
   });
@@ -114,14 +124,14 @@ interface LogoOptions {
 export function logoArt(
   brand: Brand,
   size: number,
-  { margin, transparent, beforeDrawing }: LogoOptions = {},
+  { margin = 0, transparent, beforeDrawing }: LogoOptions = {},
 ) {
   const ground = transparent ? '' : `<rect width="40" height="40" fill="${brand.color_bg}"/>`;
   const symbol = `<path transform="translate(8 8)" fill="${brand.color_fg}" d="${symbolPath(brand.stamp_icon)}"/>`;
   return drawOnce(
     brand.id,
     size,
-    [brand.logo_url, Math.max(size, SMALL_LOGO)],
+    [brand.logo_url, Math.round((size * (100 - 2 * margin)) / 100)],
     (image) => square(ground + (image ? picture(image, margin) : symbol)),
     beforeDrawing,
   );
