@@ -2,6 +2,8 @@
 
 set check_function_bodies = off;
 
+drop function public.enrol_design;
+drop function public.enrol_card;
 drop function private.mark_due;
 drop function private.in_a_wallet;
 drop function private.mark_pass_due;
@@ -474,6 +476,92 @@ begin
   perform private.deliver_missed(c) from public.cards c where c.serial = pass.serial;
   return is_new;
 end $$;
+
+create or replace function private.visitor_hash(visitor_key text) returns bytea
+language sql stable as $$ select sha256(convert_to(visitor_key, 'utf8')) $$;
+
+create or replace function private.cards_of_visitor(business uuid, visitor_key text) returns setof public.cards
+language sql stable as $$
+  select c.* from private.passes p join public.cards c using (serial)
+  where p.business_id = business and p.visitor = private.visitor_hash(visitor_key) and not c.deleted
+$$;
+
+create or replace function public.enrol_page(token text, visitor_key text, wallet public.card_platform default null) returns json
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (
+    select json_build_object(
+      'design', private.design_json(b),
+      'card', (
+        select json_build_object('code', c.code, 'stamps', c.stamps, 'rewards_open', c.rewards_open)
+        from private.cards_of_visitor(b.id, visitor_key) c where c.platform = coalesce(wallet, c.platform)
+        order by c.rewards_open desc, c.stamps desc limit 1),
+      'badges', array(select name from storage.objects where bucket_id = 'badges'))
+    from public.businesses b where b.enrol_token = token
+  );
+end $$;
+grant execute on function public.enrol_page to service_role;
+
+create or replace function private.admit_card(business uuid, source text) returns void
+language plpgsql as $$
+begin
+  if source is not null then
+    if not private.spend_allowance(business, 'cards an hour from ' || source, 150, '1 hour')
+      or not private.spend_allowance(business, 'cards a day from ' || source, 600, '1 day')
+    then
+      perform private.refuse('too_many_cards',
+        'A lot of cards have been added from this network. Switch between Wi-Fi and mobile data, or try again later.');
+    end if;
+  end if;
+  if not private.spend_allowance(business, 'cards an hour', 1000, '1 hour') then
+    perform private.refuse('too_many_cards', 'This shop has given out a lot of cards in the last hour. Please try again later.');
+  end if;
+end $$;
+
+create or replace function public.enrol_card(business uuid, wallet public.card_platform, visitor_key text, source text default null)
+returns json language plpgsql security definer set search_path = '' as $$
+declare
+  card_serial text;
+begin
+  perform private.lock_ledger(business);
+  select serial into card_serial from private.cards_of_visitor(business, visitor_key) where platform = wallet;
+  if not found then
+    perform private.admit_card(business, source);
+    insert into public.cards (business_id, platform) values (business, wallet) returning serial into card_serial;
+    update private.passes set visitor = private.visitor_hash(visitor_key) where serial = card_serial;
+  end if;
+  return (select json_build_object('serial', serial, 'secret', secret) from private.passes where serial = card_serial);
+end $$;
+grant execute on function public.enrol_card to service_role;
+
+create or replace function private.spend_allowance(business uuid, allowance text, most int, period interval) returns boolean
+language sql set search_path = '' as $$
+  select private.lock_ledger(business);
+  delete from private.allowances where business_id = business and ends_at <= now();
+
+  insert into private.allowances as a (business_id, name, ends_at) values (business, allowance, now() + period)
+  on conflict (business_id, name) do update set used = a.used + 1
+  returning used <= most;
+$$;
+
+create or replace function public.admit_picture(business uuid, path text) returns json
+language plpgsql security definer set search_path = '' as $$
+begin
+  if path not in (select private.pictures_of(business)) then
+    if not private.spend_allowance(business, 'pictures', 50, '1 day') then
+      perform private.refuse('too_many_pictures', 'A shop can upload 50 pictures in 24 hours. Try again tomorrow.');
+    end if;
+  end if;
+
+  return to_json(array(
+    select o.name from storage.objects o, public.businesses b
+    where b.id = business and o.bucket_id = 'pictures' and o.name like business || '/%' and o.name ~ '/(logo|stamp)-'
+      and o.updated_at < now() - interval '1 day'
+      and o.name not in (path, coalesce(b.logo_url, ''), coalesce(b.stamp_image_url, ''))
+    limit 100
+  ));
+end $$;
+grant execute on function public.admit_picture to service_role;
 
 create or replace function private.mark_due(
   job_target text, business uuid, job_wallet public.card_platform, urgent boolean,

@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { unzipSync } from 'fflate';
-import { backend } from './backend';
+import { backend, sql } from './backend';
 import { callsAbout } from './fakes';
 
 export const AGENTS = {
@@ -13,18 +13,25 @@ export const AGENTS = {
     'Mozilla/5.0 (iPhone; CPU iPhone OS 18_1 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.1 Mobile/15E148 Safari/604.1',
   google:
     'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/131.0.0.0 Mobile Safari/537.36',
+  inApp:
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_1 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/22B83 Instagram 358.0.0.33.95 (iPhone16,1; iOS 18_1; en_GB; en; scale=3.00; 1179x2556)',
   desktop:
     'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.1 Safari/605.1.15',
 };
 
 export const posterUrl = ({ shop }) => `${backend.url}/functions/v1/enrol/${shop.enrol_token}`;
 
+export const cardCount = async ({ shop }) =>
+  (await sql('select from cards where business_id = $1', shop.id)).length;
+
 export async function openPoster(url, agent, cookie = '') {
   const response = await fetch(url, { headers: { 'user-agent': AGENTS[agent], cookie } });
   const html = await response.text();
   const kept = response.headers.get('set-cookie')?.split(';')[0];
   const field = (name) => new RegExp(`name="${name}" value="([^"]+)"`).exec(html)[1];
-  const tap = (headers = { cookie: kept }) =>
+  // Each phone is on a network of its own, which a hosted project's proxy would name.
+  const address = `2001:db8:${randomBytes(2).toString('hex')}::1`;
+  const tap = (headers = { cookie: kept, 'cf-connecting-ip': address }) =>
     fetch(url, {
       method: 'POST',
       headers,

@@ -417,6 +417,7 @@ export type Database = {
       [_ in never]: never
     }
     Functions: {
+      admit_picture: { Args: { business: string; path: string }; Returns: Json }
       advance_sweep: {
         Args: { for_wallet: Database["public"]["Enums"]["card_platform"] }
         Returns: boolean
@@ -453,12 +454,20 @@ export type Database = {
       enrol_card: {
         Args: {
           business: string
+          source?: string
           visitor_key: string
           wallet: Database["public"]["Enums"]["card_platform"]
         }
         Returns: Json
       }
-      enrol_design: { Args: { token: string }; Returns: Json }
+      enrol_page: {
+        Args: {
+          token: string
+          visitor_key: string
+          wallet?: Database["public"]["Enums"]["card_platform"]
+        }
+        Returns: Json
+      }
       finish_pass_jobs: {
         Args: { business: string; outcomes: Json }
         Returns: undefined

@@ -1,7 +1,9 @@
 import { makePng } from '../../helpers/pictures';
 import { ANY_OWNER, closed, EVERYONE, NOBODY } from './who';
 
-export const sqlFunctions = { ...closed('enrol_design', 'enrol_card') };
+export const tables = closed('private.allowances');
+
+export const sqlFunctions = closed('enrol_page', 'enrol_card', 'admit_picture');
 
 export const edgeFunctions = [
   ['pictures/stamp', ANY_OWNER, () => ({ method: 'POST', body: makePng(8) })],

@@ -5,5 +5,5 @@ export const PICTURE_MAX_KB = 2048;
 export const PICTURE_SIZES = { logo: 660, stamp: 192 };
 export type PictureKind = keyof typeof PICTURE_SIZES;
 
-export const pictureAddress = (origin: string, path: string) =>
-  `${origin}/storage/v1/object/public/${PICTURE_BUCKET}/${path}`;
+export const pictureAddress = (origin: string, path: string, bucket = PICTURE_BUCKET) =>
+  `${origin}/storage/v1/object/public/${bucket}/${path}`;
