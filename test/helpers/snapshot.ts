@@ -16,7 +16,7 @@ export async function snapshotOf({ shop }) {
        (select to_jsonb(l) from private.ledgers l where business_id = $1) ledger,
        array(select to_jsonb(m) - 'user_id' - 'last_contact_at' - 'app_version' from members m where business_id = $1 order by id) members,
        array(select to_jsonb(c) from cards c where business_id = $1 order by id) cards,
-       array(select to_jsonb(e) from stamp_events e join cards c on c.id = card_id where business_id = $1 order by 1) events,
+       array(select to_jsonb(e) from stamp_events e where business_id = $1 order by 1) events,
        array(select to_jsonb(r) from device_registrations r join cards c on c.id = card_id where business_id = $1 order by 1) phones,
        array(select text from messages where business_id = $1 order by id) messages,
        array(select code from private.invites where business_id = $1 order by 1) invites,

@@ -9,6 +9,12 @@ import { EVERYONE, MEMBERS, NOBODY } from './calls/who';
 
 const png = [makePng(4), { contentType: 'image/png', upsert: true }];
 const STORAGE = {
+  badges: {
+    add: [
+      NOBODY,
+      async (bucket) => (await bucket.upload('x.svg', '<svg/>', { contentType: 'image/svg+xml' })).data,
+    ],
+  },
   pictures: {
     read: [EVERYONE, async (bucket, { logo }) => (await fetch(bucket.getPublicUrl(logo).data.publicUrl)).ok],
     list: [NOBODY, async (bucket, { owner }) => (await bucket.list(owner.shop.id)).data?.length],
