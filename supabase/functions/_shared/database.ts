@@ -28,10 +28,13 @@ const STATUSES: Partial<Record<FaultCode, Refusal['status']>> = {
   owner_only: 403,
   session_ended: 403,
   unknown_card: 404,
+  unknown_offer: 404,
   already_sent: 409,
+  too_many_offers: 409,
   card_removed: 410,
   broadcast_limit: 429,
   too_many_cards: 429,
+  too_many_pictures: 429,
 };
 
 const notSignedIn = () => new Refusal(401, 'not_signed_in', 'This call needs a signed-in user.');
