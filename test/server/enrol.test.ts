@@ -72,17 +72,26 @@ describe('the page', () => {
     expect((await verifiedPass(await after.tap())).serialNumber).not.toBe(serialNumber);
   });
 
-  test('offers to try again when Google refuses, which makes no second card', async () => {
-    const owner = await newShop();
-    const lift = await injectFault(owner.shop.id, { status: 500 });
-    const refused = await (await openPoster(posterUrl(owner), 'google')).tap();
-    expect(refused.status).toBe(502);
-    expect(await refused.text()).toMatch(/not in your wallet yet[^]*href="">Try again/);
+  test.each([
+    [500, 502, 'not in your wallet yet', null],
+    [429, 503, 'Google Wallet is busy', '1'],
+  ])(
+    'offers to try again when Google answers %i, which makes no second card',
+    async (status, ours, words, wait) => {
+      const owner = await newShop();
+      const holders = () =>
+        sql('select private.wallet_holding(serial) wallet from cards where business_id = $1', owner.shop.id);
+      const lift = await injectFault(owner.shop.id, { status });
+      const refused = await (await openPoster(posterUrl(owner), 'google')).tap();
+      expect([refused.status, refused.headers.get('retry-after')]).toEqual([ours, wait]);
+      expect(await refused.text()).toMatch(new RegExp(`${words}[^]*href="">Try again`));
+      expect(await holders()).toEqual([{ wallet: null }]);
 
-    await lift();
-    expect((await (await fetch(refused.url)).json()).object.state).toBe('ACTIVE');
-    expect(await cardCount(owner)).toBe(1);
-  });
+      await lift();
+      expect((await (await fetch(refused.url)).json()).object.state).toBe('ACTIVE');
+      expect(await holders()).toEqual([{ wallet: 'google' }]);
+    },
+  );
 });
 
 describe('the limits', () => {

@@ -7,7 +7,8 @@ import type { FaultCode } from '../_shared/rules/faults.ts';
 import type { Design } from '../_shared/rules/pass-face.ts';
 import { customUrl, projectUrl, publicUrl, wallets } from '../_shared/settings.ts';
 import { passSigner } from '../_shared/wallet/apple-certificate.ts';
-import { googleWallet } from '../_shared/wallet/google-pass.ts';
+import { WalletBusy } from '../_shared/wallet/google-calls.ts';
+import { googleSaveLink } from '../_shared/wallet/google-pass.ts';
 import { passSchema, type Wallet } from '../_shared/wallet/pass.ts';
 import { openPass, sendApplePass } from '../_shared/wallet/serve.ts';
 import { type Browser, browserOf, sourceOf } from './browser.ts';
@@ -63,7 +64,9 @@ function answerWithoutPage(c: Context, design: Design, browser: Browser, visitor
   return c.text(directions(design, browser, publicUrl + pathOf(c)));
 }
 
-function explain(c: Context, { status, reason, message }: Refusal) {
+function explain(c: Context, refusal: Refusal) {
+  const { status, reason, message } = refusal;
+  if (refusal instanceof WalletBusy) c.header('Retry-After', String(refusal.seconds));
   const retry = WORTH_RETRYING.includes(reason);
   if (servesHtml(c)) return c.html(explanationPage(message, retry), status);
   return c.text(retry ? `${message}\n\nReload this page to try again.` : message, status);
@@ -123,7 +126,7 @@ const app = createRouter('enrol', { refuse: explain })
         'This card is no longer valid. Scan the code at the counter for a new one.',
       );
     if (pass.platform === 'apple') return sendApplePass(c, pass);
-    return c.redirect(await googleWallet().saveLink(pass.serial, pass.card).catch(googleRefused), 303);
+    return c.redirect(await googleSaveLink(pass, pass.card).catch(googleRefused), 303);
   });
 
 Deno.serve(app.fetch);

@@ -4,6 +4,7 @@ import { cardCode } from '../rules/codes.ts';
 import { NEW_PHONE, passFace, VOID_FACE } from '../rules/pass-face.ts';
 import { STRIP } from '../rules/strip.ts';
 import { publicUrl, wallets } from '../settings.ts';
+import { appleMessageFields } from './apple-messages.ts';
 import { signManifest } from './apple-signature.ts';
 import { type Art, logoArt, stampsArt, VOID_BRAND } from './art.ts';
 import type { Pass, PassCard } from './pass.ts';
@@ -16,7 +17,7 @@ const rgb = (hex: string) => `rgb(${[1, 3, 5].map((i) => parseInt(hex.slice(i, i
 const encode = (value: object) => new TextEncoder().encode(JSON.stringify(value));
 
 function content(serial: string, card: PassCard) {
-  const { design, message } = card;
+  const { design } = card;
   const { stamps, reward, waiting, places } = passFace(design, card);
   const relevantText = card.rewards_open
     ? `A reward is waiting at ${design.name}`
@@ -44,14 +45,7 @@ function content(serial: string, card: PassCard) {
         { key: 'waiting', ...waiting, textAlignment: 'PKTextAlignmentRight' },
       ],
       backFields: [
-        // The one field that notifies, since two at once show only a generic line. It is always there,
-        // and carries its date, because only a changed value notifies.
-        {
-          key: 'message',
-          label: 'Latest message',
-          value: message ? `${message.text}\n${message.sent}` : 'None yet',
-          changeMessage: '%@',
-        },
+        ...appleMessageFields(card),
         { key: 'new-phone', ...NEW_PHONE },
         { key: 'issuer', label: 'Issued by', value: `${design.name}, with Stampfinch` },
         {
