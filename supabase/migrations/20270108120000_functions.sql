@@ -22,6 +22,47 @@ begin
     errcode = case when reason in ('revoked', 'session_ended', 'owner_only') then '42501' else 'P0001' end;
 end $$;
 
+create or replace function private.known_zone(name text) returns text
+language plpgsql stable as $$
+begin
+  if char_length(name) > 64 then
+    perform private.refuse('invalid', 'The time zone has at most 64 characters.');
+  end if;
+  perform now() at time zone name;
+  -- Postgres reads a bare offset with the opposite sign, so a name with no area, such as Japan, must be listed.
+  return case when name like '%/%' or name in (select z.name from pg_timezone_names z) then name else 'UTC' end;
+exception when data_exception then
+  return 'UTC';
+end $$;
+
+create or replace function private.session_id() returns uuid
+language sql stable as $$ select (auth.jwt()->>'session_id')::uuid $$;
+
+create or replace function private.require_session(session uuid) returns void
+language plpgsql stable as $$
+begin
+  perform from auth.sessions where id = session;
+  if not found and session is not null then
+    perform private.refuse('session_ended', 'Your session has ended. Sign in again.');
+  end if;
+end $$;
+
+create or replace function private.caller() returns public.members
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  account uuid := auth.uid();
+  session uuid := private.session_id();
+  member public.members;
+begin
+  select * into member from public.members where user_id = account and not revoked
+    and not exists (select from private.revoked_sessions r where r.user_id = account and r.session_id = session);
+  if not found then
+    perform private.refuse('revoked', 'Your access to this shop was removed.');
+  end if;
+  perform private.require_session(session);
+  return member;
+end $$;
+
 create or replace function private.note_contact(member public.members, app_version text) returns void
 language plpgsql as $$
 begin
@@ -38,6 +79,206 @@ language plpgsql security definer set search_path = '' as $$
 begin
   select business_id into new.business_id from public.cards where id = new.card_id;
   return new;
+end $$;
+
+create or replace function private.caller_if_member() returns public.members
+language sql stable as $$
+  select private.caller() from public.members where user_id = auth.uid() and not revoked
+$$;
+
+create or replace function public.my_membership() returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  m public.members := private.caller_if_member();
+begin
+  return (
+    select json_build_object(
+      'member', json_build_object('id', m.id, 'role', m.role, 'device_name', m.device_name),
+      'shop', private.shop_json(b, s)
+    )
+    from public.businesses b join public.subscriptions s on s.business_id = b.id where b.id = m.business_id
+  );
+end $$;
+
+create or replace function public.my_account() returns json
+language sql stable security definer set search_path = '' as $$
+  select json_build_object(
+    'membership', public.my_membership(),
+    'deleted', not exists (select from auth.users where id = auth.uid())
+  )
+$$;
+grant execute on function public.my_account to authenticated;
+
+create or replace function private.require_newcomer() returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended(auth.uid()::text, 0));
+  if not exists (select from auth.users where id = auth.uid()) then
+    perform private.refuse('revoked', 'This account was deleted.');
+  elsif (private.caller_if_member()).id is not null then
+    perform private.refuse('already_member', 'This account already belongs to a shop.');
+  end if;
+  perform private.require_session(private.session_id());
+end $$;
+
+create or replace function private.add_member(business uuid, role public.member_role, device_name text) returns json
+language plpgsql as $$
+begin
+  insert into public.members (business_id, user_id, role, device_name)
+  values (business, auth.uid(), role, device_name);
+  delete from private.revoked_sessions where user_id = auth.uid() and session_id = private.session_id();
+  return public.my_membership();
+end $$;
+
+create or replace function public.create_business(
+  name text, type public.business_type, stamp_goal int default 10, time_zone text default null
+) returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  business uuid;
+  symbol text := case type
+    when 'cafe' then 'coffee' when 'bakery' then 'food-croissant' when 'restaurant' then 'silverware-fork-knife'
+    when 'takeaway' then 'hamburger' when 'ice_cream' then 'ice-cream' when 'bar' then 'glass-cocktail'
+    when 'hairdresser' then 'content-cut' when 'barber' then 'mustache' when 'beauty' then 'spa'
+    when 'nails' then 'shimmer' else 'star' end;
+begin
+  perform private.require_newcomer();
+  if type is null then
+    perform private.refuse('invalid', 'Choose a business type.');
+  elsif stamp_goal is null or stamp_goal not between 1 and 30 then
+    perform private.refuse('invalid', 'The stamp goal is from 1 to 30.');
+  end if;
+
+  -- Draws again when the random serial prefix is taken.
+  while business is null loop
+    insert into public.businesses (owner_id, name, type, stamp_goal, stamp_icon, time_zone)
+    values (auth.uid(), private.typed_text(name, 'The business name', 40), type, stamp_goal, symbol,
+      private.known_zone(time_zone))
+    on conflict do nothing
+    returning id into business;
+  end loop;
+
+  insert into public.subscriptions (business_id) values (business);
+  return private.add_member(business, 'owner', 'Owner');
+end $$;
+
+create or replace function public.can_give_up_shop() returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  -- The order keeps the search on the shop's index.
+  return (select id from public.cards where business_id = business and not deleted order by revision limit 1) is null
+    and not exists (select from private.purchases where business_id = business);
+end $$;
+grant execute on function public.can_give_up_shop to authenticated;
+
+create or replace function public.give_up_shop() returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  perform private.lock_ledger(business);
+  if not public.can_give_up_shop() then
+    perform private.refuse('shop_in_use', 'This shop has cards or a purchase, so it cannot be given up.');
+  end if;
+  perform private.close_shop(business);
+end $$;
+grant execute on function public.give_up_shop to authenticated;
+
+create or replace function public.delete_account() returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  member public.members := private.caller_if_member();
+begin
+  if not exists (select from auth.users where id = auth.uid()) then
+    return;
+  end if;
+  perform private.require_session(private.session_id());
+  if member.role = 'owner' and not exists (
+    select from auth.sessions where id = private.session_id() and created_at > now() - interval '5 minutes'
+  ) then
+    perform private.refuse('sign_in_again', 'To delete your shop, first give your password or a new code.');
+  end if;
+
+  perform private.close_shop(id) from public.businesses where owner_id = auth.uid();
+  update public.members set revoked = true where user_id = auth.uid() and not revoked;
+  delete from auth.users where id = auth.uid();
+end $$;
+
+create or replace function public.list_invites() returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  return to_json(array(
+    select json_build_object('code', code, 'expires_at', expires_at)
+    from private.invites where business_id = business and expires_at > now() order by expires_at desc
+  ));
+end $$;
+grant execute on function public.list_invites to authenticated;
+
+create or replace function public.cancel_invite(code text) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  delete from private.invites i where i.code = cancel_invite.code and i.business_id = business;
+end $$;
+grant execute on function public.cancel_invite to authenticated;
+
+create or replace function public.join_business(code text, device_name text) returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  device text := private.typed_text(device_name, 'The device name', 40);
+  business uuid;
+begin
+  perform private.require_newcomer();
+  delete from private.invite_guesses where user_id = auth.uid() and at < now() - interval '1 hour';
+  if (select count(*) from private.invite_guesses where user_id = auth.uid()) >= 10 then
+    perform private.refuse('too_many_guesses', 'Too many wrong codes. Try again in an hour.');
+  end if;
+
+  delete from private.invites i where i.code = join_business.code and i.expires_at > now()
+  returning i.business_id into business;
+  if business is null then
+    insert into private.invite_guesses (user_id) values (auth.uid());
+    return null;
+  end if;
+  return private.add_member(business, 'staff', device);
+end $$;
+
+create or replace function public.list_staff() returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  return to_json(array(
+    select json_build_object('id', id, 'device_name', device_name, 'created_at', created_at,
+      'last_contact_at', last_contact_at, 'app_version', app_version)
+    from public.members where business_id = business and role = 'staff' and not revoked order by created_at
+  ));
+end $$;
+
+create or replace function public.revoke_member(member_id uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+  member public.members;
+begin
+  select * into member from public.members
+  where id = member_id and business_id = business and role = 'staff' for no key update;
+  if not found then
+    perform private.refuse('unknown_member', 'That is not a staff device of this shop.');
+  elsif member.revoked then
+    -- The account may work somewhere else by now.
+    return;
+  end if;
+
+  update public.members set revoked = true where id = member.id;
+  insert into private.revoked_sessions select user_id, id from auth.sessions where user_id = member.user_id
+  on conflict do nothing;
+  delete from private.invites where business_id = business;
 end $$;
 
 create or replace function public.send_message(client_id text, text text, card_id uuid default null) returns void

@@ -11,3 +11,9 @@ alter policy "members read their cards' events" on public.stamp_events
   using (business_id = (select c.business_id from private.caller() c));
 alter policy "owners read their messages" on public.messages
   using (business_id = (select c.business_id from private.calling_owner() c));
+
+-- Accounts that have joined again are left alone: nothing says which of their sessions came after the revocation.
+insert into private.revoked_sessions
+select user_id, id from auth.sessions
+where user_id in (select user_id from public.members group by user_id having bool_and(revoked))
+on conflict do nothing;

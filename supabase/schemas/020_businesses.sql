@@ -25,7 +25,7 @@ create table public.businesses (
   lng double precision check (lng between -180 and 180),
   enrol_token text not null unique default private.random_code(21) check (enrol_token ~ '^[\w-]{21}$'),
   serial_prefix text not null unique default private.random_code(5),
-  time_zone text not null default 'UTC',
+  time_zone text not null default 'UTC' check (char_length(time_zone) <= 64),
   reminder_enabled boolean not null default false,
   reminder_days int not null default 30 check (reminder_days between 7 and 180),
   reminder_text text not null default 'We miss you! Your stamps are waiting.'
@@ -46,6 +46,9 @@ grant select on public.businesses to authenticated;
 create function private.known_zone(name text) returns text
 language plpgsql stable as $$
 begin
+  if char_length(name) > 64 then
+    perform private.refuse('invalid', 'The time zone has at most 64 characters.');
+  end if;
   perform now() at time zone name;
   -- Postgres reads a bare offset with the opposite sign, so a name with no area, such as Japan, must be listed.
   return case when name like '%/%' or name in (select z.name from pg_timezone_names z) then name else 'UTC' end;

@@ -25,12 +25,16 @@ grant select on public.members to authenticated;
 create function private.caller() returns public.members
 language plpgsql stable security definer set search_path = '' as $$
 declare
+  account uuid := auth.uid();
+  session uuid := private.session_id();
   member public.members;
 begin
-  select * into member from public.members where user_id = (select auth.uid()) and not revoked;
+  select * into member from public.members where user_id = account and not revoked
+    and not exists (select from private.revoked_sessions r where r.user_id = account and r.session_id = session);
   if not found then
     perform private.refuse('revoked', 'Your access to this shop was removed.');
   end if;
+  perform private.require_session(session);
   return member;
 end $$;
 -- Policies run with the caller's rights.

@@ -30,6 +30,27 @@ begin
 end $$;
 grant execute on function public.create_invite to authenticated;
 
+create function public.list_invites() returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  return to_json(array(
+    select json_build_object('code', code, 'expires_at', expires_at)
+    from private.invites where business_id = business and expires_at > now() order by expires_at desc
+  ));
+end $$;
+grant execute on function public.list_invites to authenticated;
+
+create function public.cancel_invite(code text) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  delete from private.invites i where i.code = cancel_invite.code and i.business_id = business;
+end $$;
+grant execute on function public.cancel_invite to authenticated;
+
 -- A wrong code answers null instead of raising, since an error would roll back the count of guesses.
 create function public.join_business(code text, device_name text) returns json
 language plpgsql security definer set search_path = '' as $$
@@ -49,10 +70,7 @@ begin
     insert into private.invite_guesses (user_id) values (auth.uid());
     return null;
   end if;
-
-  insert into public.members (business_id, user_id, role, device_name)
-  values (business, auth.uid(), 'staff', device);
-  return public.my_membership();
+  return private.add_member(business, 'staff', device);
 end $$;
 grant execute on function public.join_business to authenticated;
 
@@ -62,20 +80,32 @@ declare
   business uuid := (private.calling_owner()).business_id;
 begin
   return to_json(array(
-    select json_build_object('id', id, 'device_name', device_name, 'created_at', created_at)
+    select json_build_object('id', id, 'device_name', device_name, 'created_at', created_at,
+      'last_contact_at', last_contact_at, 'app_version', app_version)
     from public.members where business_id = business and role = 'staff' and not revoked order by created_at
   ));
 end $$;
 grant execute on function public.list_staff to authenticated;
 
+-- The person may have seen any of the shop's unused codes, so those go too.
 create function public.revoke_member(member_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   business uuid := (private.calling_owner()).business_id;
+  member public.members;
 begin
-  update public.members set revoked = true where id = member_id and business_id = business and role = 'staff';
+  select * into member from public.members
+  where id = member_id and business_id = business and role = 'staff' for no key update;
   if not found then
     perform private.refuse('unknown_member', 'That is not a staff device of this shop.');
+  elsif member.revoked then
+    -- The account may work somewhere else by now.
+    return;
   end if;
+
+  update public.members set revoked = true where id = member.id;
+  insert into private.revoked_sessions select user_id, id from auth.sessions where user_id = member.user_id
+  on conflict do nothing;
+  delete from private.invites where business_id = business;
 end $$;
 grant execute on function public.revoke_member to authenticated;

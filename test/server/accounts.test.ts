@@ -1,4 +1,15 @@
-import { action, addCard, newAccount, newShop, newStaff, scan, sql } from '../helpers/backend';
+import {
+  action,
+  addCard,
+  ago,
+  DAY,
+  newAccount,
+  newId,
+  newShop,
+  newStaff,
+  scan,
+  sql,
+} from '../helpers/backend';
 
 const join = (account, code) => account.call('join_business', { code, device_name: 'Till' });
 
@@ -63,4 +74,61 @@ test.each([
 ])('a shop started in the time zone %j keeps %j', async (sent, time_zone) => {
   const { shop } = await newShop({ time_zone: sent });
   expect(await sql('select time_zone from businesses where id = $1', shop.id)).toEqual([{ time_zone }]);
+});
+
+test('an overlong time zone is refused', async () => {
+  await expect(newShop({ time_zone: `<A/${'a'.repeat(100)}>1` })).rejects.toMatchObject({
+    details: 'The time zone has at most 64 characters.',
+  });
+});
+
+test('the owner sees and cancels unused codes, and a revocation cancels the rest', async () => {
+  const [owner, rival, account] = [await newShop(), await newShop(), await newAccount()];
+  const staff = await newStaff(owner);
+  const [older, newer] = [await owner.call('create_invite'), await owner.call('create_invite')];
+  await rival.call('cancel_invite', { code: newer.code });
+  expect([await owner.call('list_invites'), await rival.call('list_invites')]).toEqual([[newer, older], []]);
+
+  await owner.call('cancel_invite', { code: newer.code });
+  expect(await join(account, newer.code)).toBeNull();
+  await owner.call('revoke_member', { member_id: staff.member.id });
+  expect(await join(staff, older.code)).toBeNull();
+});
+
+test("a till's contact is noted, at most once a minute", async () => {
+  const owner = await newShop();
+  const staff = await newStaff(owner);
+  const contact = async () => {
+    await scan(staff, [], { app_version: '1.1.0' });
+    return (await owner.call('list_staff'))[0];
+  };
+  const first = await contact();
+  expect(first).toMatchObject({ app_version: '1.1.0', last_contact_at: expect.any(String) });
+  expect(await contact()).toEqual(first);
+
+  await sql("update members set last_contact_at = now() - interval '61 s' where id = $1", staff.member.id);
+  expect(Date.parse((await contact()).last_contact_at)).toBeGreaterThan(Date.parse(first.last_contact_at));
+});
+
+test('a shop with no cards and no purchase can be given up, to join another', async () => {
+  const [mistaken, owner, subscriber] = [await newShop(), await newShop(), await newShop()];
+  await addCard(owner);
+  const purchase = {
+    store: 'apple',
+    key: newId(),
+    status: 'active',
+    plan: 'monthly',
+    period_ends_at: ago(-DAY),
+  };
+  await sql('select record_purchase($1, $2)', subscriber.shop.id, purchase);
+  for (const inUse of [owner, subscriber]) {
+    expect(await inUse.call('can_give_up_shop')).toBe(false);
+    await expect(inUse.call('give_up_shop')).rejects.toThrow('shop_in_use');
+  }
+
+  await addCard(mistaken, { deleted: true });
+  await mistaken.call('give_up_shop');
+  expect(await sql('select from businesses where id = $1', mistaken.shop.id)).toEqual([]);
+  expect(await mistaken.call('my_account')).toEqual({ membership: null, deleted: false });
+  expect((await join(mistaken, (await owner.call('create_invite')).code)).shop.id).toBe(owner.shop.id);
 });

@@ -422,6 +422,8 @@ export type Database = {
         Args: { for_wallet: Database["public"]["Enums"]["card_platform"] }
         Returns: boolean
       }
+      can_give_up_shop: { Args: never; Returns: boolean }
+      cancel_invite: { Args: { code: string }; Returns: undefined }
       card_history: {
         Args: { before_at?: string; before_id?: string; card_id: string }
         Returns: Json
@@ -472,6 +474,7 @@ export type Database = {
         Args: { business: string; outcomes: Json }
         Returns: undefined
       }
+      give_up_shop: { Args: never; Returns: undefined }
       join_business: {
         Args: { code: string; device_name: string }
         Returns: Json
@@ -485,12 +488,14 @@ export type Database = {
         }
         Returns: Json
       }
+      list_invites: { Args: never; Returns: Json }
       list_messages: {
         Args: { before_at?: string; before_id?: string }
         Returns: Json
       }
       list_staff: { Args: never; Returns: Json }
       messaging: { Args: never; Returns: Json }
+      my_account: { Args: never; Returns: Json }
       my_membership: { Args: never; Returns: Json }
       note_google_pass: {
         Args: { as_of?: string; pass_serial: string }
