@@ -1,10 +1,9 @@
-import { deviceClock, deviceTimeZone } from '@/lib/platform/clock';
-import { newClientId } from '@/lib/platform/random';
+import { deviceTimeZone } from '@/lib/platform/clock';
 import { storage } from '@/lib/platform/storage';
-import { Till } from '@/lib/till/till';
 import { api, session } from './api';
 import { createAccount } from './factories/account';
 import { createSignIn } from './factories/sign-in';
+import { openTill } from './till';
 
 export const signIn = createSignIn(session);
 
@@ -13,13 +12,5 @@ export const { store: accountStore, actions: accountActions } = createAccount({
   api,
   storage,
   timeZone: deviceTimeZone,
-  openTill: ({ member, shop }) =>
-    Till.open({
-      memberId: member.id,
-      shop,
-      storage,
-      clock: deviceClock,
-      newId: newClientId,
-      send: (request) => api.callFunction('scan', request),
-    }),
+  openTill: (membership) => openTill(membership, api, storage),
 });

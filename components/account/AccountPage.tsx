@@ -3,6 +3,7 @@ import { Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import { useShop } from '@/hooks/till/useTill';
 import { AccountRows } from './AccountRows';
+import { UnsentScans } from './UnsentScans';
 
 /** Staff have no More tab, so Scan's header leads here. */
 export function AccountPage() {
@@ -10,6 +11,7 @@ export function AccountPage() {
   return (
     <Page title="Account">
       <Text tone="secondary">{`${useShop().name} · ${member.device_name}`}</Text>
+      <UnsentScans />
       <AccountRows />
     </Page>
   );

@@ -1,60 +1,54 @@
 import { useState } from 'react';
 import { Confirm, Group, Notice, Row } from '@/components/ui';
-import { accountActions, useAccount } from '@/contexts/AccountContext';
-import { useTask } from '@/hooks/platform/useTask';
-import { useTillIfAny } from '@/hooks/till/useTill';
-import { counted } from '@/lib/text/format';
-
-const WHAT_GOES = {
-  owner:
-    "Your account and your shop go for good, with every customer's card, stamps and rewards. Their passes are voided " +
-    'and your staff lose access. A subscription goes on billing until you cancel it in the App Store or Google Play.',
-  staff:
-    'Your account goes for good, and you lose access to the shop. The stamps you gave stay on their cards.',
-  none: 'Your account goes for good.',
-};
+import { useAccount } from '@/contexts/AccountContext';
+import { signOutOtherDevices } from '@/hooks/data/useAccountTasks';
+import { DeleteAccount } from './DeleteAccount';
+import { GiveUpShop } from './GiveUpShop';
+import { LegalLinks } from './LegalLinks';
+import { SignOutQuestion } from './SignOutQuestion';
 
 export function AccountRows() {
   const account = useAccount();
-  const pending = useTillIfAny()?.status.pending ?? 0;
-  const [asking, setAsking] = useState<'signOut' | 'delete'>();
-  const signOut = useTask(accountActions.signOut);
+  const [asking, setAsking] = useState<'signOut' | 'others' | 'delete'>();
+  const [othersSignedOut, setOthersSignedOut] = useState(false);
   const close = () => setAsking(undefined);
-  const unsent = counted(pending, 'unsent scan');
+  if (!('user' in account)) return null;
+  const { email } = account.user;
+
+  function ask(question: typeof asking) {
+    setOthersSignedOut(false);
+    setAsking(question);
+  }
 
   return (
     <>
       <Group>
+        <Row icon="log-out-outline" label="Sign out" detail={email} onPress={() => ask('signOut')} />
         <Row
-          icon="log-out-outline"
-          label="Sign out"
-          detail={'user' in account ? account.user.email : undefined}
-          onPress={pending ? () => setAsking('signOut') : signOut.run}
+          icon="lock-closed-outline"
+          label="Sign out other devices"
+          detail="For a lost phone or tablet"
+          onPress={() => ask('others')}
         />
-        <Row icon="trash-outline" tone="danger" label="Delete account" onPress={() => setAsking('delete')} />
+        <Row icon="trash-outline" tone="danger" label="Delete account" onPress={() => ask('delete')} />
       </Group>
-      <Notice kind="error" text={signOut.error} />
-      {asking === 'signOut' && (
+      <Notice
+        kind="success"
+        text={othersSignedOut && 'Your other devices are signed out on their next request.'}
+      />
+      {account.phase === 'member' && account.member.role === 'owner' && <GiveUpShop />}
+      <LegalLinks />
+      {asking === 'signOut' && <SignOutQuestion onClose={close} />}
+      {asking === 'others' && (
         <Confirm
-          title={`Sign out with ${unsent}?`}
-          text="Unsent scans stay on this device, and count only once you sign in here again."
-          action="Sign out anyway"
-          onConfirm={accountActions.signOut}
+          title="Sign out other devices?"
+          text={`Every other device that uses ${email} has to sign in again, and keeps its unsent scans until then. If someone knows your password, reset it from the sign-in screen too.`}
+          action="Sign them out"
+          onConfirm={() => signOutOtherDevices().then(() => setOthersSignedOut(true))}
           onClose={close}
         />
       )}
-      {asking === 'delete' && (
-        <Confirm
-          title="Delete your account?"
-          text={
-            WHAT_GOES[account.phase === 'member' ? account.member.role : 'none'] +
-            (pending ? ` ${unsent} will not count.` : '')
-          }
-          action="Delete for good"
-          onConfirm={accountActions.deleteAccount}
-          onClose={close}
-        />
-      )}
+      {asking === 'delete' && <DeleteAccount email={email} onClose={close} />}
     </>
   );
 }

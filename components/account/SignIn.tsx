@@ -4,10 +4,12 @@ import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Field, layout, Meta, Notice } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { type CodeSent, useEmailForm, type Way } from '@/hooks/data/useSignIn';
-import { counted } from '@/lib/text/format';
+import { type CodeRequest, type SignInWay, useEmailForm } from '@/hooks/data/useSignIn';
+import { settings } from '@/lib/platform/settings';
 import { EnterCode } from './EnterCode';
+import { LegalLinks } from './LegalLinks';
 import { PasswordField } from './PasswordField';
+import { UnsentScans } from './UnsentScans';
 
 const WAYS = {
   password: {
@@ -34,31 +36,23 @@ const WAYS = {
 
 export function SignIn() {
   const account = useAccount();
-  const [way, setWay] = useState<Way>('password');
-  const [sent, setSent] = useState<CodeSent>();
-  const form = useEmailForm(way, setSent);
+  const [way, setWay] = useState<SignInWay>('password');
+  const [request, setRequest] = useState<CodeRequest>();
+  const form = useEmailForm(way, setRequest);
   const { title, text, action } = WAYS[way];
 
-  function choose(next: Way) {
+  function choose(next: SignInWay) {
     form.clearErrors();
     setWay(next);
   }
 
-  if (sent) return <EnterCode sent={sent} onBack={() => setSent(undefined)} />;
+  if (request) return <EnterCode request={request} onBack={() => setRequest(undefined)} />;
   return (
     <BrandedPage title={title} text={text}>
       {account.phase === 'signedOut' && (
-        <>
-          <Notice kind="warning" text={account.notice} />
-          <Notice
-            kind="warning"
-            text={
-              account.waiting > 0 &&
-              `${counted(account.waiting, 'unsent scan')} on this device. To send, sign in with the account that scanned.`
-            }
-          />
-        </>
+        <Notice kind={account.ended?.why === 'deleted' ? 'success' : 'warning'} text={account.notice} />
       )}
+      <UnsentScans />
       <Field
         label="E-mail"
         keyboardType="email-address"
@@ -83,8 +77,12 @@ export function SignIn() {
       ) : (
         <Button kind="secondary" label="Back to sign-in" onPress={() => choose('password')} />
       )}
-      <Meta center>Have an account with our companion service? Sign in with the same e-mail.</Meta>
+      <Meta center>
+        Have an account with {settings.companionName ?? 'our companion service'}? Sign in with the same
+        e-mail.
+      </Meta>
       <SupportButton topic="sign_in" />
+      <LegalLinks />
     </BrandedPage>
   );
 }

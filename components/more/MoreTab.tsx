@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { AccountRows } from '@/components/account/AccountRows';
+import { UnsentScans } from '@/components/account/UnsentScans';
 import { TabFrame } from '@/components/layout/Frame';
 import { Scroller } from '@/components/layout/Page';
 import { openSupport } from '@/components/support/SupportButton';
@@ -25,6 +26,7 @@ export function MoreTab() {
   return (
     <TabFrame title="More">
       <Scroller>
+        <UnsentScans />
         <Section title="Your shop">
           <Group>
             <Row

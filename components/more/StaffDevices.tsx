@@ -1,78 +1,74 @@
 import { useState } from 'react';
 import { Page } from '@/components/layout/Page';
-import {
-  Button,
-  Card,
-  Confirm,
-  Empty,
-  Group,
-  Loaded,
-  Meta,
-  Notice,
-  Row,
-  Section,
-  Text,
-} from '@/components/ui';
-import { useStaff } from '@/hooks/data/useStaff';
-import { day, dayAndTime } from '@/lib/text/format';
+import { Button, Confirm, Empty, Group, Loaded, Meta, Notice, Row, Section } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { type StaffDevice, useStaff } from '@/hooks/data/useStaff';
+import { useNow } from '@/hooks/platform/useNow';
+import { counted, day, timeAgo } from '@/lib/text/format';
+import { InviteCodes } from './InviteCodes';
+
+/** The server notes a contact only once a minute, so seconds would mislead. */
+function lastContact({ last_contact_at: at }: StaffDevice, now: number) {
+  if (!at) return 'No contact recorded yet';
+  return `Last contact ${now - Date.parse(at) < 120_000 ? 'just now' : timeAgo(at, now)}`;
+}
 
 export function StaffDevices() {
-  const { devices, invite, newInvite, revoke } = useStaff();
-  const [leaving, setLeaving] = useState<{ id: string; device_name: string }>();
+  const { till } = useMembership();
+  const { list, invite, cancelInvite, revoke } = useStaff();
+  const [openedAt] = useState(() => till.now());
+  const [leaving, setLeaving] = useState<StaffDevice>();
+  const now = useNow() + till.status.clockGap;
+  const joined = list.data?.devices.filter(({ created_at }) => Date.parse(created_at) > openedAt).at(-1);
+  const unused = list.data?.invites.length;
 
   return (
     <Page title="Staff devices">
-      <Card>
-        <Text tone="secondary">
-          {'On their device, staff create their own account, choose "Join a shop" and type an invite code.'}
-        </Text>
-        {invite && (
+      <Loaded query={list}>
+        {({ devices, invites }) => (
           <>
-            <Text variant="title" center selectable aria-live="polite" style={{ letterSpacing: 3 }}>
-              {`${invite.code.slice(0, 4)}-${invite.code.slice(4)}`}
-            </Text>
-            <Meta center>Works once, until {dayAndTime(invite.expires_at)}.</Meta>
+            <Section title="Invite codes">
+              <InviteCodes invites={invites} onInvite={invite} onCancel={cancelInvite} />
+            </Section>
+            <Notice kind="success" text={joined && `${joined.device_name} has joined.`} />
+            <Section title="Devices">
+              {devices.length ? (
+                <Group>
+                  {devices.map((device) => (
+                    <Row
+                      key={device.id}
+                      icon="phone-portrait-outline"
+                      label={device.device_name}
+                      detail={lastContact(device, now)}
+                      trail={
+                        <Button kind="secondary" small label="Revoke" onPress={() => setLeaving(device)} />
+                      }
+                    >
+                      <Meta>
+                        Joined {day(device.created_at)}
+                        {device.app_version && ` · app ${device.app_version}`}
+                      </Meta>
+                    </Row>
+                  ))}
+                </Group>
+              ) : (
+                <Empty
+                  icon="phone-portrait-outline"
+                  title="No staff yet"
+                  text="Staff can stamp, redeem and look up customers."
+                />
+              )}
+            </Section>
           </>
         )}
-        <Notice kind="error" text={newInvite.error} />
-        <Button
-          kind={invite ? 'secondary' : 'primary'}
-          label="New invite code"
-          busy={newInvite.busy}
-          onPress={newInvite.run}
-        />
-      </Card>
-      <Section title="Devices">
-        <Loaded query={devices}>
-          {(list) =>
-            list.length ? (
-              <Group>
-                {list.map((device) => (
-                  <Row
-                    key={device.id}
-                    icon="phone-portrait-outline"
-                    label={device.device_name}
-                    detail={`Joined ${day(device.created_at)}`}
-                    trail={
-                      <Button kind="secondary" small label="Revoke" onPress={() => setLeaving(device)} />
-                    }
-                  />
-                ))}
-              </Group>
-            ) : (
-              <Empty
-                icon="phone-portrait-outline"
-                title="No staff yet"
-                text="Staff can stamp, redeem and look up customers."
-              />
-            )
-          }
-        </Loaded>
-      </Section>
+      </Loaded>
       {leaving && (
         <Confirm
           title={`Revoke ${leaving.device_name}?`}
-          text="It is signed out on its next request. Any scans that it has not sent yet will not count."
+          text={
+            'It is signed out on its next request. Scans that it has not sent will not count, and it lists them for you.' +
+            (unused ? ` This also cancels your ${counted(unused, 'unused invite code')}.` : '')
+          }
           action="Revoke access"
           onConfirm={() => revoke(leaving.id)}
           onClose={() => setLeaving(undefined)}

@@ -1,17 +1,12 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 import { FIELDS } from '@/lib/text/fields';
 import { accountActions, signIn } from '@/services/account';
-import type { CodePurpose } from '@/services/factories/sign-in';
+import type { CodeRequest, SignInWay } from '@/services/factories/sign-in';
 import { useForm } from '../platform/useForm';
 import { useTask } from '../platform/useTask';
 
-export type Way = 'password' | CodePurpose;
-
-export interface CodeSent {
-  email: string;
-  purpose: CodePurpose;
-}
+export type { CodeRequest, SignInWay };
 
 const PASSWORD_RULES = {
   password: FIELDS.password,
@@ -20,32 +15,31 @@ const PASSWORD_RULES = {
   recovery: z.string(),
 };
 
-export function useEmailForm(way: Way, onCodeSent: (sent: CodeSent) => void) {
+export function useEmailForm(way: SignInWay, onCodeNeeded: (request: CodeRequest) => void) {
   return useForm({ email: FIELDS.email, password: PASSWORD_RULES[way] }, async ({ email, password }) => {
-    if (way === 'password') {
-      await signIn.withPassword(email, password);
-      return accountActions.enter();
-    }
-    if (way !== 'signup') await signIn.sendCode(email, way);
-    else if (await signIn.createAccount(email, password)) return accountActions.enter();
-    onCodeSent({ email, purpose: way });
+    const request = await signIn.begin(way, email, password);
+    return request ? onCodeNeeded(request) : accountActions.enter();
   });
 }
 
-export function useCodeForm({ email, purpose }: CodeSent) {
-  // A code works once, so a retry after a later step failed must not repeat the steps before it.
-  const done = useRef({ code: false, password: '' });
+/** Its two buttons clear each other's answer, so that only the latest is on show. */
+export function useCodeForm(request: CodeRequest, onResent: () => void) {
+  const [takeCode] = useState(() => signIn.codeEntry(request));
+  const resend = useTask(() => signIn.sendCode(request).then(onResent));
   const shape = {
     code: FIELDS.emailCode,
-    password: purpose === 'recovery' ? FIELDS.newPassword : z.string(),
+    password: request.purpose === 'recovery' ? FIELDS.newPassword : z.string(),
   };
 
   const form = useForm(shape, async ({ code, password }) => {
-    if (!done.current.code) await signIn.withCode(email, code, purpose);
-    done.current.code = true;
-    if (password !== done.current.password) await signIn.setPassword(password);
-    done.current.password = password;
+    resend.reset();
+    await takeCode(code, password || undefined);
     await accountActions.enter();
   });
-  return { ...form, resend: useTask(() => signIn.sendCode(email, purpose)) };
+
+  function sendNewCode() {
+    if (!form.busy) form.clearErrors();
+    return resend.run();
+  }
+  return { ...form, resend: { ...resend, run: sendNewCode } };
 }

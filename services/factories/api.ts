@@ -1,17 +1,18 @@
 import { createClient, type PostgrestSingleResponse, type SupabaseClient } from '@supabase/supabase-js';
 import { z } from 'zod';
 import { knownCode } from '@rules/faults';
-import { codeOf, Fault, unreachable } from '@/lib/fault';
+import { serverProblem } from '@/lib/connection';
+import { codeOf, Fault } from '@/lib/fault';
 import { createSignal } from '@/lib/signal';
 import { logError } from '@/lib/error-log';
 import type { Database } from '@/types/database';
+import { networkFault } from '../network';
 import type { ProjectAccess, SessionService } from './session';
 
 type Client = SupabaseClient<Database>;
 type Functions = Database['public']['Functions'];
 
-function faultFor(status: number | undefined, reason?: string, message?: string) {
-  if (!status) return unreachable();
+function faultFor(status: number, reason?: string, message?: string) {
   if (status === 401) return new Fault('token_refused', 'The server did not accept this device. Try again.');
   if (reason) return new Fault(knownCode(reason), message ?? 'The server refused this.');
   return new Fault(status === 429 ? 'rate_limited' : 'server_error', 'The server had a problem. Try again.');
@@ -19,6 +20,7 @@ function faultFor(status: number | undefined, reason?: string, message?: string)
 
 function unwrap({ data, error, status }: PostgrestSingleResponse<unknown>) {
   if (!error) return data;
+  if (!status) throw networkFault(error);
   // Our SQL refuses with a reason as the message and a sentence as the details.
   const ours = ['P0001', '42501'].includes(error.code) && error.details;
   throw ours ? faultFor(status, error.message, error.details) : faultFor(status);
@@ -74,15 +76,20 @@ export function createApi({ url, key, fetch }: ProjectAccess, { accessToken }: S
     reply: z.ZodType<T>,
     args?: Functions[Name]['Args'],
   ) {
-    return asUser(async (client) => reply.parse(unwrap(await client.rpc(name as keyof Functions, args))));
+    return asUser(async (client) => {
+      const read = reply.safeParse(unwrap(await client.rpc(name as keyof Functions, args)));
+      if (!read.success) throw serverProblem(read.error);
+      return read.data;
+    });
   }
 
   function callFunction(name: string, body: object) {
     return asUser(async (client): Promise<unknown> => {
       const { data, error, response } = await client.functions.invoke<unknown>(name, { body });
       if (!error) return data;
-      const refusal = refusalBody.safeParse(await response?.json()).data;
-      throw faultFor(response?.status, refusal?.reason, refusal?.message);
+      if (!response) throw networkFault(error);
+      const refusal = refusalBody.safeParse(await response.json()).data;
+      throw faultFor(response.status, refusal?.reason, refusal?.message);
     });
   }
 

@@ -1,4 +1,5 @@
 import { createClient, type SupabaseClient, type SupportedStorage } from '@supabase/supabase-js';
+import { logError } from '@/lib/error-log';
 import { Fault, unreachable } from '@/lib/fault';
 import { createSignal } from '@/lib/signal';
 
@@ -18,7 +19,7 @@ export interface ProjectAccess {
  * serves only until its first network error: its callers hear at once, and the next call gets a new one.
  */
 function connect({ url, key, fetch: send }: ProjectAccess, storage: SupportedStorage) {
-  const failed = createSignal();
+  const failed = createSignal<unknown>();
   let retired = false;
   const { auth } = createClient(url, key, {
     auth: { storage, storageKey: SESSION_KEY, autoRefreshToken: false, detectSessionInUrl: false },
@@ -31,15 +32,15 @@ function connect({ url, key, fetch: send }: ProjectAccess, storage: SupportedSto
     },
   });
 
-  function retire() {
+  function retire(fault: unknown = unreachable()) {
     retired = true;
-    failed.emit();
+    failed.emit(fault);
     void auth.dispose();
   }
 
   const run = <T>(job: (auth: Auth) => Promise<T>) =>
     new Promise<T>((resolve, reject) => {
-      const unsubscribe = failed.subscribe(() => reject(unreachable()));
+      const unsubscribe = failed.subscribe(reject);
       void job(auth).then(resolve, reject).finally(unsubscribe);
     });
 
@@ -74,7 +75,12 @@ export function createSession(project: ProjectAccess, vault: SupportedStorage) {
       setItem: (_, value) => void (session = value),
       removeItem: () => {},
     });
-    farewell.run((auth) => auth.signOut({ scope: 'local' })).then(farewell.retire, () => {});
+    farewell
+      .run((auth) => auth.signOut({ scope: 'local' }))
+      .then(
+        () => farewell.retire(),
+        (error: unknown) => logError(error, 'sign-out'),
+      );
   }
 
   return { run, accessToken, end };

@@ -17,6 +17,8 @@ test('before a shop', async ({ newDevice }) => {
   await look('code', 'Check your e-mail');
   await app.page.goto('/');
   await app.signIn(account);
+  await look('no-shop', 'Start or join a shop');
+  await app.choice('Start a shop').click();
   await look('onboarding', 'Set up your shop');
   await app.choice('Join a shop').click();
   await look('join', 'Join your team');
@@ -24,7 +26,7 @@ test('before a shop', async ({ newDevice }) => {
 
 test('the account and staff screens', async ({ newDevice }) => {
   const { app, look, visit } = await openStill(newDevice);
-  const { owner } = await longNamedShop();
+  const { owner, card } = await longNamedShop();
   await app.openTill(owner);
   await visit('/more', 'more', '30 trial days left');
   await visit('/account', 'account', 'Sign out');
@@ -32,5 +34,16 @@ test('the account and staff screens', async ({ newDevice }) => {
   await look('delete-account', 'Delete your account?');
   await app.page.goto('/staff');
   await app.button('New invite code').click();
-  await look('staff', 'Works once');
+  await look('staff', 'Until');
+
+  await app.page.goto('/scan');
+  app.setNetwork('dead');
+  await app.stamp(card);
+  await app.tab('More').click();
+  await app.row(owner.email).click();
+  await look('sign-out', 'This device is offline');
+  await app.button('Sign out anyway').click();
+  await look('signed-out', 'Show scans');
+  await app.button('Show scans').click();
+  await look('unsent-scans', 'Discard scans');
 });
