@@ -35,7 +35,7 @@ function asOfYesterday(tables, userId) {
 }
 
 /** A backend of its own that held a release's rows in that release's schema, and was then migrated. */
-export async function upgradeFrom({ lastMigration, tables }) {
+export async function upgradeFrom({ lastMigration, tables }, beforeUpgrade?) {
   const later = readdirSync('supabase/migrations').filter((file) => file > lastMigration);
   const prepare = (copy) => later.forEach((file) => rmSync(`${copy}/migrations/${file}`));
   const { address, stop } = await startBackend({
@@ -47,6 +47,7 @@ export async function upgradeFrom({ lastMigration, tables }) {
   const local = connect(address);
   const owner = await local.signUp(newLogin());
   await restore(local, asOfYesterday(tables, owner.userId));
+  await beforeUpgrade?.({ ...local, owner });
   for (const file of later) await local.pool.query(readFileSync(`supabase/migrations/${file}`, 'utf8'));
   return { ...address, ...local, owner, stop: () => local.pool.end().then(stop) };
 }

@@ -1,5 +1,5 @@
 import { Till } from '@/lib/till/till';
-import { backend, newId } from '../helpers/backend';
+import { backend, newId, newLogin } from '../helpers/backend';
 import { memoryStorage } from '../helpers/memory-storage';
 import { verifiedPass } from '../helpers/phone';
 import { RELEASES, storedBy } from '../helpers/releases';
@@ -9,10 +9,13 @@ import { virtualTime } from '../helpers/virtual-time';
 describe.each(RELEASES)('data stored by release %s', (release) => {
   const database = storedBy(release, 'database');
   const { tables } = database;
-  let stack, owner;
+  let stack, owner, leaver;
 
   beforeAll(async () => {
-    stack = await upgradeFrom(database);
+    stack = await upgradeFrom(database, async (old) => {
+      leaver = await old.hire(old.owner, newLogin(), 'Old tablet');
+      await old.owner.call('revoke_member', { member_id: leaver.member.id });
+    });
     owner = stack.owner;
   });
   afterAll(() => stack.stop());
@@ -39,6 +42,18 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
       status: 'active',
       plan: 'monthly',
     });
+  });
+
+  test("stored names are found by today's search", async () => {
+    expect(await owner.call('list_customers', { search: 'ZOE' })).toMatchObject([{ display_name: 'Zoë 🍰' }]);
+  });
+
+  test('a tablet that was revoked stays out when its account joins again elsewhere', async () => {
+    const elsewhere = stack.newClient();
+    await elsewhere.auth.signInWithPassword({ email: leaver.email, password: leaver.password });
+    const { code } = await owner.call('create_invite');
+    await elsewhere.rpc('join_business', { code, device_name: 'New tablet' }).throwOnError();
+    await expect(leaver.call('list_customers')).rejects.toThrow('revoked');
   });
 
   test('a pass in a wallet still opens with its old secret', async () => {
