@@ -3,6 +3,7 @@ import type { Context } from 'hono';
 import { expandIPv6 } from 'hono/utils/ipaddr';
 import { isbot } from 'isbot';
 import { createHmac } from 'node:crypto';
+import { workerSecret } from '../_shared/settings.ts';
 import type { Wallet } from '../_shared/wallet/pass.ts';
 
 export interface Browser {
@@ -49,7 +50,7 @@ export function sourceOf(c: Context, shopId: string) {
   const network = /^[\da-f]{1,4}(:[\da-f]{0,4}){2,7}$/i.test(address)
     ? expandIPv6(address.toLowerCase()).split(':', 3).join(':')
     : address;
-  return createHmac('sha256', Deno.env.get('SUPABASE_SERVICE_ROLE_KEY') ?? '')
+  return createHmac('sha256', workerSecret ?? '')
     .update(`${shopId} ${network}`)
     .digest('hex');
 }
