@@ -1,5 +1,5 @@
 import { TICKET } from '@rules/reward-ticket';
-import { circlesOf, progressText, stampsSvg, STRIP } from '@rules/strip';
+import { circlesOf, layOutStamps, progressText, stampsSvg, STRIP } from '@rules/strip';
 
 const design = { stamp_goal: 5, stamp_icon: 'coffee', color_bg: '#0D2E2A', color_fg: '#F4EFE6' };
 const circles = (card) => stampsSvg(design, card).match(/(?<=href="#strip-)o(n|ff)/g);
@@ -18,4 +18,8 @@ test('a waiting reward leaves room for the stamps of every goal under its ticket
     );
     expect(clear).toHaveLength(goal);
   }
+});
+
+test('ten stamps stay two even rows in a taller picture', () => {
+  expect(new Set(layOutStamps(10, { ...STRIP, height: 280 }).map(({ y }) => y)).size).toBe(2);
 });

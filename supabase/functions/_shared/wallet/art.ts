@@ -58,7 +58,8 @@ const copies = remember<string>({ maxSize: 16 });
 /** The renderer decodes a picture anew for each use, so it is first brought down to the size that is needed. */
 const shrunk = (path: string, size: number): Promise<string> =>
   copies(`${size} ${path}`, async () => {
-    const source = await (size < FIRST_COPY ? shrunk(path, FIRST_COPY) : original(path));
+    // Fine lines break up when a picture is more than halved at once.
+    const source = await (size < FIRST_COPY ? shrunk(path, Math.min(2 * size, FIRST_COPY)) : original(path));
     return asDataUri(await render(square(picture(source)), size, 'resample'));
   });
 
