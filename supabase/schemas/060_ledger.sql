@@ -31,6 +31,12 @@ begin
   update private.ledgers set revision = revision + 1 where business_id = new.business_id
   returning revision into new.revision;
 
+  -- An undo restores the counts from before its action, which would wipe out any other change to them.
+  if new.undoable_client_id = old.undoable_client_id
+    and (new.stamps, new.rewards_open, new.deleted) <> (old.stamps, old.rewards_open, old.deleted) then
+    new.undoable_client_id := null;
+  end if;
+
   -- Draws again while the last six characters, the card code, are taken in this business.
   while new.serial is null and new.revision is not null loop
     select b.serial_prefix || tail into new.serial

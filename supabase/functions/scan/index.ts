@@ -4,6 +4,7 @@ import { callAsUser } from '../_shared/database.ts';
 import { createRouter, readJson } from '../_shared/http.ts';
 import { clientId, scanAction, scanRequest } from '../_shared/rules/scan-request.ts';
 import { wakeWorkerForStamps } from '../_shared/worker.ts';
+import { refuseOldApp } from './app-version.ts';
 
 const answered = z.looseObject({ results: z.array(z.looseObject({ status: z.int() })) });
 const labelled = z.object({ client_id: z.string() });
@@ -18,6 +19,7 @@ function forDatabase(item: unknown) {
 
 const app = createRouter('scan').post('/', async (c) => {
   const request = await readJson(c, scanRequest);
+  refuseOldApp(request.app_version);
   const lookUp = cleanCode(request.look_up ?? '');
   const reply = await callAsUser(c, 'scan', answered, {
     ...request,

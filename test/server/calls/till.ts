@@ -1,7 +1,7 @@
 import { action, ago } from '../../helpers/backend';
 import { ANY_MEMBER, closed, EVERYONE, json } from './who';
 
-export const tables = { ...closed('private.ledgers', 'private.scan_receipts') };
+export const tables = { ...closed('private.ledgers', 'private.scan_receipts', 'private.cursor_tags') };
 
 export const sqlFunctions = {
   server_time: [EVERYONE],
@@ -37,6 +37,15 @@ export const sqlRequests = [
   [
     'scan',
     'owner',
-    ({ card }) => ({ sent_at: ago(0), actions: [action('stamp', card)], cursor: 0, look_up: 'A' }),
+    ({ card }) => ({
+      sent_at: ago(0),
+      actions: [action('stamp', card)],
+      cursor: 0,
+      look_up: 'A',
+      context: {},
+      cursor_tag: '0.a',
+      shop_tag: 'a',
+      app_version: '1.1.0',
+    }),
   ],
 ];

@@ -1,0 +1,97 @@
+-- The first answer to each client_id, so that a replay gets the same one.
+
+create table private.scan_receipts (
+  business_id uuid not null references private.ledgers on delete cascade,
+  client_id text not null check (char_length(client_id) = 21),
+  contents_hash uuid not null,
+  member_id uuid not null,
+  -- After following any moves.
+  card_id uuid,
+  at timestamptz not null,
+  revision bigint,
+  reason text,
+  -- What lay behind the refusal, when `reason` alone would mislead.
+  cause text,
+  arrived_at timestamptz not null default clock_timestamp(),
+  offer_id uuid,
+  typed boolean not null default false,
+  primary key (business_id, client_id),
+  check ((revision is null) <> (reason is null))
+);
+-- A reward or an offer that was handed over twice shows in the card's history, and in the owner's Activity.
+create index scan_receipts_doubles_by_card on private.scan_receipts (card_id, at)
+  where reason in ('no_reward', 'offer_used') and cause is null;
+create index scan_receipts_doubles_by_shop on private.scan_receipts (business_id, arrived_at)
+  where reason in ('no_reward', 'offer_used') and cause is null;
+alter table private.scan_receipts enable row level security;
+
+-- A refused action that its till had undone comes to nothing, so its own receipt is marked too.
+create function private.cause_of_refusal(refused private.scan_receipts, action jsonb, context jsonb, goal int)
+returns text language plpgsql as $$
+begin
+  if action->>'kind' = 'undo' then
+    update private.scan_receipts r set cause = 'taken_back'
+    where r.business_id = refused.business_id and r.client_id = action->>'undoes' and r.reason is not null
+      and r.member_id = refused.member_id and refused.at <= r.at + interval '5 minutes';
+    return case when found then 'taken_back' end;
+  elsif refused.reason = 'offer_used' then
+    return (select 'withdrawn' from public.messages m where m.id = refused.offer_id and m.closed_as <> 'used');
+  elsif refused.reason <> 'no_reward' then
+    return null;
+  end if;
+
+  perform from private.scan_receipts r
+  where r.business_id = refused.business_id and r.reason = 'subscription_expired'
+    and r.client_id = any (array(select jsonb_array_elements_text(context->'needs')));
+  return case when found then 'stamp_refused' when goal > (context->>'goal')::int then 'goal_raised' end;
+end $$;
+
+-- Applies an action the first time it is seen, and answers from its receipt ever after.
+create function private.answer_action(
+  member public.members, action jsonb, context jsonb, sent_at timestamptz, goal int, service_ends timestamptz
+) returns json language plpgsql as $$
+declare
+  receipt private.scan_receipts;
+  card public.cards;
+  hash uuid := md5(action::text)::uuid;
+  outcome record;
+begin
+  select * into receipt from private.scan_receipts r
+  where r.business_id = member.business_id and r.client_id = action->>'client_id';
+
+  if action->>'client_id' is null or receipt.contents_hash <> hash then
+    receipt.reason := 'invalid';
+    receipt.cause := null;
+  elsif not found then
+    select * into card from public.cards c where c.serial = action->>'serial';
+    if card.business_id <> member.business_id then
+      card := null;
+    end if;
+    -- What a till did before it knew of a move counts on the new card.
+    while card.replaced_by is not null loop
+      select * into card from public.cards c where c.id = card.replaced_by;
+    end loop;
+
+    receipt.at := private.time_of_action((action->>'at')::timestamptz, sent_at, context);
+    outcome := private.apply_action(member, card, action, receipt.at, goal, service_ends);
+    receipt := (member.business_id, action->>'client_id', hash, member.id, card.id, coalesce(receipt.at, now()),
+      outcome.new_revision, outcome.reason, null, clock_timestamp(), action->>'offer',
+      action @> '{"typed": true}')::private.scan_receipts;
+    if receipt.reason is not null then
+      receipt.cause := private.cause_of_refusal(receipt, action, context, goal);
+    end if;
+    insert into private.scan_receipts values (receipt.*);
+  end if;
+
+  if receipt.reason is null then
+    return json_build_object('client_id', receipt.client_id, 'status', 200, 'revision', receipt.revision);
+  end if;
+  return json_strip_nulls(json_build_object(
+    'client_id', action->>'client_id',
+    'status', case receipt.reason
+      when 'invalid' then 400 when 'subscription_expired' then 402 when 'unknown_card' then 404
+      when 'unknown_offer' then 404 when 'card_removed' then 410 else 409 end,
+    'reason', receipt.reason,
+    'cause', receipt.cause
+  ));
+end $$;
