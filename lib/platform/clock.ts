@@ -1,7 +1,8 @@
-import type { Clock } from '../till/sync-loop';
+import type { Clock } from '../till/server-clock';
 
 export const deviceClock: Clock = {
   now: () => Date.now(),
+  elapsed: () => performance.now(),
   random: Math.random,
   after(ms, callback) {
     const timer = setTimeout(callback, ms);

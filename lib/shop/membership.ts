@@ -3,11 +3,12 @@ import { Constants } from '../../types/database';
 
 const { member_role, subscription_plan, subscription_status } = Constants.public.Enums;
 
+// A newer server may know more values. A status that this app does not know stops no stamp: the server decides.
 export const subscriptionSchema = z.object({
-  status: z.enum(subscription_status),
+  status: z.enum(subscription_status).or(z.string().transform(() => 'active' as const)),
   trial_ends_at: z.string(),
   period_ends_at: z.string().nullable(),
-  plan: z.enum(subscription_plan).nullable(),
+  plan: z.enum(subscription_plan).nullable().catch(null),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
@@ -28,7 +29,7 @@ export const shopSchema = z.object({
 export type Shop = z.infer<typeof shopSchema>;
 
 export const membershipSchema = z.object({
-  member: z.object({ id: z.string(), role: z.enum(member_role), device_name: z.string() }),
+  member: z.object({ id: z.string(), role: z.enum(member_role).catch('staff'), device_name: z.string() }),
   shop: shopSchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;

@@ -1,12 +1,27 @@
+import { logError } from '../error-log';
 import { createMutex } from '../mutex';
+import { createSignal } from '../signal';
 import { type DeviceStorage, keysUnder, readUnder, removeKeys } from '../storage';
+import { refusal } from './refusals';
 
 type Pairs = [key: string, value: unknown][];
 
-/** A till's storage. Writes land in the order they were asked for, and the roster gives way when it is full. */
+function reported(cause: unknown) {
+  const fault = refusal('storage_failed', cause);
+  logError(fault, 'till');
+  return fault;
+}
+const fail = (cause: unknown) => Promise.reject(reported(cause));
+
+/**
+ * A till's storage. Writes land in the order they were asked for, and the roster gives way when it is full.
+ * Every failure is logged here, and thrown as `storage_failed`.
+ */
 export class Disk {
+  readonly gaveWay = createSignal();
+  /** From a write that failed although the roster had given way, until one works. */
+  failing = false;
   private readonly inTurn = createMutex();
-  private full = false;
   private closed = false;
 
   constructor(
@@ -15,18 +30,29 @@ export class Disk {
   ) {}
 
   read(prefix: string) {
-    return readUnder(this.storage, prefix);
+    return readUnder(this.storage, prefix).catch(fail);
   }
 
-  write(pairs: Pairs) {
-    return this.change(() => this.set(pairs).catch(() => this.giveWay().then(() => this.set(pairs))));
-  }
-
-  /** After one failure these stop for good, since a roster with a hole in it would look complete. */
-  writeExpendable(pairs: Pairs) {
-    return this.change(async () => {
-      if (!this.full) await this.set(pairs).catch(() => this.giveWay());
+  async write(pairs: Pairs) {
+    if (!pairs.length) return;
+    await this.change(async () => {
+      await this.set(pairs).catch(async () => {
+        this.failing = true;
+        await this.giveWay();
+        await this.set(pairs);
+      });
+      this.failing = false;
     });
+  }
+
+  /** If it fails, the rest of the roster goes too, since it would be out of date. */
+  writeExpendable(pairs: Pairs) {
+    return this.change(() =>
+      this.set(pairs).catch(async (error: unknown) => {
+        await this.giveWay();
+        throw error;
+      }),
+    );
   }
 
   remove(keys: string[]) {
@@ -41,15 +67,22 @@ export class Disk {
   }
 
   private change(job: () => Promise<void>) {
-    return this.inTurn(() => (this.closed ? Promise.reject(new Error('The till is closed.')) : job()));
+    return this.inTurn(() =>
+      this.closed ? Promise.reject(new Error('The till is closed.')) : job().catch(fail),
+    );
   }
 
-  private async set(pairs: Pairs) {
-    if (pairs.length) await this.storage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+  /** Tries twice, so that a passing failure does not cost the roster. */
+  private set(pairs: Pairs) {
+    const texts = pairs.map(([key, value]): [string, string] => [key, JSON.stringify(value)]);
+    return this.storage.multiSet(texts).catch((cause: unknown) => {
+      reported(cause);
+      return this.storage.multiSet(texts);
+    });
   }
 
   private async giveWay() {
-    this.full = true;
+    this.gaveWay.emit();
     await removeKeys(this.storage, await keysUnder(this.storage, this.expendablePrefix));
   }
 }

@@ -1,53 +1,22 @@
-import { z } from 'zod';
-import { type DeviceStorage, parseStored, readUnder } from '../storage';
 import type { Disk } from './disk';
-import { outboxPrefix } from './keys';
-import { type ScanAction, scanAction, type ScanResult } from './protocol';
+import { type Answer, asPair, type Entry, isUnanswered, readEntries } from './entry';
+
+export { countUnsent } from './unsent';
 
 export const OUTBOX_LIMIT = 5000;
 
-const storedEntry = z.object({
-  order: z.int(),
-  action: scanAction,
-  /** Once accepted: the card revision that includes this action. */
-  revision: z.int().optional(),
-  /** Once refused: why. The entry stays until staff dismiss it. */
-  reason: z.string().optional(),
-});
-export type Entry = z.infer<typeof storedEntry> & { key: string };
-export type RefusedEntry = Entry & { reason: string };
-
-export const isRefused = (entry: Entry): entry is RefusedEntry => entry.reason !== undefined;
-export const isUnanswered = ({ revision, reason }: z.infer<typeof storedEntry>) =>
-  revision === undefined && !reason;
-const asPair = ({ key, ...entry }: Entry): [string, unknown] => [key, entry];
-
-export async function countUnsent(storage: DeviceStorage, memberId?: string) {
-  const stored = await readUnder(storage, outboxPrefix(memberId));
-  return [...stored.values()].flatMap((text) => parseStored(storedEntry, text) ?? []).filter(isUnanswered)
-    .length;
-}
-
-export function readEntries(stored: Map<string, string | null>) {
-  const entries: Entry[] = [];
-  const damaged: string[] = [];
-  for (const [key, text] of stored) {
-    const entry = parseStored(storedEntry, text);
-    if (entry) entries.push({ ...entry, key });
-    else damaged.push(key);
-  }
-  return { entries: entries.sort((a, b) => a.order - b.order), damaged };
-}
+const keyOf = ({ key }: Entry) => key;
 
 /** Every action from its tap until the roster holds it. One key an action, so a tap is one small write. */
 export class Outbox {
   readonly pending = new Set<Entry>();
+  readonly accepted = new Set<Entry>();
   readonly refused = new Set<Entry>();
   /** Keys of records that cannot be read. They stay as they are until staff dismiss them. */
   readonly damaged = new Set<string>();
-  private readonly accepted = new Set<Entry>();
+  nextOrder = 1;
   private readonly byCard = new Map<string, Set<Entry>>();
-  private lastOrder = 0;
+  private readonly undos = new Map<string, Entry>();
 
   constructor(
     private readonly disk: Disk,
@@ -58,14 +27,20 @@ export class Outbox {
     const { entries, damaged } = readEntries(await this.disk.read(this.prefix));
     for (const entry of entries) this.file(entry);
     for (const key of damaged) this.damaged.add(key);
-    this.lastOrder = entries.at(-1)?.order ?? 0;
+    this.nextOrder = (entries.at(-1)?.order ?? 0) + 1;
   }
 
-  /** The actions that a card at this revision does not include yet. */
-  after(serial: string, revision: number) {
-    return [...(this.byCard.get(serial) ?? [])]
-      .filter((entry) => !entry.reason && (entry.revision ?? Infinity) > revision)
-      .map((entry) => entry.action);
+  serials() {
+    return [...this.byCard.keys()];
+  }
+
+  /** One card's entries, oldest first. */
+  on(serial: string) {
+    return [...(this.byCard.get(serial) ?? [])];
+  }
+
+  undoOf({ action }: Entry) {
+    return this.undos.get(action.client_id);
   }
 
   oldest(count: number) {
@@ -74,42 +49,40 @@ export class Outbox {
     return batch;
   }
 
-  /** Giving a refused stamp again overwrites the refusal, so that a crash cannot leave both. */
-  async add(action: ScanAction, replacing?: Entry) {
-    const entry = { key: replacing?.key ?? this.prefix + action.client_id, order: ++this.lastOrder, action };
+  /** An entry takes the key of the refusal that it replaces, so that a crash cannot leave both. */
+  async add(drafts: Omit<Entry, 'key' | 'order'>[], replacing: Entry[]) {
+    const entries = drafts.map((draft, i) => ({
+      key: replacing[i]?.key ?? this.prefix + draft.action.client_id,
+      order: this.nextOrder++,
+      ...draft,
+    }));
     try {
-      await this.disk.write([asPair(entry)]);
+      await this.disk.write(entries.map(asPair));
     } catch (error) {
       // Staff will tap again, so a write that landed despite its error must not count as well.
-      await (replacing ? this.disk.write([asPair(replacing)]) : this.disk.remove([entry.key])).catch(
-        () => {},
-      );
+      await Promise.allSettled([
+        this.disk.write(replacing.map(asPair)),
+        this.disk.remove(entries.slice(replacing.length).map(keyOf)),
+      ]);
       throw error;
     }
-    if (replacing) this.forget(replacing);
-    this.file(entry);
+    for (const entry of replacing) this.forget(entry);
+    for (const entry of entries) this.file(entry);
   }
 
   /** Stores the server's answers. Call the result in the same tick as the roster takes the reply's cards. */
-  async storeAnswers(batch: Entry[], results: ScanResult[]) {
-    const answers = results.map((result) =>
-      'reason' in result ? { reason: result.reason } : { revision: result.revision },
-    );
+  async storeAnswers(batch: Entry[], answers: Answer[]) {
     const answered = batch.map((entry, i) => ({ ...entry, ...answers[i] }));
     await this.disk.write(answered.map(asPair)).catch(async () => {
       // A full device must still drain, and what the server has accepted is safe there.
-      await this.disk.remove(answered.filter(({ reason }) => !reason).map(({ key }) => key));
+      await this.disk.remove(answered.filter(({ reason }) => !reason).map(keyOf));
       await this.disk.write(answered.filter(({ reason }) => reason).map(asPair));
     });
     return () => batch.forEach((entry, i) => this.file(Object.assign(entry, answers[i])));
   }
 
-  prune() {
-    return this.remove([...this.accepted]);
-  }
-
   async remove(entries: Entry[]) {
-    await this.disk.remove(entries.map(({ key }) => key));
+    await this.disk.remove(entries.map(keyOf));
     for (const entry of entries) this.forget(entry);
   }
 
@@ -119,15 +92,18 @@ export class Outbox {
   }
 
   private file(entry: Entry) {
-    const { serial } = entry.action;
+    const { action } = entry;
     this.pending.delete(entry);
     (isUnanswered(entry) ? this.pending : entry.reason ? this.refused : this.accepted).add(entry);
-    this.byCard.set(serial, (this.byCard.get(serial) ?? new Set<Entry>()).add(entry));
+    this.byCard.set(action.serial, (this.byCard.get(action.serial) ?? new Set<Entry>()).add(entry));
+    if (action.kind === 'undo') this.undos.set(action.undoes, entry);
   }
 
   private forget(entry: Entry) {
-    const siblings = this.byCard.get(entry.action.serial);
+    const { action } = entry;
+    const siblings = this.byCard.get(action.serial);
     for (const set of [this.refused, this.accepted, siblings]) set?.delete(entry);
-    if (!siblings?.size) this.byCard.delete(entry.action.serial);
+    if (!siblings?.size) this.byCard.delete(action.serial);
+    if (action.kind === 'undo') this.undos.delete(action.undoes);
   }
 }

@@ -12,8 +12,11 @@ export const newCard = (serial: string): Card => ({
   last_visit_at: null,
   last_stamp_at: null,
   deleted: false,
+  replaced_by: null,
   revision: 0,
+  offers: [],
   undo: null,
+  undone_at: null,
 });
 
 /** One of ours by its prefix, but not yet heard of from the server. */
@@ -29,27 +32,33 @@ export function addStamps(card: Pick<Card, 'stamps' | 'rewards_open'>, count: nu
   return { stamps: total % goal, rewards_open: card.rewards_open + Math.floor(total / goal) };
 }
 
-/** `clockGap` turns the action's device time into server time. */
-export function predict(card: Card, action: ScanAction, goal: number, clockGap: number): Card {
-  if (card.deleted) return card;
-  if (action.kind === 'undo') {
-    if (!card.undo) return card;
-    const { client_id, ...before } = card.undo;
-    return client_id === action.undoes ? { ...card, ...before, undo: null } : card;
-  }
+export function withoutLastAction(card: Card): Card {
+  const { client_id, offer, ...before } = card.undo ?? {};
+  return { ...card, ...before, offers: offer ? [offer, ...card.offers] : card.offers, undo: null };
+}
 
-  const at = Date.parse(action.at) + clockGap;
-  const { stamps, rewards_open, last_visit_at, last_stamp_at } = card;
-  const visited = {
-    ...card,
-    last_visit_at: Math.max(last_visit_at ?? at, at),
-    undo: { client_id: action.client_id, stamps, rewards_open, last_visit_at, last_stamp_at },
-  };
-  if (action.kind === 'redeem')
-    return rewards_open > 0 ? { ...visited, rewards_open: rewards_open - 1 } : card;
-  return {
-    ...visited,
-    ...addStamps(card, action.count, goal),
-    last_stamp_at: Math.max(last_stamp_at ?? at, at),
-  };
+/** `at` is the action's time by the server's clock. An action that would be refused leaves the card as it is. */
+export function predict(card: Card, action: ScanAction, goal: number, at: number): Card {
+  if (card.deleted) return card;
+  const { stamps, rewards_open, last_visit_at, last_stamp_at, offers } = card;
+  const undo = { client_id: action.client_id, stamps, rewards_open, last_visit_at, last_stamp_at };
+  const visited = { ...card, last_visit_at: Math.max(last_visit_at ?? at, at), undo };
+
+  switch (action.kind) {
+    case 'stamp':
+      return {
+        ...visited,
+        ...addStamps(card, action.count, goal),
+        last_stamp_at: Math.max(last_stamp_at ?? at, at),
+      };
+    case 'redeem':
+      return rewards_open > 0 ? { ...visited, rewards_open: rewards_open - 1 } : card;
+    case 'use_offer': {
+      const offer = offers.find(({ id }) => id === action.offer);
+      if (!offer) return card;
+      return { ...visited, offers: offers.filter((other) => other !== offer), undo: { ...undo, offer } };
+    }
+    case 'undo':
+      return card.undo?.client_id === action.undoes ? { ...withoutLastAction(card), undone_at: at } : card;
+  }
 }

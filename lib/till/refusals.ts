@@ -13,9 +13,21 @@ export const REFUSALS = {
     advice: 'Customers scan it to get a card. Scan the card in their wallet instead.',
   },
   card_removed: { title: 'Card removed', advice: 'They can get a new card from your counter display.' },
+  card_replaced: {
+    title: 'This card was replaced',
+    advice: 'Its stamps were moved to another card. Ask for their new one.',
+  },
+  offer_used: {
+    title: 'This offer was already used',
+    advice: 'Another till used it first. If you handed it over, tell the owner.',
+  },
+  unknown_offer: {
+    title: 'This card has no such offer',
+    advice: 'If you handed it over, tell the owner.',
+  },
   no_reward: {
     title: 'No reward left on this card',
-    advice: 'Another till redeemed it first. If you handed it over, tell the owner.',
+    advice: 'Another till redeemed it first, or the card was changed. If you handed it over, tell the owner.',
   },
   subscription_expired: {
     title: 'The subscription had ended',
@@ -40,10 +52,32 @@ export const REFUSALS = {
 };
 export type Reason = keyof typeof REFUSALS;
 
-export const refusal = (reason: Reason) => new Fault(reason, REFUSALS[reason].title);
+/** When the server knows that a missing reward or offer was not handed over elsewhere. */
+const CAUSES = new Map([
+  [
+    'stamp_refused',
+    {
+      title: 'The subscription had ended',
+      advice:
+        'The stamp that filled the card did not count, so neither did the reward that you handed over. Once it is renewed, Give again puts both right.',
+    },
+  ],
+  ['withdrawn', { title: 'This offer had been withdrawn', advice: 'If you handed it over, tell the owner.' }],
+  [
+    'goal_raised',
+    {
+      title: 'The stamp goal had been raised',
+      advice:
+        'The stamps count, but they did not fill the card. If you handed the reward over, tell the owner.',
+    },
+  ],
+]);
+
+export const refusal = (reason: Reason, cause?: unknown) => new Fault(reason, REFUSALS[reason].title, cause);
 
 /** A newer server may give a reason that this app does not know. */
-export const describeRefusal = (reason: string) =>
-  Object.hasOwn(REFUSALS, reason)
+export const describeRefusal = (reason: string, cause = '') =>
+  CAUSES.get(cause) ??
+  (Object.hasOwn(REFUSALS, reason)
     ? REFUSALS[reason as Reason]
-    : { title: 'This scan did not count', advice: 'Contact support if it happens again.' };
+    : { title: 'This scan did not count', advice: 'Contact support if it happens again.' });

@@ -1,95 +1,41 @@
-import { z } from 'zod';
-import { cardCode, cleanCode } from '@rules/codes';
-import { parseStored } from '../storage';
-import { fold } from '../text/fold';
-import type { Disk } from './disk';
+import isEqual from 'lodash/isEqual';
+import { cardCode } from '@rules/codes';
 import type { Card, ScanReply } from './protocol';
+import type { RosterPlace, StoredRoster } from './stored-roster';
 
 const ROSTER_LIMIT = 10_000;
 
-/** A stamp rewrites one shard of about 150 cards, far from Android's 2 MB row limit. */
-const SHARDS = 64;
-/** A tap waits for at most one such write. */
-const SHARDS_PER_WRITE = 8;
-
-const moment = z.number().nullable();
-const storedUndo = z.object({
-  client_id: z.string(),
-  stamps: z.number(),
-  rewards_open: z.number(),
-  last_visit_at: moment,
-  last_stamp_at: moment,
-});
-
-// Rows, not objects: Android gives the whole app 6 MB.
-const storedShard = z.array(
-  z.tuple([
-    z.string(),
-    z.string().nullable(),
-    z.number(),
-    z.number(),
-    moment,
-    moment,
-    z.boolean(),
-    z.number(),
-    storedUndo.nullable(),
-  ]),
-);
-type Row = z.infer<typeof storedShard>[number];
-
-const toRow = (c: Card): Row => [
-  c.serial,
-  c.display_name,
-  c.stamps,
-  c.rewards_open,
-  c.last_visit_at,
-  c.last_stamp_at,
-  c.deleted,
-  c.revision,
-  c.undo,
-];
-
-function fromRow(row: Row): Card {
-  const [serial, display_name, stamps, rewards_open, last_visit_at, last_stamp_at, deleted, revision, undo] =
-    row;
-  return {
-    serial,
-    display_name,
-    stamps,
-    rewards_open,
-    last_visit_at,
-    last_stamp_at,
-    deleted,
-    revision,
-    undo,
-  };
-}
-
-const shardOf = (code: string) => parseInt(code, 36) % SHARDS;
+const wasUsed = (card: Card) => card.last_visit_at !== null || card.stamps > 0 || card.rewards_open > 0;
 
 /** The shop's cards as the server last told them. */
 export class Roster {
-  cursor?: number;
+  place?: RosterPlace;
   /** By card code, least recently changed first. */
   private readonly cards = new Map<string, Card>();
-  private readonly shards = Array.from({ length: SHARDS }, () => new Map<string, Card>());
-  private readonly unsaved = new Set<number>();
-  private readonly foldedNames = new WeakMap<Card, string>();
-  private storedCursorIsVoid = false;
+  private unsaved: Card[] = [];
+  private savedPlace?: RosterPlace;
 
-  constructor(
-    private readonly disk: Disk,
-    private readonly prefix: string,
-  ) {}
+  constructor(private readonly stored: StoredRoster) {}
 
   async load() {
-    const stored = await this.disk.read(this.prefix);
-    const shards = this.shards.map((_, i) => parseStored(storedShard, stored.get(this.prefix + i)));
-    const cards = shards.flatMap((rows) => rows?.map(fromRow) ?? []);
-    for (const card of cards.sort((a, b) => a.revision - b.revision)) this.put(card);
-    this.unsaved.clear();
-    // With a shard missing or damaged, the cards that are left serve until the server has sent all again.
-    if (shards.every(Boolean)) this.cursor = parseStored(z.int(), stored.get(this.cursorKey));
+    const { cards, place } = await this.stored.load();
+    for (const card of cards.sort((a, b) => a.revision - b.revision))
+      this.cards.set(cardCode(card.serial), card);
+    this.place = this.savedPlace = place;
+  }
+
+  get size() {
+    return this.cards.size;
+  }
+
+  /** Whether a restart would lose cards that the till now has. */
+  get isUnstored() {
+    return this.place !== undefined && this.stored.incomplete;
+  }
+
+  /** Least recently changed first. */
+  all() {
+    return this.cards.values();
   }
 
   /** By serial or by card code. */
@@ -98,68 +44,40 @@ export class Roster {
     return card?.serial.endsWith(code) ? card : undefined;
   }
 
-  /** Most recently changed first, by part of a name or the start of a card code. */
-  search(typed: string, limit: number) {
-    const [name, code] = [fold(typed), cleanCode(typed)];
-    const found: Card[] = [];
-    for (const [key, card] of this.cards) {
-      if (card.deleted) continue;
-      if ((code && key.startsWith(code)) || (name && this.foldedName(card).includes(name))) found.push(card);
+  /** The card being `served` stays, even if it is new and the roster is full of regulars. */
+  take({ cards, cursor, cursor_tag, more, restarted }: ScanReply, served = '') {
+    if (!cards || cursor === undefined) return;
+    // The server starts again when it has no cursor, or one that is not from its history, as after a restore.
+    if (restarted || !this.place || cursor < this.place.cursor) {
+      this.cards.clear();
+      this.stored.incomplete = true;
     }
-    return found.slice(-limit).reverse();
+    for (const card of cards) if (card) this.put(card);
+    this.trim((card) => !wasUsed(card) && card !== this.find(served));
+    this.trim((card) => card !== this.find(served));
+    this.place = { cursor, tag: cursor_tag, loaded: !more };
   }
 
-  take({ cards, cursor }: ScanReply) {
-    // The server starts again when it has no cursor, or one from its future, as after a restored backup.
-    if (this.cursor === undefined || cursor < this.cursor) {
-      for (const code of this.cards.keys()) this.drop(code);
-      this.shards.forEach((_, i) => this.unsaved.add(i));
-      this.storedCursorIsVoid = true;
-    }
-    for (const card of cards) this.put(card);
-    for (const code of this.cards.keys()) {
-      if (this.cards.size <= ROSTER_LIMIT) break;
-      this.drop(code);
-    }
-    this.cursor = cursor;
-  }
-
-  /** The cursor goes last, so that a crash can only make the server send cards again. */
-  async save() {
-    const changed = [...this.unsaved];
-    if (!changed.length) return;
-    if (this.storedCursorIsVoid) await this.disk.remove([this.cursorKey]);
-    this.storedCursorIsVoid = false;
-    while (changed.length) {
-      const some = changed.splice(0, SHARDS_PER_WRITE);
-      await this.disk.writeExpendable(
-        some.map((i) => [this.prefix + i, [...this.shards[i]!.values()].map(toRow)]),
-      );
-    }
-    this.unsaved.clear();
-    await this.disk.writeExpendable([[this.cursorKey, this.cursor]]);
-  }
-
-  private get cursorKey() {
-    return `${this.prefix}cursor`;
+  async save(now: number) {
+    const { place } = this;
+    if (!place || (!this.unsaved.length && !this.isUnstored && isEqual(place, this.savedPlace))) return;
+    this.savedPlace = place;
+    await this.stored.save(this.unsaved.splice(0), this.all(), place, now);
   }
 
   private put(card: Card) {
     const code = cardCode(card.serial);
-    this.drop(code);
+    if (this.cards.get(code)?.revision !== card.revision) {
+      this.cards.delete(code);
+      this.unsaved.push(card);
+    }
     this.cards.set(code, card);
-    this.shards[shardOf(code)]?.set(code, card);
   }
 
-  private drop(code: string) {
-    this.cards.delete(code);
-    this.shards[shardOf(code)]?.delete(code);
-    this.unsaved.add(shardOf(code));
-  }
-
-  private foldedName(card: Card) {
-    if (!card.display_name) return '';
-    if (!this.foldedNames.has(card)) this.foldedNames.set(card, fold(card.display_name));
-    return this.foldedNames.get(card)!;
+  private trim(mayGo: (card: Card) => boolean) {
+    for (const [code, card] of this.cards) {
+      if (this.cards.size <= ROSTER_LIMIT) break;
+      if (mayGo(card)) this.cards.delete(code);
+    }
   }
 }

@@ -1,18 +1,8 @@
 import { logError } from '../error-log';
-import { codeOf } from '../fault';
-
-export interface Clock {
-  now(): number;
-  /** From 0 up to 1. */
-  random(): number;
-  /** Returns a function that cancels the call. */
-  after(ms: number, callback: () => void): () => void;
-}
+import type { Clock } from './server-clock';
 
 const FIRST_RETRY_MS = 500;
-/** Trying a dead network costs the server nothing, and the queue must move within 5 s of its return. */
-const LONGEST_WAIT_OFFLINE_MS = 3000;
-const LONGEST_WAIT_MS = 30_000;
+const POLL_MS = 20_000;
 
 /** Runs one exchange at a time, and retries a failed one with backoff and jitter. */
 export class SyncLoop {
@@ -26,6 +16,7 @@ export class SyncLoop {
   constructor(
     private readonly clock: Clock,
     private readonly exchange: () => Promise<boolean>,
+    private readonly longestWait: () => number,
   ) {}
 
   /** Settles once an exchange that began after this call has ended, and says whether it worked. */
@@ -34,6 +25,17 @@ export class SyncLoop {
       this.waiting.push(resolve);
       if (!this.running) void this.run();
     });
+  }
+
+  /** Polls until the result is called. After a failure the retries take its place. */
+  poll() {
+    const next = () =>
+      this.clock.after(POLL_MS, () => {
+        if (!this.failures && !this.running) void this.request();
+        cancel = next();
+      });
+    let cancel = next();
+    return () => cancel();
   }
 
   stop() {
@@ -53,7 +55,7 @@ export class SyncLoop {
       } catch (error) {
         more = false;
         if (!this.stopped) logError(error, 'sync');
-        this.retryLater(codeOf(error) === 'unreachable' ? LONGEST_WAIT_OFFLINE_MS : LONGEST_WAIT_MS);
+        this.retryLater();
       }
       for (const resolve of served) resolve(this.failures === 0);
     }
@@ -61,8 +63,8 @@ export class SyncLoop {
     this.running = false;
   }
 
-  private retryLater(longest: number) {
-    const ceiling = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, longest);
+  private retryLater() {
+    const ceiling = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, this.longestWait());
     if (this.stopped) return;
     this.cancelRetry = this.clock.after((ceiling * (1 + this.clock.random())) / 2, () => void this.request());
   }

@@ -1,255 +1,238 @@
-import { codeOf, unreachable } from '../fault';
-import type { Shop } from '../shop/membership';
+import { isCutOff, serverProblem } from '../connection';
+import { unreachable } from '../fault';
 import { statusAt } from '../shop/subscription';
 import { createSignal } from '../signal';
-import { createMutex } from '../mutex';
-import { type DeviceStorage, parseStored } from '../storage';
-import { type LastSync, lastSyncAfter, lastSyncSchema } from './last-sync';
-import { Disk } from './disk';
-import { lastSyncKey, outboxPrefix, rosterPrefix } from './keys';
-import { type Entry, isRefused, Outbox, OUTBOX_LIMIT, type RefusedEntry } from './outbox';
-import { canRedeem, newCard, predict, UNDO_WINDOW_MS } from './predict';
-import { type Card, MAX_BATCH, type ScanAction, scanReply, type ScanRequest } from './protocol';
+import { findCards } from '../text/search';
+import { activityRows } from './activity';
+import type { RefusedItem } from './attention';
+import { type MemoryParts, TillMemory } from './memory';
+import { OUTBOX_LIMIT } from './outbox';
+import { canRedeem, UNDO_WINDOW_MS, withoutLastAction } from './predict';
+import type { Card, ScanAction } from './protocol';
 import { type Reason, refusal } from './refusals';
-import { Roster } from './roster';
-import { type Clock, SyncLoop } from './sync-loop';
+import { isoTime } from './server-clock';
+import { type LinkParts, ServerLink } from './server-link';
+import { type TillStatus, tillStatus } from './status';
+import { keepAtPaywall, storeAgain, storeTap, type Tap } from './taps';
 
-const REDEEM_WAIT_MS = 1000;
+export type { RefusedItem, Tap, TillStatus };
 
-export interface TillParts {
-  memberId: string;
-  /** Serves until the first reply. */
-  shop: Shop;
-  storage: DeviceStorage;
-  send(request: ScanRequest): Promise<unknown>;
-  clock: Clock;
+export interface TillParts extends MemoryParts, LinkParts {
   newId(): string;
 }
 
-export interface TillStatus extends LastSync {
-  /** Whether the last request got an answer. Undefined until the first has ended. */
-  online?: boolean;
-  pending: number;
-  /** Answered since the queue was last empty, for the progress bar. */
-  sent: number;
-  needAttention: number;
+/** `typed`: the card was found by a name or a code, and not scanned. */
+interface Found {
+  typed?: boolean;
 }
-
-/** A stored action, with its card before and after. */
-export interface Tap {
-  action: ScanAction;
-  before: Card;
-  after: Card;
-}
-
-type Intent = { kind: 'stamp'; count: number } | { kind: 'redeem' } | { kind: 'undo'; undoes: string };
+type Intent<Action = ScanAction> = Action extends unknown ? Omit<Action, 'client_id' | 'at'> : never;
+type Objection = (card: Card, action: ScanAction) => Reason | undefined | Promise<Reason | undefined>;
 
 /** One member's till. A tap is confirmed once it is stored; the network only ever catches up. */
 export class Till {
   readonly changed = createSignal();
-  readonly refusedByServer = createSignal<RefusedEntry>();
+  readonly refusedByServer = createSignal<RefusedItem>();
   status: TillStatus;
+  private readonly link: ServerLink;
 
-  private lastSync: LastSync;
-  private readonly disk: Disk;
-  private readonly outbox: Outbox;
-  private readonly roster: Roster;
-  private readonly loop: SyncLoop;
-  private readonly inTurn = createMutex();
-  private lookUp?: { code: string; asked: Promise<boolean>; answered?: boolean };
-
-  private constructor(private readonly parts: TillParts) {
-    this.lastSync = { shop: parts.shop, clockGap: 0, recent: [] };
-    this.status = { ...this.lastSync, pending: 0, sent: 0, needAttention: 0 };
-    this.disk = new Disk(parts.storage, rosterPrefix(parts.memberId));
-    this.outbox = new Outbox(this.disk, outboxPrefix(parts.memberId));
-    this.roster = new Roster(this.disk, rosterPrefix(parts.memberId));
-    this.loop = new SyncLoop(parts.clock, () => this.exchange());
+  private constructor(
+    private readonly parts: TillParts,
+    private readonly memory: TillMemory,
+  ) {
+    this.link = new ServerLink(parts, memory, (refused) => {
+      this.publish();
+      refused?.forEach(this.refusedByServer.emit);
+    });
+    this.status = tillStatus(this.memory, this.link);
   }
 
   static async open(parts: TillParts) {
-    const till = new Till(parts);
-    await till.outbox.load();
-    // The server can send these again, so a failure to read them must not close the till.
-    await Promise.allSettled([till.roster.load(), till.loadLastSync()]);
-    till.publish();
-    return till;
+    const memory = new TillMemory(parts);
+    await memory.load();
+    return new Till(parts, memory);
   }
 
   async close() {
-    this.loop.stop();
-    await this.inTurn(() => this.disk.close());
+    this.link.loop.stop();
+    await this.memory.close();
   }
 
   /** The server's time, as well as this device knows it. */
   now() {
-    return this.parts.clock.now() + this.lastSync.clockGap;
+    return this.memory.clock.now();
   }
 
   /** The last state from the server with the outbox applied on top. */
-  card(serial: string): Card {
-    const known = this.roster.find(serial) ?? newCard(serial);
-    const { shop, clockGap } = this.lastSync;
-    return this.outbox
-      .after(serial, known.revision)
-      .reduce((card, action) => predict(card, action, shop.stamp_goal, clockGap), known);
+  card(serial: string) {
+    return this.memory.card(serial);
+  }
+
+  /** Every card that can be served, least recently changed first. */
+  cards() {
+    return this.memory.liveCards().map(({ serial }) => this.card(serial));
+  }
+
+  /** The best matches first. */
+  search(typed: string, limit: number) {
+    return findCards(this.memory.liveCards(), typed, limit).cards.map(({ serial }) => this.card(serial));
   }
 
   serialOf(code: string) {
-    return this.roster.find(code)?.serial;
+    return this.memory.serialOf(code);
   }
 
-  search(typed: string, limit: number) {
-    return this.roster.search(typed, limit).map(({ serial }) => this.card(serial));
+  /** Ids are not stored, so this may need the server. */
+  async idOf(serial: string) {
+    if (!this.card(serial).id && !(await this.refresh(serial)))
+      throw isCutOff(this.status.connection) ? unreachable() : serverProblem();
+    return this.card(serial).id ?? Promise.reject(refusal('unknown_card'));
   }
 
   /** Why this card cannot be served, if it cannot. */
   problemWith(serial: string): Reason | undefined {
-    const known = this.roster.find(serial);
-    if (known) return known.deleted ? 'card_removed' : undefined;
-    const disowned = this.lookUp?.code === serial && this.lookUp.answered;
-    return disowned || !serial.startsWith(this.lastSync.shop.serial_prefix) ? 'unknown_card' : undefined;
+    const known = this.memory.roster.find(serial);
+    if (known) return known.replaced_by ? 'card_replaced' : known.deleted ? 'card_removed' : undefined;
+    const disowned = this.link.lookUp?.code === serial && this.link.lookUp.answered;
+    return disowned || !serial.startsWith(this.status.shop.serial_prefix) ? 'unknown_card' : undefined;
   }
 
+  /** A till that has lost its shop record leaves this to the server. */
   canStamp() {
-    return statusAt(this.lastSync.shop.subscription, this.now()) !== 'expired';
+    return !this.status.shopKnown || statusAt(this.status.shop.subscription, this.now()) !== 'expired';
   }
 
-  canUndo({ client_id, serial, at }: ScanAction) {
-    return (
-      this.parts.clock.now() - Date.parse(at) < UNDO_WINDOW_MS &&
-      this.card(serial).undo?.client_id === client_id
-    );
+  canUndo(action: ScanAction) {
+    const at = this.card(action.serial).undo?.client_id === action.client_id && this.memory.timeOf(action);
+    return typeof at === 'number' && Math.abs(this.now() - at) < UNDO_WINDOW_MS;
+  }
+
+  /** A tap as it is known now, since another till may have got to the card first. */
+  corrected(tap: Tap): Tap {
+    const after = this.card(tap.action.serial);
+    if (after.undo?.client_id !== tap.action.client_id) return tap;
+    return { ...tap, before: withoutLastAction(after), after };
   }
 
   /** Oldest first. */
   pending(limit = OUTBOX_LIMIT) {
-    return this.outbox.oldest(limit).map(({ action }) => action);
+    return this.memory.outbox.oldest(limit).map(({ action }) => action);
+  }
+
+  /** Newest first: the latest waiting actions, then the latest sent ones. */
+  activity() {
+    return activityRows(this.memory);
   }
 
   attention() {
-    return { refused: [...this.outbox.refused].filter(isRefused), damaged: this.outbox.damaged.size };
+    return { refused: this.memory.refused, damaged: this.memory.outbox.damaged.size };
   }
 
   sync() {
-    return this.loop.request();
+    return this.link.loop.request();
+  }
+
+  /** Syncs through the Edge Function, even with nothing to send, and tries failing storage again. */
+  check() {
+    return this.link.check();
+  }
+
+  /** Keeps an idle till fresh, until the result is called. */
+  watch() {
+    return this.link.loop.poll();
   }
 
   /** Syncs and asks for one card by serial or code, since it may not be in the roster. */
   refresh(code: string) {
-    const lookUp = { code, asked: Promise.resolve(false) };
-    this.lookUp = lookUp;
-    return (lookUp.asked = this.sync());
+    return this.link.refresh(code);
   }
 
-  stamp(serial: string, count: number, replacing?: Entry) {
-    return this.record(serial, { kind: 'stamp', count }, replacing, () => {
-      if (replacing && !this.outbox.refused.has(replacing)) return 'invalid';
-      return this.canStamp() ? undefined : 'subscription_expired';
+  /** Without a subscription it throws, having kept the stamp to be given again. */
+  stamp(serial: string, count: number, { typed }: Found = {}) {
+    return this.record({ kind: 'stamp', serial, count, typed }, async (_, action) => {
+      if (this.canStamp()) return undefined;
+      await keepAtPaywall(this.memory, action);
+      return 'subscription_expired';
     });
   }
 
-  /** A reward handed over cannot be taken back, so this one tap waits briefly for the scan's sync. */
-  async redeem(serial: string) {
-    const asked = this.lookUp?.code === serial && this.status.online !== false && this.lookUp.asked;
-    if (asked) {
-      await new Promise<void>((resolve) => {
-        const cancel = this.parts.clock.after(REDEEM_WAIT_MS, resolve);
-        void asked.then(cancel).then(resolve);
-      });
-    }
-    return this.record(serial, { kind: 'redeem' }, undefined, () =>
-      canRedeem(this.card(serial)) ? undefined : 'no_reward',
+  async redeem(serial: string, { typed }: Found = {}) {
+    await this.link.awaitLookUp(serial);
+    return this.record({ kind: 'redeem', serial, typed }, (card) =>
+      canRedeem(card) ? undefined : 'no_reward',
+    );
+  }
+
+  async useOffer(serial: string, offer: string, { typed }: Found = {}) {
+    await this.link.awaitLookUp(serial);
+    return this.record({ kind: 'use_offer', serial, offer, typed }, ({ offers }) =>
+      offers.some(({ id }) => id === offer) ? undefined : 'offer_used',
     );
   }
 
   undo(action: ScanAction) {
-    return this.record(action.serial, { kind: 'undo', undoes: action.client_id }, undefined, () =>
+    return this.record({ kind: 'undo', serial: action.serial, undoes: action.client_id }, () =>
       this.canUndo(action) ? undefined : 'cannot_undo',
     );
   }
 
-  dismiss(what: Entry[] | 'damaged') {
-    return this.inTurn(async () => {
-      if (what === 'damaged') await this.outbox.removeDamaged();
+  /** Gives nothing if the item has been dealt with meanwhile. */
+  async giveAgain(item: RefusedItem) {
+    // The subscription may have been renewed on another device.
+    if (!this.canStamp()) await this.sync();
+    return this.change(async () => {
+      if (!item.entries.every((entry) => this.memory.outbox.refused.has(entry))) return undefined;
+      // On a replaced card they count on the new one.
+      if (this.problemWith(item.action.serial) === 'card_removed') throw refusal('card_removed');
+      if (!this.canStamp()) throw refusal('subscription_expired');
+      return storeAgain(
+        this.memory,
+        item,
+        item.actions.map((action) => this.actionFor(action)),
+      );
+    });
+  }
+
+  dismiss(what: RefusedItem[] | 'damaged') {
+    const { outbox } = this.memory;
+    return this.change(async () => {
+      if (what === 'damaged') return outbox.removeDamaged();
       // A refusal that was given again has handed its key to the new stamp.
-      else await this.outbox.remove(what.filter((entry) => this.outbox.refused.has(entry)));
-      this.publish();
+      await outbox.remove(
+        what.flatMap(({ entries }) => entries).filter((entry) => outbox.refused.has(entry)),
+      );
+      this.memory.sortRefusals();
     });
   }
 
-  /** Taps take turns, so that each is checked against the card as the one before left it. */
-  private record(
-    serial: string,
-    intent: Intent,
-    replacing: Entry | undefined,
-    objection: () => Reason | undefined,
-  ) {
-    return this.inTurn(async (): Promise<Tap> => {
-      const full = this.outbox.pending.size >= OUTBOX_LIMIT;
-      const reason = full ? 'outbox_full' : (this.problemWith(serial) ?? objection());
+  private record(intent: Intent, objection: Objection) {
+    return this.change(async () => {
+      const action = this.actionFor(intent);
+      const reason = this.problemWith(action.serial) ?? (await objection(this.card(action.serial), action));
       if (reason) throw refusal(reason);
-
-      const before = this.card(serial);
-      const at = new Date(this.parts.clock.now()).toISOString();
-      const action = { ...intent, client_id: this.parts.newId(), serial, at };
-      await this.outbox.add(action, replacing).catch(() => Promise.reject(refusal('storage_failed')));
-      this.publish();
-      void this.sync();
-      return { action, before, after: this.card(serial) };
+      return storeTap(this.memory, action);
     });
   }
 
-  private async exchange() {
-    // Always the oldest, so that a reply answers every action that was ever sent.
-    const batch = this.outbox.oldest(MAX_BATCH);
-    const actions = batch.map(({ action }) => action);
-    const lookUp = this.lookUp?.answered ? undefined : this.lookUp;
-    const sentAt = this.parts.clock.now();
-    const reply = await this.ask({
-      sent_at: new Date(sentAt).toISOString(),
-      member_id: this.parts.memberId,
-      cursor: this.roster.cursor,
-      look_up: lookUp?.code,
-      actions,
+  private actionFor({ typed, ...intent }: Intent): ScanAction {
+    const at = isoTime(this.parts.clock.now());
+    return { ...intent, ...(typed && { typed }), client_id: this.parts.newId(), at };
+  }
+
+  /** Changes the outbox in its turn, shows the result, and sends whatever it added. */
+  private change<T>(job: () => Promise<T>) {
+    return this.memory.inTurn(async () => {
+      const { pending } = this.status;
+      try {
+        return await job();
+      } finally {
+        this.publish();
+        if (this.status.pending > pending) void this.sync();
+      }
     });
-
-    // Answers first, then cards, then the pruning: a crash between any two changes no count.
-    const showAnswers = await this.outbox.storeAnswers(batch, reply.results);
-    showAnswers();
-    this.roster.take(reply);
-    this.lastSync = lastSyncAfter(this.lastSync, actions, sentAt, reply);
-    if (lookUp) lookUp.answered = true;
-    this.publish({ online: true, sent: this.outbox.pending.size ? this.status.sent + batch.length : 0 });
-    for (const entry of batch.filter(isRefused)) this.refusedByServer.emit(entry);
-
-    await this.roster.save();
-    await this.outbox.prune();
-    await this.disk.write([[lastSyncKey(this.parts.memberId), this.lastSync]]);
-    return reply.more || this.outbox.pending.size > 0;
   }
 
-  private async ask(request: ScanRequest) {
-    try {
-      const reply = scanReply.safeParse(await this.parts.send(request)).data;
-      const ids = (items: { client_id: string }[]) => items.map(({ client_id }) => client_id).join();
-      if (!reply || ids(reply.results) !== ids(request.actions)) throw unreachable();
-      return reply;
-    } catch (error) {
-      if (codeOf(error) !== 'revoked') this.publish({ online: false });
-      throw error;
-    }
-  }
-
-  private async loadLastSync() {
-    const key = lastSyncKey(this.parts.memberId);
-    this.lastSync = parseStored(lastSyncSchema, (await this.disk.read(key)).get(key)) ?? this.lastSync;
-  }
-
-  private publish(change?: Partial<TillStatus>) {
-    const { pending, refused, damaged } = this.outbox;
-    const counts = { pending: pending.size, needAttention: refused.size + damaged.size };
-    this.status = { ...this.status, ...this.lastSync, ...counts, ...change };
+  private publish() {
+    this.status = tillStatus(this.memory, this.link);
     this.changed.emit();
   }
 }

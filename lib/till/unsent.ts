@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { cardCode } from '@rules/codes';
 import { type DeviceStorage, readUnder } from '../storage';
+import { isUnanswered, readEntries } from './entry';
 import { outboxPrefix } from './keys';
-import { isUnanswered, readEntries } from './outbox';
 
 /** Enough for the owner to give the scan again, and no name. */
 export const unsentSchema = z.object({
@@ -31,7 +31,7 @@ export async function listUnsent(storage: DeviceStorage, memberId?: string): Pro
       code: cardCode(action.serial),
       kind: action.kind,
       count: action.kind === 'stamp' ? action.count : undefined,
-      at: Date.parse(action.at),
+      at: entry.time ?? Date.parse(action.at),
     });
   }
   return [...listed.values()];

@@ -5,6 +5,7 @@ export function virtualTime(now = Date.now()) {
   const timers = new Set();
   return {
     now: () => now,
+    elapsed: () => now,
     random: () => 0.5,
     after(ms, callback) {
       const timer = { due: now + ms, callback };

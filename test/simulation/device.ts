@@ -37,7 +37,7 @@ export function simulatedDevice(world, member, deliver) {
       shop: member.shop,
       storage: world.sabotage === 'write' ? confirmingFirst : storage,
       send: (request) => (alive ? send(request).finally(() => alive || never()) : never()),
-      clock: { now: () => time.now() + device.clockError, random: dice.random, after: time.after },
+      clock: { ...time, now: () => time.now() + device.clockError, random: dice.random },
       newId: world.newId,
     });
     void device.till.sync();

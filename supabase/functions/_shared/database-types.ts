@@ -538,10 +538,14 @@ export type Database = {
       scan: {
         Args: {
           actions?: Json
+          app_version?: string
+          context?: Json
           cursor?: number
+          cursor_tag?: string
           look_up?: string
           member_id?: string
           sent_at: string
+          shop_tag?: string
         }
         Returns: Json
       }

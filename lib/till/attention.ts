@@ -1,0 +1,66 @@
+/** Which refusals staff must deal with, and which of them belong together. */
+import { type Entry, isUnanswered } from './entry';
+import type { Outbox } from './outbox';
+import type { ScanAction } from './protocol';
+import { describeRefusal } from './refusals';
+
+/** One thing to deal with: a refused action, or refused stamps with the redeem that needed them. */
+export interface RefusedItem {
+  /** The first of `actions`. */
+  action: ScanAction;
+  actions: ScanAction[];
+  /** In the server's time. */
+  at: number;
+  reason: string;
+  title: string;
+  advice: string;
+  canGiveAgain: boolean;
+  entries: Entry[];
+}
+
+const restsOn = ({ predicted, order }: Entry, stamp: Entry) =>
+  stamp.action.kind === 'stamp' && stamp.order >= (predicted?.from ?? order) && stamp.order < order;
+
+/** The stamps from which a redeem's reward was predicted. */
+export const stampsUnder = (outbox: Outbox, redeem: Entry) =>
+  outbox.on(redeem.action.serial).filter((entry) => restsOn(redeem, entry) && !outbox.undoOf(entry));
+
+/** Refused actions that staff had taken back, each before its undo, once the server has answered both. */
+export function cancelledOut(outbox: Outbox) {
+  return [...outbox.refused].flatMap((entry) => {
+    const undo = outbox.undoOf(entry);
+    // A crash can leave the undo without its action.
+    return undo?.reason ? [entry, undo] : entry.cause === 'taken_back' ? [entry] : [];
+  });
+}
+
+/** Oldest first. */
+export function refusedItems(outbox: Outbox, timeOf: (entry: Entry) => number) {
+  const cancelled = new Set(cancelledOut(outbox));
+  const groupOf = new Map<Entry, Entry[]>();
+  for (const entry of outbox.refused) {
+    if (cancelled.has(entry) || outbox.undoOf(entry)) continue;
+    const stamps = entry.cause === 'stamp_refused' ? stampsUnder(outbox, entry) : [];
+    const group = [...new Set(stamps.map((stamp) => groupOf.get(stamp) ?? [])), [entry]].flat();
+    for (const member of group) groupOf.set(member, group);
+  }
+
+  // Giving a stamp again before its redeem is answered would leave the reward owed twice.
+  const awaitsRedeem = (stamp: Entry) =>
+    outbox.on(stamp.action.serial).some((later) => isUnanswered(later) && restsOn(later, stamp));
+  return [...new Set(groupOf.values())]
+    .filter((group) => !group.some(awaitsRedeem))
+    .map((entries): RefusedItem => {
+      const [first, { cause }] = [entries[0]!, entries.at(-1)!];
+      const reason = first.reason!;
+      return {
+        action: first.action,
+        actions: entries.map(({ action }) => action),
+        at: timeOf(first),
+        reason,
+        ...describeRefusal(reason, cause),
+        canGiveAgain: reason === 'subscription_expired' || cause === 'stamp_refused',
+        entries,
+      };
+    });
+}

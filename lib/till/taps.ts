@@ -1,0 +1,68 @@
+/** Turns what staff mean into outbox entries. Call these in the memory's turn. */
+import type { RefusedItem } from './attention';
+import { type Answer, type Entry, isUnanswered } from './entry';
+import type { TillMemory } from './memory';
+import { OUTBOX_LIMIT } from './outbox';
+import type { Card, ScanAction } from './protocol';
+import { refusal } from './refusals';
+
+/** Within this time, another stamp on a card is the same sale as the one that met the paywall. */
+const SAME_SALE_MS = 10 * 60_000;
+
+/** A stored action, with its card before and after. */
+export interface Tap {
+  action: ScanAction;
+  /** In the server's time. */
+  at: number;
+  before: Card;
+  after: Card;
+}
+
+type Draft = Pick<Entry, 'action' | 'predicted'> & Answer;
+
+async function store(memory: TillMemory, drafts: Draft[], replacing: Entry[]): Promise<Tap> {
+  if (memory.outbox.pending.size >= OUTBOX_LIMIT) throw refusal('outbox_full');
+  const { action, reason } = drafts[0]!;
+  const [before, mark] = [memory.card(action.serial), memory.clock.mark()];
+  await memory.outbox.add(
+    drafts.map((draft) => ({ ...draft, ...mark })),
+    replacing,
+  );
+  if (reason || replacing.length) memory.sortRefusals();
+  return { action, at: mark.time, before, after: memory.card(action.serial) };
+}
+
+function keptAtPaywall({ outbox, clock }: TillMemory, { kind, serial }: ScanAction) {
+  if (kind !== 'stamp') return [];
+  return outbox
+    .on(serial)
+    .filter((entry) => entry.cause === 'paywall' && !outbox.undoOf(entry))
+    .filter((entry) => Math.abs(clock.now() - clock.timeOf(entry)) < SAME_SALE_MS)
+    .slice(-1);
+}
+
+/** For a redeem that has a reward only if stamps that are still waiting count. */
+function predictedReward(memory: TillMemory, { kind, serial }: ScanAction) {
+  const isWaitingStamp = (entry: Entry) => entry.action.kind === 'stamp' && isUnanswered(entry);
+  const first = kind === 'redeem' && memory.outbox.on(serial).find(isWaitingStamp);
+  if (!first || memory.card(serial, (entry) => !isWaitingStamp(entry)).rewards_open > 0) return undefined;
+  return { from: first.order, goal: memory.lastSync.shop.stamp_goal };
+}
+
+export const storeTap = (memory: TillMemory, action: ScanAction) =>
+  store(memory, [{ action, predicted: predictedReward(memory, action) }], keptAtPaywall(memory, action));
+
+/** The stamp is never sent. It waits among the refusals, to be given again. */
+export const keepAtPaywall = (memory: TillMemory, action: ScanAction) =>
+  store(
+    memory,
+    [{ action, reason: 'subscription_expired', cause: 'paywall' }],
+    keptAtPaywall(memory, action),
+  );
+
+/** `actions` are the item's own, made anew. */
+export function storeAgain(memory: TillMemory, { entries }: RefusedItem, actions: ScanAction[]) {
+  const predicted = { from: memory.outbox.nextOrder, goal: memory.lastSync.shop.stamp_goal };
+  const drafts = actions.map((action) => (action.kind === 'redeem' ? { action, predicted } : { action }));
+  return store(memory, drafts, entries);
+}
