@@ -30,14 +30,16 @@ export const EMPTY_CARD: CardCounts = { stamps: 0, rewards_open: 0 };
 
 export const symbolPath = (name: string) => SYMBOL_PATHS[Object.hasOwn(SYMBOL_PATHS, name) ? name : 'star']!;
 
-/** Centres and radius of `count` stamps below `top`, in the number of rows that keeps them large and the rows even. */
+/** Centres and radius of `count` stamps below `top`, in the number of rows that makes them largest. */
 export function layOutStamps(count: number, frame = STRIP, top = 0) {
   const [width, height] = [frame.width - 2 * SIDE_MARGIN, frame.height - top - 2 * frame.margin];
   const { rows, columns, cell } = ROWS.map((rows) => {
     const columns = Math.ceil(count / rows);
-    const cell = Math.min(width / columns, height / rows, LARGEST_CELL);
-    return { rows, columns, cell, merit: cell * (count / (rows * columns)) ** 1.5 };
-  }).reduce((best, next) => (next.merit > best.merit ? next : best));
+    return { rows, columns, cell: Math.min(width / columns, height / rows, LARGEST_CELL) };
+  })
+    // The last row must be more than half full.
+    .filter(({ rows, columns }) => count > (rows - 0.5) * columns)
+    .reduce((best, next) => (next.cell > best.cell ? next : best));
 
   return Array.from({ length: count }, (_, i) => {
     const row = Math.floor(i / columns);
