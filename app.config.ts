@@ -35,7 +35,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { typedRoutes: true },
-  extra: { support },
+  // As JSON, since Expo calls any function that it finds here.
+  extra: { support: JSON.parse(JSON.stringify(support)) },
   plugins: [
     'expo-router',
     // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.
