@@ -1,16 +1,12 @@
--- Passes: `visitor` stood for three facts, which get a column each.
+-- Passes: `visitor` also stood for "is in Google Wallet", which gets a column of its own.
 
-alter table private.passes add column enrolled_at timestamptz, add column in_google boolean default false;
+alter table private.passes add column in_google boolean default false;
 
-update private.passes p set
-  enrolled_at = case when visitor is not null then created_at end,
-  in_google = case
-    when platform = 'google' and (
-      visitor is not null or voided_at is not null or exists (select from private.pass_jobs where target = p.serial)
-    ) then null else false end;
+update private.passes p set in_google = null
+where platform = 'google'
+  and (visitor is not null or voided_at is not null or exists (select from private.pass_jobs where target = p.serial));
 
 create index on private.passes (business_id, visitor) where visitor is not null;
-create index on private.passes (business_id, enrolled_at) where enrolled_at is not null;
 create index passes_in_google on private.passes (business_id) where in_google is not false;
 
 -- Last-Modified counted a card's messages, which can now leave it. Its own counter starts from that count.
@@ -69,6 +65,8 @@ alter table private.pass_jobs
 update private.pass_jobs set messages_changed = true, tried = true,
   wallet = coalesce((select platform from private.passes where serial = target), 'google');
 alter table private.pass_jobs alter column wallet set not null;
+-- The card has it.
+alter table private.passes drop column platform;
 
 drop index private.pass_jobs_in_order;
 create index pass_jobs_by_shop on private.pass_jobs (wallet, urgent, business_id, due_at);

@@ -4,31 +4,25 @@
 create table private.passes (
   serial text primary key,
   business_id uuid not null,
-  platform public.card_platform not null,
   secret text not null default encode(extensions.gen_random_bytes(20), 'hex'),
   -- A hash of the random number by which a browser gets the same card again.
   visitor bytea,
   created_at timestamptz not null default now(),
   voided_at timestamptz,
-  -- When the counter display gave it out, which is what enrolment's limits count.
-  enrolled_at timestamptz,
   -- Whether Google has taken it. Null when its answer was not kept.
   in_google boolean default false,
   -- Counts its changes that are not changes of the card, such as a reminder.
   version int not null default 0
 );
 create index on private.passes (business_id, serial);
-create unique index on private.passes (business_id, visitor, platform) where visitor is not null;
-create index on private.passes (business_id, platform, created_at) where visitor is not null;
 create index on private.passes (business_id, visitor) where visitor is not null;
-create index on private.passes (business_id, enrolled_at) where enrolled_at is not null;
 create index passes_in_google on private.passes (business_id) where in_google is not false;
 alter table private.passes enable row level security;
 
 create function private.issue_pass() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  insert into private.passes (serial, business_id, platform) values (new.serial, new.business_id, new.platform);
+  insert into private.passes (serial, business_id) values (new.serial, new.business_id);
   return null;
 end $$;
 

@@ -51,7 +51,7 @@ declare
     order by serial limit card_slice);
   receipts int;
 begin
-  update private.passes p set voided_at = s.closed_at, visitor = null, enrolled_at = null
+  update private.passes p set voided_at = s.closed_at, visitor = null
   from private.closed_shops s where s.business_id = business and p.serial = any (serials) and p.voided_at is null;
   perform private.mark_pass_due(serial, business, urgent => false) from unnest(serials) serial;
   delete from public.cards where serial = any (serials);

@@ -12,7 +12,7 @@ export const tables = {
 export const sqlFunctions = {
   send_message: [OWNER, aboutCard({ client_id: newId(), text: 'Hi' })],
   sent_message: [ANY_OWNER, () => ({ client_id: newId() })],
-  withdraw_offer: [[], ({ card }) => ({ message_id: card.id })],
+  withdraw_offer: [OWNER, ({ offer }) => ({ message_id: offer })],
   card_pass: [MEMBERS, aboutCard()],
   resend_pass: [OWNER, aboutCard()],
   list_messages: [ANY_OWNER],
@@ -48,6 +48,7 @@ export const sqlRequests = [
   ['list_messages', 'owner', () => page],
   ['send_message', 'owner', () => ({ client_id: newId(), text: 'Hi', card_id: null })],
   ['sent_message', 'owner', () => ({ client_id: newId() })],
+  ['withdraw_offer', 'owner', ({ offer }) => ({ message_id: offer })],
   ['card_pass', 'owner', aboutCard()],
   ['resend_pass', 'owner', aboutCard()],
   ['save_reminder', 'owner', () => ({ enabled: false, days: 30, text: 'Hi' })],

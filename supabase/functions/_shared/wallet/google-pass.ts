@@ -33,8 +33,3 @@ export async function googleSaveLink(pass: Pass, card: PassCard) {
   const claims = { aud: 'google', typ: 'savetowallet', origins: [publicUrl], payload };
   return `${addresses.googleSave}/${await signAsGoogle(wallets.google.get(), claims)}`;
 }
-
-export const googleWallet = () => ({
-  saveLink: (serial: string, card: PassCard) =>
-    googleSaveLink({ serial, shop_id: card.design.id } as Pass, card),
-});

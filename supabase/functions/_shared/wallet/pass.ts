@@ -17,15 +17,13 @@ export const passMessageSchema = z.object({
 });
 export type PassMessage = z.infer<typeof passMessageSchema>;
 
-const cardSchema = z
-  .object({
-    stamps: z.int(),
-    rewards_open: z.int(),
-    design: designSchema,
-    /** Newest first. */
-    messages: z.array(passMessageSchema),
-  })
-  .transform((card) => ({ ...card, message: card.messages[0] }));
+const cardSchema = z.object({
+  stamps: z.int(),
+  rewards_open: z.int(),
+  design: designSchema,
+  /** Newest first. */
+  messages: z.array(passMessageSchema),
+});
 export type PassCard = z.infer<typeof cardSchema>;
 
 /** A pass as the database describes it. A voided one has no card, and so no platform. */
