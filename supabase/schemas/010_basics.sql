@@ -30,13 +30,22 @@ begin
     errcode = case when reason in ('revoked', 'session_ended', 'owner_only') then '42501' else 'P0001' end;
 end $$;
 
--- Trims what a person typed, and refuses it when it is empty or too long.
+-- Whether any character shows. Spaces, controls, Unicode's default-ignorable characters and three blank
+-- symbols do not, here as in lib/text/tidy.ts.
+create function private.is_visible(value text) returns boolean
+language sql immutable as $$
+  select value ~ ('[^\u0001-\u0020\u007F-\u00A0\u00AD\u034F\u061C\u115F\u1160\u1680\u17B4\u17B5\u180B-\u180F'
+    || '\u2000-\u200F\u2028-\u202F\u205F-\u206F\u2800\u3000\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8\uFFFC'
+    || '\U0001BCA0-\U0001BCA3\U0001D159\U0001D173-\U0001D17A\U000E0000-\U000E0FFF]')
+$$;
+
+-- Trims what a person typed, and refuses it when nothing shows or it is too long.
 create function private.typed_text(value text, label text, longest int) returns text
 language plpgsql set search_path = '' as $$
 declare
   trimmed text := regexp_replace(left(value, 10000), '^\s+|\s+$', '', 'g');
 begin
-  if coalesce(char_length(trimmed), 0) not between 1 and longest then
+  if private.is_visible(trimmed) is not true or char_length(trimmed) > longest then
     perform private.refuse('invalid', format('%s needs 1 to %s characters.', label, longest));
   end if;
   return trimmed;
