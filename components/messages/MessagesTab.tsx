@@ -2,44 +2,40 @@ import { router } from 'expo-router';
 import { TabFrame } from '@/components/layout/Frame';
 import { PagedList } from '@/components/layout/PagedList';
 import { Button, Empty, Group, Meta, Row, Section, Text } from '@/components/ui';
-import { type Message, useMessaging, useSentMessages } from '@/hooks/data/useMessages';
+import { type Reminder, useMessaging, useSentMessages } from '@/hooks/data/useMessages';
 import { useOpenIfSubscribed } from '@/hooks/till/useTill';
+import { describeSent, type SentMessage } from '@/lib/messages/sent';
 import { dayAndTime } from '@/lib/text/format';
 import { nextBroadcast } from './Compose';
 
-const STATUSES = {
-  queued: { label: 'Queued', tone: 'secondary' },
-  sent: { label: 'Sent', tone: 'accentText' },
-  failed: { label: 'Failed', tone: 'danger' },
-} as const;
-
-function SentMessage({ kind, recipient, at, text, status }: Message) {
-  const { label, tone } = STATUSES[status];
+function SentRow({ message }: { message: SentMessage }) {
+  const { title, status, note } = describeSent(message);
   return (
     <Row
-      label={
-        {
-          broadcast: 'To all card holders',
-          offer: `Offer to ${recipient}`,
-          reminder: `Reminder to ${recipient}`,
-        }[kind]
-      }
-      detail={dayAndTime(at)}
+      label={title}
+      detail={dayAndTime(message.at)}
       trail={
-        <Text variant="label" tone={tone}>
-          {label}
-        </Text>
+        status && (
+          <Text variant="label" tone={status.tone}>
+            {status.label}
+          </Text>
+        )
       }
     >
-      <Text>{text}</Text>
-      {status === 'failed' && <Meta>Some wallets did not take it. We keep trying those.</Meta>}
+      {message.text ? <Text>{message.text}</Text> : null}
+      {note ? <Meta>{note}</Meta> : null}
     </Row>
   );
 }
 
+function reminderState({ enabled, days }: Reminder, paused?: boolean) {
+  if (!enabled) return 'Off';
+  return paused ? 'Paused: reminders need a subscription' : `On, after ${days} days away`;
+}
+
 export function MessagesTab() {
   const open = useOpenIfSubscribed();
-  const { next_broadcast_at, reminder } = useMessaging().data ?? {};
+  const { next_broadcast_at, reminder, paused } = useMessaging().data ?? {};
   return (
     <TabFrame title="Messages">
       <PagedList
@@ -61,14 +57,14 @@ export function MessagesTab() {
               <Row
                 icon="heart-outline"
                 label={'"We miss you" reminder'}
-                detail={reminder && (reminder.enabled ? `On, after ${reminder.days} days away` : 'Off')}
+                detail={reminder && reminderState(reminder, paused)}
                 onPress={() => router.navigate('/reminder')}
               />
             </Group>
             <Section title="Sent messages" />
           </>
         }
-        row={(message) => <SentMessage {...message} />}
+        row={(message) => <SentRow message={message} />}
         empty={
           <Empty
             icon="chatbubble-outline"

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { Page } from '@/components/layout/Page';
@@ -7,7 +8,7 @@ import { useForm } from '@/hooks/platform/useForm';
 import { FIELDS } from '@/lib/text/fields';
 import { MessageField } from './MessageField';
 
-function ReminderForm({ saved }: { saved: Reminder }) {
+function ReminderForm({ saved, paused }: { saved: Reminder; paused: boolean }) {
   const save = useSaveReminder();
   const [enabled, setEnabled] = useState(saved.enabled);
   const form = useForm(
@@ -22,6 +23,13 @@ function ReminderForm({ saved }: { saved: Reminder }) {
   return (
     <>
       <Toggle label="Send reminders" value={enabled} onChange={setEnabled} />
+      <Notice
+        kind="warning"
+        title="Paused"
+        text={enabled && paused && 'Reminders need a subscription. None go out until you have one.'}
+      >
+        <Button kind="secondary" small label="See plans" onPress={() => router.navigate('/subscription')} />
+      </Notice>
       <Field
         label="Days of absence"
         hint="From 7 to 180."
@@ -41,7 +49,9 @@ export function ReminderSettings() {
   return (
     <Page title={'"We miss you" reminder'}>
       <Text tone="secondary">Goes once, in the daytime, to each customer who has stayed away this long.</Text>
-      <Loaded query={useMessaging()}>{({ reminder }) => <ReminderForm saved={reminder} />}</Loaded>
+      <Loaded query={useMessaging()}>
+        {({ reminder, paused }) => <ReminderForm saved={reminder} paused={paused} />}
+      </Loaded>
     </Page>
   );
 }

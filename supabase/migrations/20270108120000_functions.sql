@@ -24,6 +24,24 @@ begin
     errcode = case when reason in ('revoked', 'session_ended', 'owner_only') then '42501' else 'P0001' end;
 end $$;
 
+create or replace function private.is_visible(value text) returns boolean
+language sql immutable as $$
+  select value ~ ('[^\u0001-\u0020\u007F-\u00A0\u00AD\u034F\u061C\u115F\u1160\u1680\u17B4\u17B5\u180B-\u180F'
+    || '\u2000-\u200F\u2028-\u202F\u205F-\u206F\u2800\u3000\u3164\uFE00-\uFE0F\uFEFF\uFFA0\uFFF0-\uFFF8\uFFFC'
+    || '\U0001BCA0-\U0001BCA3\U0001D159\U0001D173-\U0001D17A\U000E0000-\U000E0FFF]')
+$$;
+
+create or replace function private.typed_text(value text, label text, longest int) returns text
+language plpgsql set search_path = '' as $$
+declare
+  trimmed text := regexp_replace(left(value, 10000), '^\s+|\s+$', '', 'g');
+begin
+  if private.is_visible(trimmed) is not true or char_length(trimmed) > longest then
+    perform private.refuse('invalid', format('%s needs 1 to %s characters.', label, longest));
+  end if;
+  return trimmed;
+end $$;
+
 create or replace function private.known_zone(name text) returns text
 language plpgsql stable as $$
 begin
@@ -896,6 +914,13 @@ begin
 end $$;
 grant execute on function public.scan to authenticated;
 
+create or replace function private.issue_pass() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  insert into private.passes (serial, business_id) values (new.serial, new.business_id);
+  return null;
+end $$;
+
 create or replace function private.wallet_holding(pass_serial text) returns public.card_platform
 language plpgsql stable as $$
 begin
@@ -1468,7 +1493,7 @@ declare
     order by serial limit card_slice);
   receipts int;
 begin
-  update private.passes p set voided_at = s.closed_at, visitor = null, enrolled_at = null
+  update private.passes p set voided_at = s.closed_at, visitor = null
   from private.closed_shops s where s.business_id = business and p.serial = any (serials) and p.voided_at is null;
   perform private.mark_pass_due(serial, business, urgent => false) from unnest(serials) serial;
   delete from public.cards where serial = any (serials);
