@@ -6,6 +6,7 @@ export const PORTS = {
   phones: first + 20,
   test: first + 100,
   web: first + 109,
+  tools: first + 150,
   confirmEmail: first + 200,
   simulation: first + 300,
   storedData: first + 400,
