@@ -55,3 +55,4 @@ export function connect({ url, anonKey, databaseUrl }: StackAddress) {
 
   return { pool, sql, newClient, signUp, openShop, hire, addCard };
 }
+export type Local = ReturnType<typeof connect>;

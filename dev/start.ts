@@ -5,14 +5,17 @@ import { lanNetwork } from 'lan-network';
 import { connect } from './accounts';
 import { localAppSettings } from './app-settings';
 import { type Backend, startBackend } from './backend';
-import { DEMO_LOGINS, loadDemo } from './demo';
+import { loadDemo } from './demo/cafe';
+import { functionCalls } from './demo/calls';
+import { writeCardsPage } from './demo/cards-page';
+import { DEMO_LOGINS } from './demo/logins';
+import { runSchedule } from './demo/schedule';
 import { publishesOnEveryInterface } from './docker';
 import { FAKES_PORT_OFFSET } from './fakes/address';
 import { forward, LOOPBACK, needFreePort } from './listen';
 import { exitWith, PlainError } from './plain-error';
 import { PORTS } from './ports';
 import { onInterrupt, run } from './run';
-import { runSchedule } from './schedule';
 import { findCli } from './supabase-cli';
 
 const { values: flags } = parseArgs({
@@ -35,8 +38,10 @@ async function openToPhones() {
 
 async function showDemo(address: Backend['address'], url: string) {
   const local = connect(address);
-  const { enrolment, cardsPage } = await loadDemo(local, url);
-  await runSchedule(local, address);
+  const calls = functionCalls(address);
+  const shop = await loadDemo(local, calls);
+  const cardsPage = await writeCardsPage(local, shop.id);
+  await runSchedule(local, calls);
   await local.pool.end();
 
   for (const [name, value] of Object.entries(localAppSettings(url, address.anonKey)))
@@ -48,7 +53,7 @@ async function showDemo(address: Backend['address'], url: string) {
   Owner       ${DEMO_LOGINS.owner.email} / ${DEMO_LOGINS.owner.password}
   Staff       ${DEMO_LOGINS.staff.email} / ${DEMO_LOGINS.staff.password}
   Demo cards  ${cardsPage}
-  Enrolment   ${enrolment}
+  Enrolment   ${url}/functions/v1/enrol/${shop.enrol_token}
   E-mails     ${address.mailUrl ?? address.logFile}
 `);
   // Expo listens on every interface by default, and takes only one flag that says where.

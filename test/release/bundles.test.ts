@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { DEMO_LOGINS } from '../../dev/demo';
+import { DEMO_LOGINS } from '../../dev/demo/logins';
 
 test.each(['ios', 'android', 'web'])(
   'the %s bundle holds the app, and nothing of development or the server',
