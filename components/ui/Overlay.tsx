@@ -1,21 +1,15 @@
-import type { PropsWithChildren } from 'react';
-import { Animated, Modal, StyleSheet, type ViewStyle } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { Animated, BackHandler, Modal, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
 import { useTapGuard } from '@/hooks/platform/useTapGuard';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { layout } from './layout';
 
-type Props = PropsWithChildren<{
-  label: string;
-  onClose(): void;
-  opacity: Animated.Value;
-  style?: ViewStyle;
-}>;
+type LayerProps = PropsWithChildren<{ label: string; onClose(): void }>;
 
-/** What sheets and dialogs stand on. A native modal gives them Android's back button, Escape and a focus trap. */
-export function Overlay({ label, onClose, opacity, style, children }: Props) {
-  const { scrim } = usePalette();
-  const guard = useTapGuard();
+/** A native modal brings Android's back button, Escape and a focus trap. */
+function OwnWindow({ label, onClose, children }: LayerProps) {
   return (
     <Modal
       transparent
@@ -25,6 +19,43 @@ export function Overlay({ label, onClose, opacity, style, children }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
+      {children}
+    </Modal>
+  );
+}
+
+function SameWindow({ label, onClose, children }: LayerProps) {
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={layout.fill}>
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+type Props = LayerProps & {
+  opacity: Animated.Value;
+  style?: ViewStyle;
+  /** Leaves a hardware keyboard with the screen behind. On a phone, a native modal would take its keys. */
+  inWindow?: boolean;
+};
+
+/** What sheets and dialogs stand on. */
+export function Overlay({ label, onClose, opacity, style, inWindow, children }: Props) {
+  const { scrim } = usePalette();
+  const guard = useTapGuard();
+  const Layer = inWindow && Platform.OS !== 'web' ? SameWindow : OwnWindow;
+  return (
+    <Layer label={label} onClose={onClose}>
       <GestureHandlerRootView style={[layout.fill, style]}>
         <Animated.View
           aria-hidden
@@ -35,6 +66,6 @@ export function Overlay({ label, onClose, opacity, style, children }: Props) {
         />
         {children}
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }

@@ -33,10 +33,18 @@ export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
   );
 }
 
-type Props = PropsWithChildren<HeadProps & { open: boolean; footer?: ReactNode; overlay?: typeof Overlay }>;
+interface Props extends PropsWithChildren<HeadProps> {
+  open: boolean;
+  footer?: ReactNode;
+  /** Floats over the scrim, above the sheet. */
+  above?: ReactNode;
+  /** Puts the footer beside the body rather than under it. */
+  wide?: boolean;
+  inWindow?: boolean;
+}
 
 /** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
-export function Sheet({ open, footer, overlay: Layer = Overlay, children, ...head }: Props) {
+export function Sheet({ open, footer, above, wide, inWindow, children, ...head }: Props) {
   const { sheet } = usePalette();
   const insets = useSafeAreaInsets();
   const shown = useTween(open ? 1 : 0);
@@ -55,12 +63,19 @@ export function Sheet({ open, footer, overlay: Layer = Overlay, children, ...hea
 
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [40, 0] });
   return (
-    <Layer
+    <Overlay
+      inWindow={inWindow}
       label={head.title}
       onClose={head.onClose}
       opacity={shown}
-      style={{ justifyContent: 'flex-end', paddingTop: insets.top + 12 }}
+      style={{
+        justifyContent: 'flex-end',
+        paddingTop: insets.top + 12,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
+      {open && above}
       <Animated.View
         style={[
           layout.column,
@@ -71,21 +86,25 @@ export function Sheet({ open, footer, overlay: Layer = Overlay, children, ...hea
             opacity,
             transform: [{ translateY }],
           },
+          wide && styles.wide,
           !open && styles.leaving,
         ]}
       >
         <SheetHead {...head} />
-        <RevealingScroll
-          alwaysBounceVertical={false}
-          tabIndex={0}
-          style={styles.body}
-          contentContainerStyle={styles.part}
-        >
-          {children}
-        </RevealingScroll>
-        {footer ? <View style={styles.part}>{footer}</View> : null}
+        <View style={[layout.shrink, wide && styles.columns]}>
+          <RevealingScroll
+            keyboardShouldPersistTaps="always"
+            alwaysBounceVertical={false}
+            tabIndex={0}
+            style={wide ? layout.fill : styles.body}
+            contentContainerStyle={styles.part}
+          >
+            {children}
+          </RevealingScroll>
+          {footer ? <View style={[styles.part, wide && styles.side]}>{footer}</View> : null}
+        </View>
       </Animated.View>
-    </Layer>
+    </Overlay>
   );
 }
 
@@ -96,6 +115,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  wide: { maxWidth: WIDTH.page },
+  columns: { flexDirection: 'row' },
+  side: { width: '50%', justifyContent: 'flex-end', paddingLeft: 0 },
   leaving: { pointerEvents: 'none' },
   head: { paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
   body: { flexGrow: 0 },
