@@ -1,0 +1,1 @@
+export { CounterCode as default } from '@/components/till/CounterCode';
