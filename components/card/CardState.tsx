@@ -1,13 +1,16 @@
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { progressText } from '@rules/strip';
+import { type CardCounts, progressText } from '@rules/strip';
 import { Card, Icon, layout, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
+import { rewardsWaiting } from '@/lib/scan/outcome';
 import type { Shop } from '@/lib/shop/membership';
-import { rewardsWaiting } from '@/lib/till/outcome';
 import { StampMeter } from './StampMeter';
 
-/** One card's stamps, and its waiting reward where it cannot be missed. */
-export function CardState({ card, shop }: { card: { stamps: number; rewards_open: number }; shop: Shop }) {
+type Props = PropsWithChildren<{ card: CardCounts; shop: Shop; overStamps?: ReactNode }>;
+
+/** One card's stamps, and its waiting reward where it cannot be missed. Its children go between the two. */
+export function CardState({ card, shop, overStamps, children }: Props) {
   const { reward } = usePalette();
   return (
     <>
@@ -26,8 +29,10 @@ export function CardState({ card, shop }: { card: { stamps: number; rewards_open
           </View>
         </Card>
       )}
+      {children}
       <Card style={{ padding: 0, gap: 0, overflow: 'hidden' }}>
         <StampMeter design={shop} stamps={card.stamps} />
+        {overStamps}
         <Text variant="heading" center aria-hidden style={{ padding: 10 }}>
           {progressText(card.stamps, shop.stamp_goal)} stamps
         </Text>

@@ -4,7 +4,7 @@ import { progressText } from '@rules/strip';
 import { Disc, Icon, layout, Row, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { customerName, initial, lastVisit } from '@/lib/text/format';
-import { rewardsWaiting } from '@/lib/till/outcome';
+import { rewardsWaiting } from '@/lib/scan/outcome';
 import { RADIUS } from '@/theme/metrics';
 
 interface Props {
@@ -14,15 +14,24 @@ interface Props {
     stamps: number;
     rewards_open: number;
     last_visit_at: string | number | null;
+    in_wallet?: boolean;
   };
   goal: number;
   now: number;
+  /** The till has not loaded this card, so its count is not known. */
+  unloaded?: boolean;
   onPress(): void;
 }
 
-export function CustomerRow({ card, goal, now, onPress }: Props) {
+export function CustomerRow({ card, goal, now, unloaded, onPress }: Props) {
   const { reward } = usePalette();
   const { display_name: name, rewards_open: rewards } = card;
+  const inNoWallet = card.in_wallet === false;
+  const details = [
+    name && cardCode(card.serial),
+    (card.last_visit_at !== null || !inNoWallet) && lastVisit(card.last_visit_at, now),
+    inNoWallet && 'Not in a wallet',
+  ];
   const badge = {
     alignSelf: 'flex-start',
     gap: 4,
@@ -33,7 +42,7 @@ export function CustomerRow({ card, goal, now, onPress }: Props) {
   return (
     <Row
       label={customerName(card)}
-      detail={[name && cardCode(card.serial), lastVisit(card.last_visit_at, now)].filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join(' · ')}
       lead={
         <Disc size={42}>
           {name ? (
@@ -45,7 +54,7 @@ export function CustomerRow({ card, goal, now, onPress }: Props) {
           )}
         </Disc>
       }
-      trail={<Text variant="label">{progressText(card.stamps, goal)}</Text>}
+      trail={<Text variant="label">{unloaded ? 'New card' : progressText(card.stamps, goal)}</Text>}
       onPress={onPress}
     >
       {rewards > 0 && (

@@ -1,36 +1,59 @@
+import { useState } from 'react';
 import { Page } from '@/components/layout/Page';
 import { Button, Empty, Group, Meta, Notice, Row, Section } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
 import { useNow } from '@/hooks/platform/useNow';
 import { useTask } from '@/hooks/platform/useTask';
 import { useSendNow, useTill } from '@/hooks/till/useTill';
-import { counted } from '@/lib/text/format';
-import { describeAction } from '@/lib/till/outcome';
+import { nameAction } from '@/lib/scan/action-words';
+import { counted, customerName, dayAndTime } from '@/lib/text/format';
+import type { ActivityRow } from '@/lib/till/activity';
 import type { ScanAction } from '@/lib/till/protocol';
 import { NeedsAttention } from './NeedsAttention';
 
-const PENDING_SHOWN = 30;
+/** The owner has every till's list below. */
+const RECENT_FOR_OWNER = 5;
+
+function lookOf({ action, waiting, undone, undid }: ActivityRow) {
+  const what = undid ? `Took back: ${nameAction(undid)}` : nameAction(action);
+  if (undone) return { what: `${what}, undone`, icon: 'close-circle-outline', tone: 'secondary' } as const;
+  if (waiting) return { what, icon: 'time-outline', tone: 'warning' } as const;
+  if (action.kind === 'undo') return { what, icon: 'arrow-undo-outline', tone: 'secondary' } as const;
+  return { what, icon: 'checkmark-circle-outline', tone: 'accentText' } as const;
+}
 
 export function Activity() {
   const till = useTill();
-  const { pending, recent, needAttention } = till.status;
+  const { isOwner } = useMembership();
+  const { pending, needAttention } = till.status;
   const send = useSendNow();
   const undo = useTask((action: ScanAction) => till.undo(action));
+  const [mostRecent, setMostRecent] = useState(isOwner ? RECENT_FOR_OWNER : Infinity);
   // Undo buttons go as their five minutes run out.
   useNow();
 
-  const rows = (actions: ScanAction[], waiting: boolean) => (
+  const entries = till.activity();
+  const [unsent, sent] = [
+    entries.filter(({ waiting }) => waiting),
+    entries.filter(({ waiting }) => !waiting),
+  ];
+  const rows = (some: ActivityRow[]) => (
     <Group>
-      {actions.map((action) => (
-        <Row
-          key={action.client_id}
-          {...describeAction(till, action)}
-          icon={waiting ? 'time-outline' : 'checkmark-circle-outline'}
-          tone={waiting ? 'warning' : 'accentText'}
-          trail={
-            till.canUndo(action) && <Button kind="quiet" label="Undo" onPress={() => undo.run(action)} />
-          }
-        />
-      ))}
+      {some.map((entry) => {
+        const { action, at } = entry;
+        const { what, ...look } = lookOf(entry);
+        return (
+          <Row
+            key={action.client_id}
+            label={customerName(till.card(action.serial))}
+            detail={`${what} · ${dayAndTime(at)}`}
+            {...look}
+            trail={
+              till.canUndo(action) && <Button kind="quiet" label="Undo" onPress={() => undo.run(action)} />
+            }
+          />
+        );
+      })}
     </Group>
   );
 
@@ -41,15 +64,22 @@ export function Activity() {
       {pending > 0 && (
         <Section title={`Pending (${pending})`}>
           <Button icon="cloud-upload-outline" label="Send now" busy={send.busy} onPress={send.run} />
-          <Notice kind="warning" text={send.error} />
-          {rows(till.pending().slice(-PENDING_SHOWN).reverse(), true)}
-          {pending > PENDING_SHOWN && (
-            <Meta center>And {counted(pending - PENDING_SHOWN, 'earlier scan')}.</Meta>
+          <Notice kind="warning" reveal text={send.error} />
+          {rows(unsent)}
+          {pending > unsent.length && (
+            <Meta center>And {counted(pending - unsent.length, 'earlier scan')}.</Meta>
           )}
         </Section>
       )}
-      {recent.length > 0 && <Section title="Recent">{rows(recent, false)}</Section>}
-      {needAttention + pending + recent.length === 0 && (
+      {sent.length > 0 && (
+        <Section title="Sent from this device">
+          {rows(sent.slice(0, mostRecent))}
+          {sent.length > mostRecent && (
+            <Button kind="quiet" label="Show earlier" onPress={() => setMostRecent(Infinity)} />
+          )}
+        </Section>
+      )}
+      {needAttention + entries.length === 0 && (
         <Empty
           icon="time-outline"
           title="No scans yet"

@@ -1,83 +1,117 @@
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
-import { Button, layout, Notice, Sheet, Stepper } from '@/components/ui';
+import { IconButton, Notice, Sheet } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { useLandscape } from '@/hooks/platform/useLandscape';
 import { useNow } from '@/hooks/platform/useNow';
-import type { ScanFlow } from '@/hooks/till/useScanFlow';
+import { useFlowState } from '@/hooks/till/useScanFlow';
 import { useTill } from '@/hooks/till/useTill';
-import { counted, customerName, lastVisit, timeAgo } from '@/lib/text/format';
-import { canRedeem, inCooldown, isNew } from '@/lib/till/predict';
+import type { ScanFlow } from '@/lib/scan/flow';
+import { customerName, lastVisit, timeAgo } from '@/lib/text/format';
+import { inCooldown, isNew } from '@/lib/till/predict';
 import { type Card, MAX_STAMPS_AT_ONCE } from '@/lib/till/protocol';
+import { AboveSheet } from './AboveSheet';
+import { CardActions, StampAgainButtons } from './CardActions';
+import { OfferCard, UnloadedCard } from './CardSheetParts';
+import { StampPicker } from './StampPicker';
 
-const thumbSized = { minHeight: 56 };
-
-function Actions({ card, flow }: { card: Card; flow: ScanFlow }) {
-  const till = useTill();
-  const [count, setCount] = useState(1);
-  const [confirming, setConfirming] = useState(false);
+/** Once `asked`, the question stays though the minute runs out. */
+function StampAgain({ card, asked }: { card: Card; asked?: boolean }) {
+  const { till } = useMembership();
   useNow(1000);
-  const stamps = `+${counted(count, 'stamp')}`;
-  const justStamped = flow.visit?.open && (confirming || inCooldown(card, till.now()));
-
+  const stampedAt = (asked || inCooldown(card, till.now())) && card.last_stamp_at;
+  if (!stampedAt) return null;
   return (
-    <>
-      <Notice
-        kind="warning"
-        title="Stamp again?"
-        text={
-          justStamped &&
-          card.last_stamp_at !== null &&
-          `This card was stamped ${timeAgo(card.last_stamp_at, till.now())}.`
-        }
-      />
-      {confirming ? (
-        // "No" takes the stamp button's place, so a double tap cannot answer yes.
-        <>
-          <Button key="yes" label={`Yes, ${stamps}`} style={thumbSized} onPress={() => flow.stamp(count)} />
-          <Button key="no" kind="secondary" label="No, leave it" style={thumbSized} onPress={flow.close} />
-        </>
-      ) : (
-        <>
-          <Button
-            kind="secondary"
-            icon="gift-outline"
-            label="Redeem reward"
-            disabled={!canRedeem(card)}
-            busy={flow.busy}
-            style={thumbSized}
-            onPress={flow.redeem}
-          />
-          <View style={layout.row}>
-            <Stepper unit="stamps" value={count} min={1} max={MAX_STAMPS_AT_ONCE} onChange={setCount} />
-            <Button
-              label={stamps}
-              style={[layout.fill, thumbSized]}
-              onPress={() => (justStamped && till.canStamp() ? setConfirming(true) : flow.stamp(count))}
-            />
-          </View>
-        </>
-      )}
-    </>
+    <Notice
+      kind="warning"
+      title="Stamp again?"
+      text={`This card was stamped ${timeAgo(stampedAt, till.now())}.`}
+    />
   );
 }
 
+const UNTOUCHED = { count: 1, asked: false };
+
 export function CardSheet({ flow }: { flow: ScanFlow }) {
   const till = useTill();
-  const { visit } = flow;
+  const { isOwner } = useMembership();
+  const { visit, busy } = useFlowState(flow);
+  const [focused, landscape] = [useIsFocused(), useLandscape()];
+  const [choice, setChoice] = useState({ ...UNTOUCHED, visit: 0 });
   if (!visit) return null;
 
+  const { shop } = till.status;
   const card = till.card(visit.serial);
   const history = isNew(card) ? 'New card' : lastVisit(card.last_visit_at, till.now());
+  const { count, asked } = choice.visit === visit.id ? choice : UNTOUCHED;
+  const setCount = (wanted: number) =>
+    setChoice({ visit: visit.id, asked, count: Math.min(wanted, MAX_STAMPS_AT_ONCE) });
+
+  const stamp = () => {
+    if (!visit.open) return;
+    if (!asked && inCooldown(card, till.now()) && till.canStamp())
+      setChoice({ visit: visit.id, count, asked: true });
+    else void flow.stamp(visit, count);
+  };
+
   return (
     <Sheet
-      open={visit.open}
+      inWindow
+      wide={landscape}
+      // The visit outlasts a look at Customer detail.
+      open={visit.open && focused}
       title={customerName(card)}
       subtitle={card.display_name ? `${cardCode(card.serial)} · ${history}` : history}
-      onClose={flow.close}
-      footer={<Actions key={visit.id} card={card} flow={flow} />}
+      actions={
+        isOwner && (
+          <IconButton
+            icon="create-outline"
+            label="Customer details"
+            onPress={() => router.navigate(`/customer/${card.serial}`)}
+          />
+        )
+      }
+      above={<AboveSheet flow={flow} />}
+      onClose={() => flow.close()}
+      footer={
+        asked ? (
+          <>
+            <StampAgain card={card} asked />
+            <StampAgainButtons count={count} onYes={stamp} onNo={() => flow.close()} />
+          </>
+        ) : (
+          <CardActions
+            key={visit.id}
+            card={card}
+            count={count}
+            redeeming={busy === 'redeem'}
+            onCount={setCount}
+            onStamp={stamp}
+            onRedeem={() => visit.open && flow.redeem(visit)}
+          />
+        )
+      }
     >
-      <CardState card={card} shop={till.status.shop} />
+      {visit.open && !asked && <StampAgain card={card} />}
+      {isNew(card) ? (
+        <UnloadedCard />
+      ) : (
+        <CardState
+          card={card}
+          shop={shop}
+          overStamps={
+            visit.open && (
+              <StampPicker goal={shop.stamp_goal} stamps={card.stamps} count={count} onChange={setCount} />
+            )
+          }
+        >
+          {card.offers.map(({ id, text }) => (
+            <OfferCard key={id} text={text} onUse={() => flow.markUsed(visit, id)} />
+          ))}
+        </CardState>
+      )}
     </Sheet>
   );
 }

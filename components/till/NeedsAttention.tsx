@@ -5,10 +5,10 @@ import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Card, layout, Meta, Notice, Section, Text } from '@/components/ui';
 import { useTask } from '@/hooks/platform/useTask';
 import { useTill } from '@/hooks/till/useTill';
-import { counted } from '@/lib/text/format';
-import type { RefusedEntry } from '@/lib/till/outbox';
-import { describeAction } from '@/lib/till/outcome';
-import { describeRefusal } from '@/lib/till/refusals';
+import { codeOf } from '@/lib/fault';
+import { nameAction } from '@/lib/scan/action-words';
+import { counted, customerName, dayAndTime } from '@/lib/text/format';
+import type { RefusedItem } from '@/lib/till/till';
 
 const SHOWN = 20;
 
@@ -36,13 +36,13 @@ export function NeedsAttention() {
   const till = useTill();
   const { refused, damaged } = till.attention();
   const shown = refused.slice(0, SHOWN);
-  const dismiss = useTask((what: RefusedEntry[] | 'damaged') => till.dismiss(what));
-  const again = useTask(async (entry: RefusedEntry, count: number) => {
-    // The subscription may have been renewed on another device.
-    if (!till.canStamp()) await till.sync();
-    if (till.canStamp()) await till.stamp(entry.action.serial, count, entry);
-    else router.navigate('/subscription');
-  });
+  const dismiss = useTask((what: RefusedItem[] | 'damaged') => till.dismiss(what));
+  const again = useTask((item: RefusedItem) =>
+    till.giveAgain(item).catch((error) => {
+      if (codeOf(error) !== 'subscription_expired') throw error;
+      router.navigate('/subscription');
+    }),
+  );
 
   return (
     <Section title="Needs attention">
@@ -56,20 +56,19 @@ export function NeedsAttention() {
           <SupportButton topic="refused" />
         </Item>
       )}
-      {shown.map((entry) => {
-        const { action, reason } = entry;
-        const { label, detail } = describeAction(till, action);
+      {shown.map((item) => {
+        const { action, actions, at, title, advice } = item;
+        const about = [
+          customerName(till.card(action.serial)),
+          actions.map(nameAction).join(', '),
+          dayAndTime(at),
+        ];
         return (
-          <Item key={action.client_id} {...describeRefusal(reason)} about={`${label} · ${detail}`}>
-            {reason === 'subscription_expired' && action.kind === 'stamp' && (
-              <Button
-                small
-                label="Give again"
-                busy={again.busy}
-                onPress={() => again.run(entry, action.count)}
-              />
+          <Item key={action.client_id} title={title} about={about.join(' · ')} advice={advice}>
+            {item.canGiveAgain && (
+              <Button small label="Give again" busy={again.busy} onPress={() => again.run(item)} />
             )}
-            <Button kind="secondary" small label="Dismiss" onPress={() => dismiss.run([entry])} />
+            <Button kind="secondary" small label="Dismiss" onPress={() => dismiss.run([item])} />
             <SupportButton topic="refused" action={action.client_id} />
           </Item>
         );

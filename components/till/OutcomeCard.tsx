@@ -1,59 +1,93 @@
-import { useEffect } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
-import { Button, Card, Icon, layout, Meta, Text } from '@/components/ui';
+import { Card, Icon, layout, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
-import type { ScanFlow } from '@/hooks/till/useScanFlow';
-import { useTill } from '@/hooks/till/useTill';
-import type { Outcome } from '@/lib/till/outcome';
-import { canRedeem } from '@/lib/till/predict';
-import { WIDTH } from '@/theme/metrics';
+import type { Outcome } from '@/lib/scan/outcome';
+import type { Note } from '@/lib/scan/outcome-board';
 
 const LOOKS = {
-  done: { icon: 'checkmark-circle', tone: 'accentText', stays: 6000 },
-  reward: { icon: 'gift', tone: 'accentText', stays: 12_000 },
-  refusal: { icon: 'close-circle', tone: 'danger', stays: 9000 },
+  stamped: { icon: 'checkmark-circle', ground: 'card', tone: 'accentText', ink: 'text' },
+  earned: { icon: 'gift', ground: 'reward', tone: 'onAccent', ink: 'onAccent' },
+  handedOver: { icon: 'bag-check', ground: 'card', tone: 'accentText', ink: 'text' },
+  undone: { icon: 'arrow-undo-circle', ground: 'card', tone: 'secondary', ink: 'text' },
+  refused: { icon: 'close-circle', ground: 'dangerTint', tone: 'danger', ink: 'text' },
 } as const;
 
-/** Drops over the live camera and leaves by itself. Activity offers the same Undo for longer. */
-export function OutcomeCard({ outcome, flow }: { outcome: Outcome; flow: ScanFlow }) {
-  const till = useTill();
+function useLook({ kind }: Outcome) {
   const palette = usePalette();
-  const { kind, title, detail, action } = outcome;
-  const { icon, tone, stays } = LOOKS[kind];
-  const translateY = useTween(1).interpolate({ inputRange: [0, 1], outputRange: [-16, 0] });
-  const scaleX = useTween(1, stays, Easing.linear).interpolate({ inputRange: [0, 1], outputRange: [1, 0] });
-  const { dismissOutcome } = flow;
+  const look = LOOKS[kind];
+  const borderColor = kind === 'refused' ? palette.danger : palette.hairline;
+  return {
+    ...look,
+    color: palette[look.tone],
+    paint: { backgroundColor: palette[look.ground], borderColor },
+  };
+}
 
-  useEffect(() => {
-    const timer = setTimeout(dismissOutcome, stays);
-    return () => clearTimeout(timer);
-  }, [dismissOutcome, stays]);
-
+/** An outcome in brief. */
+export function OutcomeNote({ outcome }: { outcome: Outcome }) {
+  const { title, name, count, detail, warning } = outcome;
+  const { icon, tone, ink, paint } = useLook(outcome);
   return (
-    <Animated.View style={[styles.drop, { transform: [{ translateY }] }]}>
-      <Card style={[layout.column, styles.card]}>
-        <View style={layout.row}>
-          <Icon name={icon} size={30} tone={tone} />
-          <View role="alert" style={layout.fill}>
-            <Text variant="heading">{title}</Text>
-            <Meta>{detail}</Meta>
-          </View>
-          {action && till.canUndo(action) && (
-            <Button kind="quiet" label="Undo" onPress={() => flow.undo(action)} />
-          )}
+    <Card style={[layout.row, styles.card, paint]}>
+      <Icon name={icon} size={30} tone={tone} />
+      <View role="alert" style={layout.fill}>
+        <Text variant="bar" tone={tone}>
+          {title}
+        </Text>
+        <Text tone={ink}>{[name, count, detail, warning].filter(Boolean).join(' · ')}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function TimeLeft({ ms, color }: { ms: number; color: string }) {
+  const scaleX = useTween(1, ms, Easing.linear).interpolate({ inputRange: [0, 1], outputRange: [1, 0] });
+  return <Animated.View style={[styles.timer, { backgroundColor: color, transform: [{ scaleX }] }]} />;
+}
+
+/** An outcome that can be read at arm's length. Its children are its buttons, which the words never push. */
+export function OutcomeCard({ id, outcome, stays, children }: PropsWithChildren<Note>) {
+  const { title, name, count, detail, warning } = outcome;
+  const { icon, tone, ink, color, paint } = useLook(outcome);
+  return (
+    <Card style={[styles.card, styles.large, paint]}>
+      <View style={[layout.row, styles.words]}>
+        <View role="alert" style={layout.fill}>
+          <Text variant={count ? 'bar' : 'title'} tone={tone}>
+            {title}
+          </Text>
+          {warning ? (
+            <Text variant="row" tone={ink === 'text' ? 'warning' : ink}>
+              {warning}
+            </Text>
+          ) : null}
+          {count ? (
+            <Text variant="hero" tone={ink} maxFontSizeMultiplier={1}>
+              {count}
+            </Text>
+          ) : null}
+          <Text variant="bar" tone={ink} numberOfLines={1}>
+            {name}
+          </Text>
+          {detail ? (
+            <Text tone={ink} numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
         </View>
-        {kind === 'reward' && action?.kind === 'stamp' && canRedeem(till.card(action.serial)) && (
-          <Button small label="Redeem now" busy={flow.busy} onPress={() => flow.redeem(action.serial)} />
-        )}
-        <Animated.View style={[styles.timer, { backgroundColor: palette[tone], transform: [{ scaleX }] }]} />
-      </Card>
-    </Animated.View>
+        <Icon name={icon} size={48} tone={tone} />
+      </View>
+      {children}
+      <TimeLeft key={id} ms={stays} color={color} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  drop: { position: 'absolute', top: 8, left: 8, right: 8 },
-  card: { maxWidth: WIDTH.form, padding: 14, overflow: 'hidden' },
+  card: { padding: 12 },
+  large: { flexShrink: 1, overflow: 'hidden' },
+  words: { flexShrink: 1, alignItems: 'flex-start', gap: 4, paddingHorizontal: 4, overflow: 'hidden' },
   timer: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, transformOrigin: 'left' },
 });

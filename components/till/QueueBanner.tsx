@@ -3,13 +3,25 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Icon, layout, Meta, Text, Touch } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { useNow } from '@/hooks/platform/useNow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTill } from '@/hooks/till/useTill';
-import { counted } from '@/lib/text/format';
+import { describeQueue, subscriptionWarning } from '@/lib/scan/status';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 
-/** A send quicker than this shows no banner, so that the screen does not jump at every stamp. */
+/** A send quicker than this is not mentioned, so that the banner does not flicker at every stamp. */
 const SLOW_MS = 1000;
+
+const LOOKS = {
+  online: { icon: 'cloud-done-outline', warns: false },
+  loading: { icon: 'cloud-download-outline', warns: false },
+  sending: { icon: 'cloud-upload-outline', warns: false },
+  offline: { icon: 'cloud-offline-outline', warns: true },
+  server: { icon: 'construct-outline', warns: true },
+  update: { icon: 'arrow-up-circle-outline', warns: true },
+  attention: { icon: 'alert-circle-outline', warns: true },
+} as const;
 
 function useLasting(condition: boolean) {
   const [lasted, setLasted] = useState(false);
@@ -20,36 +32,35 @@ function useLasting(condition: boolean) {
   return condition && lasted;
 }
 
+/** Always there and always two lines high, so that no change of state moves a button. */
 export function QueueBanner() {
-  const { online, pending, sent, needAttention } = useTill().status;
+  const till = useTill();
   const { warningTint, card, hairline } = usePalette();
-  const offline = online === false;
-  const sending = useLasting(pending > 0) && !offline;
-  const [headline, ...rest] = [
-    offline && `Offline – ${pending} pending`,
-    sending && `Sending – ${pending} pending`,
-    needAttention > 0 && `Needs attention: ${counted(needAttention, 'scan')}`,
-  ].filter(Boolean);
-  if (!headline) return null;
+  const { pending, sent } = till.status;
+  useNow();
+  const { state, headline, detail, alarmed } = describeQueue(
+    till.status,
+    till.now(),
+    useLasting(pending > 0),
+  );
+  const warns = LOOKS[state].warns || alarmed;
 
   return (
     <Touch
       accessibilityHint="Opens the activity list"
       onPress={() => router.navigate('/activity')}
-      style={[styles.banner, { backgroundColor: sending ? card : warningTint, borderColor: hairline }]}
+      style={[styles.banner, { backgroundColor: warns ? warningTint : card, borderColor: hairline }]}
     >
-      <View style={layout.row} aria-live="polite">
-        <Icon
-          name={offline ? 'cloud-offline-outline' : sending ? 'cloud-upload-outline' : 'alert-circle-outline'}
-          tone={sending ? 'accentText' : 'warning'}
-        />
-        <View style={layout.fill}>
-          <Text variant="row">{headline}</Text>
-          {rest.length > 0 && <Meta tone="warning">{rest}</Meta>}
-        </View>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
+      <Icon name={LOOKS[state].icon} tone={warns ? 'warning' : 'accentText'} />
+      <View style={layout.fill}>
+        <Text variant="row" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+          {headline}
+        </Text>
+        <Meta tone={alarmed ? 'warning' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>
+          {detail}
+        </Meta>
       </View>
-      {sending && (
+      {state === 'sending' && (
         <View aria-hidden style={styles.progress}>
           <ProgressBar indeterminate={sent === 0} progress={sent / (sent + pending)} />
         </View>
@@ -58,12 +69,38 @@ export function QueueBanner() {
   );
 }
 
+export function SubscriptionBanner() {
+  const till = useTill();
+  const { isOwner } = useMembership();
+  const { warningTint, hairline } = usePalette();
+  useNow();
+  const warning = subscriptionWarning(till.status, till.now());
+  if (!warning) return null;
+
+  return (
+    <Touch
+      onPress={() => router.navigate('/subscription')}
+      style={[styles.banner, { backgroundColor: warningTint, borderColor: hairline }]}
+    >
+      <Icon name="hourglass-outline" tone="warning" />
+      <Text variant="row" style={layout.fill}>
+        {warning}
+      </Text>
+      <Text variant="label" tone="warning">
+        {isOwner ? 'See plans' : 'Tell the owner'}
+      </Text>
+    </Touch>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
     minHeight: TOUCH,
     paddingHorizontal: 14,
-    paddingVertical: 8,
+    paddingVertical: 6,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },

@@ -1,61 +1,126 @@
 import { router } from 'expo-router';
+import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { TabFrame } from '@/components/layout/Frame';
 import { openSupport } from '@/components/support/SupportButton';
-import { Button, IconButton, layout, Notice } from '@/components/ui';
+import { Button, IconButton, layout, Notice, SearchField } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
 import { useInView } from '@/hooks/platform/useInView';
-import { useScanFlow } from '@/hooks/till/useScanFlow';
-import { SIDE_SPACE, WIDTH } from '@/theme/metrics';
-import { CardFinder } from './CardFinder';
+import { useLandscape } from '@/hooks/platform/useLandscape';
+import { usePalette } from '@/hooks/theme/usePalette';
+import { useCardFinder } from '@/hooks/till/useCardFinder';
+import { useFlowState, useScanFlow } from '@/hooks/till/useScanFlow';
+import type { ScanFlow } from '@/lib/scan/flow';
+import { SIDE_SPACE, TOUCH, WIDTH } from '@/theme/metrics';
 import { CardSheet } from './CardSheet';
-import { OutcomeCard } from './OutcomeCard';
-import { QueueBanner } from './QueueBanner';
+import { Matches } from './Matches';
+import { Outcomes } from './Outcomes';
+import { QueueBanner, SubscriptionBanner } from './QueueBanner';
+import { ScannerInput } from './ScannerInput';
 import { Viewfinder } from './Viewfinder';
+
+const GAP = 8;
+
+function HeaderButtons() {
+  return (
+    <>
+      <IconButton icon="time-outline" label="Activity" onPress={() => router.navigate('/activity')} />
+      <IconButton
+        icon="options-outline"
+        label="Scan options"
+        onPress={() => router.navigate('/scan-options')}
+      />
+      <IconButton
+        icon="help-circle-outline"
+        label="Support"
+        onPress={() => openSupport({ topic: 'scanning' })}
+      />
+      <IconButton icon="person-circle-outline" label="Account" onPress={() => router.navigate('/account')} />
+    </>
+  );
+}
+
+/** On a phone the sheet is no window of its own, so a screen reader would go on reading what it covers. */
+function BehindSheet({ flow, children }: PropsWithChildren<{ flow: ScanFlow }>) {
+  const covered = useFlowState(flow).visit?.open;
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      style={layout.fill}
+    >
+      {children}
+    </View>
+  );
+}
 
 export function ScanTab() {
   const { notice } = useMembership();
-  const inView = useInView();
+  const { card, inputBorder } = usePalette();
+  const [inView, landscape] = [useInView(), useLandscape()];
   const flow = useScanFlow(inView);
-  const { visit, outcome } = flow;
+  const { typed, typing, answer, pick, field } = useCardFinder(flow);
+  const [fieldHeight, setFieldHeight] = useState(TOUCH);
+  const searching = typed.trim() !== '';
 
   return (
-    <TabFrame
-      title="Scan"
-      actions={
-        <>
-          <IconButton icon="time-outline" label="Activity" onPress={() => router.navigate('/activity')} />
-          <IconButton
-            icon="help-circle-outline"
-            label="Support"
-            onPress={() => openSupport({ topic: 'scanning' })}
-          />
-          <IconButton
-            icon="person-circle-outline"
-            label="Account"
-            onPress={() => router.navigate('/account')}
-          />
-        </>
-      }
-    >
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={[layout.column, styles.content]}>
-          <Notice kind="warning" text={notice}>
-            <Button kind="secondary" small label="OK" onPress={accountActions.dismissNotice} />
-          </Notice>
-          <QueueBanner />
-          <CardFinder serving={Boolean(visit?.open)} onFound={flow.show}>
-            <Viewfinder inView={inView} onCode={flow.onCode} />
-            {outcome && <OutcomeCard key={outcome.id} outcome={outcome} flow={flow} />}
-          </CardFinder>
-        </View>
-      </KeyboardAvoidingView>
+    <>
+      <BehindSheet flow={flow}>
+        <TabFrame title="Scan" actions={<HeaderButtons />}>
+          <View style={[layout.column, styles.page]}>
+            <View style={[styles.parts, landscape && styles.sideBySide]}>
+              <View style={[styles.controls, landscape && styles.half]}>
+                <View
+                  style={[layout.row, styles.controls]}
+                  onLayout={({ nativeEvent }) => setFieldHeight(nativeEvent.layout.height)}
+                >
+                  <View style={layout.fill}>
+                    <SearchField label="Card code or name" {...field} />
+                  </View>
+                  <IconButton
+                    icon="qr-code-outline"
+                    label="Counter code"
+                    style={{ backgroundColor: card, borderColor: inputBorder, borderWidth: 1 }}
+                    onPress={() => router.navigate('/counter-code')}
+                  />
+                </View>
+                <QueueBanner />
+                <SubscriptionBanner />
+                <Notice kind="warning" text={notice}>
+                  <Button kind="secondary" small label="OK" onPress={accountActions.dismissNotice} />
+                </Notice>
+              </View>
+              <Viewfinder inView={inView} flow={flow} />
+              <View
+                style={[styles.over, landscape && styles.half, { top: searching ? fieldHeight + GAP : 0 }]}
+              >
+                {searching && <Matches typed={typed} answer={answer} onPick={pick} />}
+                <Outcomes flow={flow} />
+              </View>
+            </View>
+          </View>
+        </TabFrame>
+      </BehindSheet>
+      {inView && <ScannerInput paused={typing} onScan={(text) => void flow.fromScanner(text)} />}
       <CardSheet flow={flow} />
-    </TabFrame>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 12, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 16 },
+  page: { flex: 1, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 12 },
+  parts: { flex: 1, gap: GAP },
+  sideBySide: { flexDirection: 'row-reverse', gap: 12 },
+  half: { width: '50%' },
+  controls: { gap: GAP },
+  over: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: '100%',
+    justifyContent: 'flex-end',
+    gap: GAP,
+    pointerEvents: 'box-none',
+  },
 });

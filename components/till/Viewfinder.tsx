@@ -1,20 +1,28 @@
-import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { type BarcodeSettings, type CameraType, CameraView } from 'expo-camera';
 import { memo, type PropsWithChildren, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button, Card, Empty, IconButton, layout, Notice, Text } from '@/components/ui';
 import { useCameraAccess } from '@/hooks/platform/useCameraAccess';
 import { usePalette } from '@/hooks/theme/usePalette';
+import { useScanOptions } from '@/hooks/till/useScanOptions';
 import '@/lib/platform/decoder';
-import { RADIUS } from '@/theme/metrics';
+import type { ScanFlow } from '@/lib/scan/flow';
+import { RADIUS, TOUCH } from '@/theme/metrics';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const CORNERS = 'M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76';
+const OTHER_LENS = { back: 'front', front: 'back' } as const;
+/**
+ * A Pro iPhone cannot focus under about 20 cm, so the code must fill the frame from further away. iOS takes this
+ * as a power of its greatest zoom: 1.4× to 1.9×.
+ */
+const BACK_ZOOM = Platform.OS === 'ios' ? 0.12 : 0;
 
 function NoCamera({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <Card style={styles.stage}>
-      <ScrollView contentContainerStyle={styles.message}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
         <Empty
           icon="camera-outline"
           title={title}
@@ -27,18 +35,17 @@ function NoCamera({ title, children }: PropsWithChildren<{ title: string }>) {
   );
 }
 
-export const Viewfinder = memo(function Viewfinder({
-  inView,
-  onCode,
-}: {
-  inView: boolean;
-  onCode(text: string): void;
-}) {
+export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: boolean; flow: ScanFlow }) {
   const { viewfinder, onViewfinder, scrim } = usePalette();
   const { permission, ask, openSettings, settingsHint } = useCameraAccess(inView);
-  const [front, setFront] = useState(false);
+  const [options, changeOptions] = useScanOptions();
   const [torch, setTorch] = useState(false);
-  const [broken, setBroken] = useState(false);
+  const [failed, setFailed] = useState<CameraType[]>([]);
+  // Many counter tablets have one camera, and Android does not fall back to it.
+  const chosen = options?.lens ?? 'back';
+  const lens = failed.includes(chosen) ? OTHER_LENS[chosen] : chosen;
+  const front = lens === 'front';
+  const prompt = options?.stampOnScan ? 'Stamp on scan is on' : 'Point at the card';
   const shade = { backgroundColor: scrim };
 
   if (permission && !permission.granted) {
@@ -53,31 +60,29 @@ export const Viewfinder = memo(function Viewfinder({
       </NoCamera>
     );
   }
-  if (broken) {
+  if (failed.includes(lens)) {
     return (
       <NoCamera title="The camera did not start">
-        <Button kind="secondary" label="Try again" onPress={() => setBroken(false)} />
+        <Button kind="secondary" label="Try again" onPress={() => setFailed([])} />
       </NoCamera>
     );
   }
 
   return (
     <View style={[styles.stage, { backgroundColor: viewfinder }]}>
-      {inView && permission && (
+      {inView && permission && options && (
         <CameraView
+          key={lens}
           style={StyleSheet.absoluteFill}
-          facing={front ? 'front' : 'back'}
+          facing={lens}
+          zoom={front ? 0 : BACK_ZOOM}
           enableTorch={torch && !front}
           barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onCode(data)}
-          onMountError={() => setBroken(true)}
+          onBarcodeScanned={({ data }) => flow.fromCamera(data)}
+          onCameraReady={() => flow.cameraStarted()}
+          onMountError={() => setFailed([...failed, lens])}
         />
       )}
-      <View style={[layout.fill, layout.center]} aria-hidden>
-        <Svg viewBox="0 0 100 100" width="62%" height="62%">
-          <Path d={CORNERS} fill="none" stroke={onViewfinder} strokeWidth={2} strokeLinecap="round" />
-        </Svg>
-      </View>
       <View style={[layout.row, styles.controls]}>
         <IconButton
           icon={torch ? 'flashlight' : 'flashlight-outline'}
@@ -88,24 +93,33 @@ export const Viewfinder = memo(function Viewfinder({
           onPress={() => setTorch(!torch)}
         />
         <Text variant="label" tone="onViewfinder" center style={[styles.prompt, shade]}>
-          Point at the card
+          {prompt}
         </Text>
         <IconButton
           icon="camera-reverse-outline"
-          label={front ? 'Use back camera' : 'Use front camera'}
+          label={`Use ${OTHER_LENS[lens]} camera`}
           tone="onViewfinder"
           style={shade}
-          onPress={() => setFront(!front)}
+          onPress={() => {
+            setFailed([]);
+            changeOptions({ lens: OTHER_LENS[lens] });
+          }}
         />
+      </View>
+      <View style={[layout.fill, layout.center, styles.aim]} aria-hidden>
+        <Svg viewBox="0 0 100 100" width="72%" height="72%">
+          <Path d={CORNERS} fill="none" stroke={onViewfinder} strokeWidth={2} strokeLinecap="round" />
+        </Svg>
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, padding: 0, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  stage: { flex: 1, padding: 0, borderRadius: RADIUS.card, overflow: 'hidden' },
   message: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
-  controls: { justifyContent: 'space-between', padding: 12 },
+  controls: { justifyContent: 'space-between', padding: 8, gap: 8 },
+  aim: { paddingBottom: TOUCH },
   prompt: {
     flexShrink: 1,
     paddingHorizontal: 12,

@@ -1,16 +1,33 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
+import mapValues from 'lodash/mapValues';
+import once from 'lodash/once';
 import { AccessibilityInfo } from 'react-native';
-import type { Outcome } from '../till/outcome';
+import type { Cue } from '../scan/cues';
+import { TONE_FILES } from './tones';
 
 const HAPTICS = {
-  done: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  stamp: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   reward: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   refusal: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  look: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
 };
 
-/** Tells the result to someone who is not looking at the screen. */
-export function giveFeedback({ kind, title, detail }: Outcome) {
-  // Many tablets have no motor.
-  HAPTICS[kind]().catch(() => {});
-  AccessibilityInfo.announceForAccessibilityWithOptions(`${title}. ${detail}`, { queue: true });
+/** Called ahead of the first scan, so that its tone is not late. */
+export const loadTones = once(async () => {
+  // A till is often kept on silent, and may be what plays the shop's music.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  return mapValues(TONE_FILES, (file) => createAudioPlayer(file, { keepAudioSessionActive: true }));
+});
+
+export async function playTone(cue: Cue) {
+  const player = (await loadTones())[cue];
+  await player.seekTo(0);
+  player.play();
 }
+
+/** Many tablets have no motor, which is no fault. */
+export const vibrateFor = (cue: Cue) => void HAPTICS[cue]().catch(() => {});
+
+export const readAloud = (words: string) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });

@@ -67,6 +67,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('expo-secure-store', () => jest.requireActual('./native/secure-store'));
+jest.mock('expo-audio', () => jest.requireActual('./native/audio'));
 jest.mock('expo-camera', () => jest.requireActual('./native/camera'));
 
 beforeEach(() => {

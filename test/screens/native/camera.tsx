@@ -1,7 +1,8 @@
 import { createPermissionHook } from 'expo';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-export const camera = { status: 'granted' };
+export const camera = { status: 'granted', missingLenses: [] };
 
 const getMethod = async () => ({
   status: camera.status,
@@ -17,4 +18,8 @@ export const useCameraPermissions = createPermissionHook({
   },
 });
 
-export const CameraView = (props) => <View testID="camera" {...props} />;
+export function CameraView(props) {
+  const fail = useEffectEvent(() => props.onMountError({ message: 'Camera could not be started' }));
+  useEffect(() => void (camera.missingLenses.includes(props.facing) && fail()), [props.facing]);
+  return <View testID="camera" {...props} />;
+}

@@ -1,7 +1,9 @@
 /** Serials, card codes and invite codes are Crockford base 32. */
 
+export const SERIAL_LENGTH = 21;
+
 const ALPHABET = '[0-9A-HJKMNP-TV-Z]';
-const SERIAL = new RegExp(`^${ALPHABET}{21}$`);
+const SERIAL = new RegExp(`^${ALPHABET}{${SERIAL_LENGTH}}$`);
 const CARD_CODE = new RegExp(`^${ALPHABET}{6}$`);
 
 /** Forgives case, spaces, dashes, O for 0, and I or L for 1. */

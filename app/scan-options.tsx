@@ -1,0 +1,1 @@
+export { ScanOptions as default } from '@/components/till/ScanOptions';

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Disc, Icon, layout, Text } from '@/components/ui';
+import { usePalette } from '@/hooks/theme/usePalette';
+
+export function OfferCard({ text, onUse }: { text: string; onUse(): void }) {
+  const { accentTint } = usePalette();
+  return (
+    <Card style={[layout.row, styles.offer, { backgroundColor: accentTint }]}>
+      <View style={layout.fill}>
+        <Text variant="section" tone="accentText">
+          Offer
+        </Text>
+        <Text variant="row">{text}</Text>
+      </View>
+      <Button kind="secondary" small label="Mark used" onPress={onUse} />
+    </Card>
+  );
+}
+
+/** In place of the stamps, which the till does not know. */
+export function UnloadedCard() {
+  return (
+    <Card style={[layout.center, styles.unloaded]}>
+      <Disc size={56}>
+        <Icon name="sparkles-outline" size={26} tone="accentText" />
+      </Disc>
+      <Text variant="heading" center>
+        Not loaded on this till yet
+      </Text>
+      <Text tone="secondary" center>
+        Stamp it as usual. Yours are added to any it already has.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { paddingVertical: 12, paddingRight: 12 },
+  unloaded: { gap: 6 },
+});

@@ -1,0 +1,210 @@
+import { logError } from '../error-log';
+import { codeOf } from '../fault';
+import { createSignal } from '../signal';
+import { customerName } from '../text/format';
+import { inCooldown } from '../till/predict';
+import { describeRefusal } from '../till/refusals';
+import type { Clock } from '../till/server-clock';
+import type { Tap, Till } from '../till/till';
+import { type Announcement, announcementOf } from './cues';
+import { refusalOutcome } from './outcome';
+import { type Confirmation, OutcomeBoard } from './outcome-board';
+import { type Reading, readScan, readTyped } from './reading';
+import { createScannerReader } from './scanner';
+import { OUT_OF_VIEW_MS, Sightings } from './sightings';
+import { isOrdinaryVisit } from './stamp-on-scan';
+
+const KEPT_AT_PAYWALL = {
+  title: 'Stamp not added',
+  advice: 'The subscription has ended. The stamp is kept in Activity, to give again.',
+};
+/** Fewer keys than the shortest barcode are a hand on the keyboard. */
+const FEWEST_KEYS = 6;
+
+/** A card that staff have before them. `typed` when they found it by name or code. */
+export interface Presented {
+  serial: string;
+  typed?: boolean;
+}
+
+export interface FlowState {
+  /** The card on the sheet. It stays, closed, while the sheet slides away. */
+  visit?: Presented & { id: number; open: boolean };
+  /** A card that came while another was being served. */
+  waiting?: { serial: string; from: 'camera' | 'scanner'; inView: boolean };
+  /** The kind of tap that is being stored. */
+  busy?: Tap['action']['kind'];
+  lookingUp?: boolean;
+}
+
+/** The Scan screen's flow: a reading opens a card, a tap closes it, and an outcome says what happened. */
+export class ScanFlow {
+  readonly changed = createSignal();
+  readonly announced = createSignal<Announcement>();
+  readonly metPaywall = createSignal();
+  readonly board: OutcomeBoard;
+  state: FlowState = {};
+
+  private readonly sightings: Sightings;
+  private readonly readKeys: (text: string) => Promise<Reading>;
+  private stampOnScan = false;
+  private cardsServed = 0;
+  private cancelLeaving = () => {};
+
+  constructor(
+    private readonly till: Till,
+    private readonly clock: Clock,
+  ) {
+    this.board = new OutcomeBoard(till, clock);
+    this.board.told.subscribe((outcome) => this.announced.emit(announcementOf(outcome)));
+    this.sightings = new Sightings(() => clock.now());
+    this.readKeys = createScannerReader(till, () => this.update({ lookingUp: true }));
+  }
+
+  /** Follows the server's answers until the result is called. */
+  listen() {
+    const stops = [
+      this.till.changed.subscribe(() => this.catchUp()),
+      this.till.refusedByServer.subscribe((item) =>
+        this.board.note(refusalOutcome(item, this.till.card(item.action.serial))),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  setStampOnScan(on: boolean) {
+    this.stampOnScan = on;
+  }
+
+  cameraStarted() {
+    this.sightings.cameraStarted();
+  }
+
+  /** Every reading of the camera, many a second. */
+  fromCamera(text: string) {
+    const reading = readScan(this.till, text);
+    // It is not noted as seen, so it is served in its turn if it is still in view.
+    if ('serial' in reading && this.mustWait(reading.serial) && !this.sightings.isInView(text))
+      return this.keepWaiting(reading.serial, 'camera');
+    const sighting = this.sightings.note(text);
+    if (sighting !== 'still') this.serve(reading, sighting === 'new');
+  }
+
+  async fromScanner(text: string) {
+    if (text.trim().length < FEWEST_KEYS) return;
+    const reading = await this.readKeys(text);
+    this.update({ lookingUp: false });
+    if ('serial' in reading && this.mustWait(reading.serial)) this.keepWaiting(reading.serial, 'scanner');
+    else this.serve(reading, true);
+  }
+
+  /** Undefined when another card was served before the server answered: that one stays. */
+  async fromField(text: string) {
+    const served = this.cardsServed;
+    const reading = await readTyped(this.till, text);
+    return served === this.cardsServed ? reading : undefined;
+  }
+
+  open(card: Presented) {
+    this.board.makeWayFor(card.serial);
+    const visit = { serial: card.serial, typed: card.typed, id: ++this.cardsServed, open: true };
+    this.update({ visit, waiting: undefined });
+    void this.till.refresh(card.serial);
+  }
+
+  close() {
+    const { visit, waiting } = this.state;
+    this.update({ visit: visit && { ...visit, open: false }, waiting: undefined });
+    // Unlike the camera, a scanner does not read a card again.
+    if (waiting?.from === 'scanner') this.serve(readScan(this.till, waiting.serial), false);
+  }
+
+  stamp({ serial, typed }: Presented, count: number, onScan = false) {
+    return this.record('stamp', serial, () => this.till.stamp(serial, count, { typed }), onScan);
+  }
+
+  /** The confirmation's own stamp. If another till has stamped meanwhile, the sheet asks first. */
+  async stampAfter({ tap: { action }, stamp }: Confirmation) {
+    const more = stamp === '+1 more';
+    if (!more && inCooldown(this.till.card(action.serial), this.till.now())) this.open(action);
+    else await this.stamp(action, 1, more);
+  }
+
+  redeem({ serial, typed }: Presented) {
+    return this.record('redeem', serial, () => this.till.redeem(serial, { typed }));
+  }
+
+  markUsed({ serial, typed }: Presented, offer: string) {
+    return this.record('use_offer', serial, () => this.till.useOffer(serial, offer, { typed }));
+  }
+
+  undo({ action }: Tap) {
+    return this.record('undo', action.serial, () => this.till.undo(action));
+  }
+
+  private get onSheet() {
+    return this.state.visit?.open ? this.state.visit.serial : undefined;
+  }
+
+  private mustWait(serial: string) {
+    return Boolean(this.onSheet ?? this.state.busy) && serial !== this.onSheet;
+  }
+
+  private serve(reading: Reading, justArrived: boolean) {
+    if (!('serial' in reading)) return this.board.note(refusalOutcome(reading));
+    if (reading.serial === this.onSheet) return;
+    if (this.stampOnScan && justArrived && isOrdinaryVisit(this.till, reading.serial)) {
+      this.cardsServed++;
+      return void this.stamp(reading, 1, true);
+    }
+    this.open(reading);
+    const words = customerName(this.till.card(reading.serial));
+    this.announced.emit({ words, cue: this.stampOnScan ? 'look' : undefined });
+  }
+
+  private keepWaiting(serial: string, from: 'camera' | 'scanner') {
+    const { waiting } = this.state;
+    // Of two cards before the camera, the first stays on offer.
+    if (from === 'camera' && waiting?.inView && waiting.serial !== serial) return;
+    const next = { serial, from, inView: from === 'camera' };
+    if (from === 'scanner' || !waiting?.inView) this.update({ waiting: next });
+    if (this.onSheet && waiting?.serial !== serial)
+      this.announced.emit({ cue: 'look', words: `Another card: ${customerName(this.till.card(serial))}` });
+
+    this.cancelLeaving();
+    this.cancelLeaving = this.clock.after(OUT_OF_VIEW_MS, () => {
+      if (this.state.waiting?.inView) this.update({ waiting: { ...next, inView: false } });
+    });
+  }
+
+  private async record(kind: FlowState['busy'], serial: string, store: () => Promise<Tap>, onScan = false) {
+    // A tap may come from a sheet or a confirmation that another card has just replaced.
+    if (this.state.busy || this.mustWait(serial)) return;
+    this.update({ busy: kind });
+    try {
+      this.board.confirm(await store(), onScan);
+    } catch (error) {
+      logError(error, 'scan');
+      const atPaywall = codeOf(error) === 'subscription_expired';
+      const objection = atPaywall ? KEPT_AT_PAYWALL : describeRefusal(codeOf(error));
+      this.board.note(refusalOutcome(objection, this.till.card(serial)));
+      if (atPaywall) this.metPaywall.emit();
+    }
+    this.update({ busy: undefined });
+    if (!this.mustWait(serial)) this.close();
+  }
+
+  private catchUp() {
+    this.board.correct();
+    // The open card may turn out to be removed, or never to have been ours.
+    const reading = this.onSheet && readScan(this.till, this.onSheet);
+    if (!reading || 'serial' in reading) return;
+    this.close();
+    this.board.note(refusalOutcome(reading));
+  }
+
+  private update(changes: FlowState) {
+    this.state = { ...this.state, ...changes };
+    this.changed.emit();
+  }
+}

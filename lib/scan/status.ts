@@ -1,0 +1,71 @@
+/** What Scan says about the till itself. */
+import { millisecondsInWeek } from 'date-fns/constants';
+import type { Connection } from '../connection';
+import { describeSubscription, statusAt } from '../shop/subscription';
+import { counted, timeAgo } from '../text/format';
+import { isNew } from '../till/predict';
+import type { Card } from '../till/protocol';
+import type { TillStatus } from '../till/till';
+
+const TROUBLES: Partial<
+  Record<Connection, { state: 'offline' | 'server' | 'update'; name: string; cause?: string }>
+> = {
+  no_network: { state: 'offline', name: 'Offline' },
+  login_page: { state: 'offline', name: 'Offline', cause: 'The Wi-Fi wants a login' },
+  server_problem: { state: 'server', name: 'Server problem', cause: 'Not your Wi-Fi. Scans are kept' },
+  update_required: { state: 'update', name: 'Update the app', cause: 'Scans are kept until you do' },
+};
+
+const STORAGE = {
+  ok: undefined,
+  low: 'This device is short of storage',
+  failing: 'This device cannot store scans',
+};
+
+/** `slow` when scans have been on their way long enough to mention. */
+export function describeQueue(status: TillStatus, now: number, slow: boolean) {
+  const { connection, pending, needAttention, rosterLoaded, heardAt } = status;
+  const trouble = TROUBLES[connection];
+  const attention = needAttention > 0 ? `Needs attention: ${counted(needAttention, 'scan')}` : undefined;
+  const storage = STORAGE[status.storage];
+  const lines = <State extends string>(
+    state: State,
+    headline: string,
+    detail: string,
+    alarm = attention ?? storage,
+  ) => ({
+    state,
+    headline,
+    detail: alarm ?? detail,
+    alarmed: Boolean(alarm),
+  });
+
+  if (trouble) {
+    const age = rosterLoaded && heardAt ? `Cards as of ${timeAgo(heardAt, now)}` : 'Not every card is loaded';
+    return lines(trouble.state, `${trouble.name} – ${pending} pending`, trouble.cause ?? age);
+  }
+  if (slow) return lines('sending', `Sending – ${pending} pending`, 'You can keep scanning');
+  if (!rosterLoaded) return lines('loading', 'Loading your cards…', 'You can scan meanwhile');
+  if (attention) return lines('attention', attention, '', storage ?? 'Tap to see why');
+  return connection === 'online'
+    ? lines('online', 'Online', 'Cards are up to date')
+    : lines('loading', 'Connecting…', 'You can scan meanwhile');
+}
+
+/** The line beside Redeem: how far the sheet can be trusted, or else how far the card has to go. */
+export function describeKnowledge(card: Card, { connection, heardAt, shop }: TillStatus, now: number) {
+  const cutOff = Boolean(TROUBLES[connection]);
+  if (isNew(card)) return { doubtful: cutOff, text: 'Redeeming waits until this card is loaded' };
+  if (cutOff)
+    return { doubtful: true, text: `Last checked ${heardAt ? timeAgo(heardAt, now) : 'some time ago'}` };
+  const missing = Math.max(1, shop.stamp_goal - card.stamps);
+  return { doubtful: false, text: `${counted(missing, 'stamp')} to the next reward` };
+}
+
+/** Undefined while stamping is in no danger of stopping. */
+export function subscriptionWarning({ shop: { subscription }, shopKnown }: TillStatus, now: number) {
+  const status = statusAt(subscription, now);
+  const endsSoon = status === 'trial' && Date.parse(subscription.trial_ends_at) - now <= millisecondsInWeek;
+  const warns = shopKnown && (endsSoon || status === 'grace' || status === 'expired');
+  return warns ? describeSubscription(subscription, now) : undefined;
+}
