@@ -34,9 +34,11 @@ export function Routes() {
       <Stack.Protected guard={phase === 'newcomer'}>{screens('onboarding')}</Stack.Protected>
       <Stack.Protected guard={phase === 'member'}>
         {screens('(tabs)', 'account', 'activity', 'subscription', 'customer/[id]', 'guide')}
+        {screens('scan-options', 'counter-code')}
       </Stack.Protected>
       <Stack.Protected guard={phase === 'member' && account.member.role === 'owner'}>
         {screens('compose', 'choose-customer', 'reminder', 'counter-display', 'staff')}
+        {screens('correct-card', 'move-card')}
       </Stack.Protected>
     </Stack>
   );

@@ -20,6 +20,10 @@ const OWNER = {
   compose: '0 of 150 characters',
   'counter-display': 'Scan for your stamp card',
   'customer/[id]': 'Nothing yet',
+  'correct-card': 'Afterwards',
+  'move-card': 'No other card yet',
+  'scan-options': 'Stamp on scan',
+  'counter-code': 'Show this to a customer',
   guide: 'Make the card yours',
   reminder: 'Days of absence',
   staff: 'No staff yet',
@@ -37,7 +41,14 @@ test('every screen renders, clear of the status bar', async () => {
     await openApp('/', account);
     await see(Object.values(screens)[0]);
     for (const [route, text] of Object.entries(screens)) {
-      act(() => router.replace(`/${route.replace('[id]', card.id).replace('+', '')}`));
+      act(() =>
+        router.replace(
+          `/${route
+            .replace('[id]', card.id)
+            .replace('+', '')
+            .replace(/-card$/, `$&?card=${card.id}`)}`,
+        ),
+      );
       await see(text);
       for (const ground of screen.UNSAFE_getAllByProps({ role: 'main' }))
         expect(ground.props.style.paddingTop).toBe(59);
