@@ -42,12 +42,12 @@ export type HistoryEvent = z.infer<typeof historyRow>;
 
 const DELIVERIES: Record<string, string> = {
   sending: 'Offer on its way',
-  retrying: 'Offer still being tried',
+  retrying: 'Offer failed, still being tried',
   sent: 'Offer sent',
   not_in_wallet: 'Offer: not in a wallet',
   failed: 'Offer failed',
 };
-const ENDINGS: Record<string, string> = { used: 'Used', withdrawn: 'Withdrawn', lapsed: 'Expired' };
+const ENDINGS: Record<string, string> = { used: 'Used', withdrawn: 'Withdrawn', lapsed: 'Ended' };
 
 const parts = (list: (string | false | 0 | undefined)[]) => list.filter((part) => typeof part === 'string');
 const signed = (count: number, noun: string) =>
@@ -86,18 +86,17 @@ function headline({ kind, delta, rewards, offer, other_card }: HistoryEvent) {
     case 'no_reward':
       return doubled('Redeemed, but no reward was left');
     case 'offer_used':
-      return doubled('Offer handed over, but it was no longer open');
+      return doubled('Offer given, but it was already used');
     default:
       return { label: 'Other change', icon: 'ellipse-outline' } as const;
   }
 }
 
 /** What an owner would ask about. */
-function marksOf({ kind, delta, typed, offer, at, arrived_at }: HistoryEvent) {
+function marksOf({ kind, delta, typed, at, arrived_at }: HistoryEvent) {
   const late = Date.parse(arrived_at) - Date.parse(at) >= LATE_MS;
   return parts([
-    (kind === 'no_reward' || kind === 'offer_used') &&
-      (offer.closed_as === 'withdrawn' ? 'Withdrawn' : 'Handed over twice'),
+    (kind === 'no_reward' || kind === 'offer_used') && 'Handed over twice',
     typed && 'Typed, not scanned',
     kind === 'stamp' && delta > 1 && 'Several at once',
     late && `Arrived ${formatDistanceStrict(at, arrived_at, { roundingMethod: 'floor' })} later`,

@@ -18,7 +18,8 @@ alter table public.stamp_events
   add column offer_id uuid,
   add column rewards_delta int not null default 0,
   add column reason text,
-  add column other_card_id uuid;
+  add column other_card_id uuid,
+  add column rewards_given int;
 
 -- A stored event holds only the card's state before it. The state after it is the next event's, or the card's.
 -- A stamp earned nothing if the stamps simply add up, whatever was edited by hand in between.
@@ -48,7 +49,7 @@ create index stamp_events_by_arrival on public.stamp_events (business_id, member
 
 alter table public.stamp_events
   alter business_id set not null,
-  alter business_id set (n_distinct = -0.01),
+  alter business_id set (n_distinct = -0.05),
   alter arrived_at set not null,
   alter arrived_at set default clock_timestamp(),
   add constraint stamp_events_delta_check check (delta between -999 and 999),
@@ -59,3 +60,18 @@ alter policy "members read their cards' events" on public.stamp_events
   using (business_id = (select c.business_id from private.caller() c));
 
 analyze public.stamp_events;
+
+create table private.card_counts (
+  business_id uuid primary key references public.businesses on delete cascade,
+  cards bigint not null,
+  rewards_open bigint not null
+) with (fillfactor = 50);
+alter table private.card_counts enable row level security;
+
+create table private.seen_doubles (
+  business_id uuid primary key references public.businesses on delete cascade,
+  arrived_at timestamptz not null
+);
+alter table private.seen_doubles enable row level security;
+
+create index passes_by_age on private.passes (business_id, created_at);

@@ -33,7 +33,8 @@ grant select on public.cards to authenticated;
 create policy "members read their cards" on public.cards for select to authenticated
   using (business_id = (select c.business_id from private.caller() c));
 
-create function private.own_card(member public.members, card_id uuid) returns public.cards
+-- A card of the member's shop, even one that was removed or replaced.
+create function private.known_card(member public.members, card_id uuid) returns public.cards
 language plpgsql stable as $$
 declare
   card public.cards;
@@ -41,8 +42,32 @@ begin
   select * into card from public.cards where id = card_id;
   if card.business_id is distinct from member.business_id then
     perform private.refuse('unknown_card', 'Not a card of this business');
+  end if;
+  return card;
+end $$;
+
+-- A card of the member's shop that is still in use.
+create function private.own_card(member public.members, card_id uuid) returns public.cards
+language plpgsql stable as $$
+declare
+  card public.cards := private.known_card(member, card_id);
+begin
+  if card.deleted and card.replaced_by is not null then
+    perform private.refuse('card_replaced', 'This card was replaced');
   elsif card.deleted then
     perform private.refuse('card_removed', 'Card removed');
   end if;
   return card;
 end $$;
+
+-- Our functions lock a shop's ledger and then its cards. An edit with the service key would do the reverse, and
+-- deadlock with them. Which shops it touches is known only once it holds their cards, so it takes every ledger.
+create function private.lock_all_ledgers() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  lock table private.ledgers in exclusive mode;
+  return null;
+end $$;
+
+create trigger lock_all_ledgers before update or delete on public.cards
+  for each statement when (current_user = 'service_role') execute function private.lock_all_ledgers();

@@ -36,6 +36,8 @@ create table public.stamp_events (
   reason text,
   -- The other end of a move.
   other_card_id uuid,
+  -- The part of rewards_delta that an `adjust` or a move put on or took off outright. Its stamps earned the rest.
+  rewards_given int,
   unique (card_id, client_id),
   constraint stamp_events_member_id_fkey foreign key (business_id, member_id)
     references public.members (business_id, id) on delete cascade
@@ -45,7 +47,7 @@ create index stamp_events_by_arrival on public.stamp_events (business_id, member
 
 -- A policy hides from the planner which shop is asking. Beside one big shop it would expect every shop to be
 -- big, and read the whole table.
-alter table public.stamp_events alter business_id set (n_distinct = -0.01);
+alter table public.stamp_events alter business_id set (n_distinct = -0.05);
 
 alter table public.stamp_events enable row level security;
 grant select, insert, update, delete on public.stamp_events to service_role;

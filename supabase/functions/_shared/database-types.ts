@@ -315,6 +315,7 @@ export type Database = {
           revision: number | null
           rewards_before: number | null
           rewards_delta: number
+          rewards_given: number | null
           stamps_before: number | null
           typed: boolean
           undoes: string | null
@@ -337,6 +338,7 @@ export type Database = {
           revision?: number | null
           rewards_before?: number | null
           rewards_delta?: number
+          rewards_given?: number | null
           stamps_before?: number | null
           typed?: boolean
           undoes?: string | null
@@ -359,6 +361,7 @@ export type Database = {
           revision?: number | null
           rewards_before?: number | null
           rewards_delta?: number
+          rewards_given?: number | null
           stamps_before?: number | null
           typed?: boolean
           undoes?: string | null
@@ -417,6 +420,17 @@ export type Database = {
       [_ in never]: never
     }
     Functions: {
+      activity_tills: { Args: never; Returns: Json }
+      adjust_card: {
+        Args: {
+          card_id: string
+          client_id: string
+          reason: string
+          rewards: number
+          stamps: number
+        }
+        Returns: undefined
+      }
       admit_picture: { Args: { business: string; path: string }; Returns: Json }
       advance_sweep: {
         Args: { for_wallet: Database["public"]["Enums"]["card_platform"] }
@@ -452,6 +466,7 @@ export type Database = {
       }
       create_invite: { Args: never; Returns: Json }
       customer: { Args: { card_id: string }; Returns: Json }
+      customer_counts: { Args: never; Returns: Json }
       delete_account: { Args: never; Returns: undefined }
       enrol_card: {
         Args: {
@@ -494,9 +509,18 @@ export type Database = {
         Returns: Json
       }
       list_staff: { Args: never; Returns: Json }
+      mark_doubles_seen: { Args: { arrived_at: string }; Returns: undefined }
       messaging: { Args: never; Returns: Json }
+      move_card: {
+        Args: { from_card: string; to_card: string }
+        Returns: undefined
+      }
       my_account: { Args: never; Returns: Json }
       my_membership: { Args: never; Returns: Json }
+      newest_cards: {
+        Args: { before_at?: string; before_id?: string }
+        Returns: Json
+      }
       note_google_pass: {
         Args: { as_of?: string; pass_serial: string }
         Returns: undefined
@@ -521,6 +545,7 @@ export type Database = {
         }
         Returns: boolean
       }
+      remove_card: { Args: { card_id: string }; Returns: undefined }
       rename_customer: {
         Args: { card_id: string; display_name: string }
         Returns: undefined
@@ -555,6 +580,10 @@ export type Database = {
       }
       sent_message: { Args: { client_id: string }; Returns: Json }
       server_time: { Args: never; Returns: string }
+      shop_activity: {
+        Args: { before_at?: string; before_id?: string; member_id?: string }
+        Returns: Json
+      }
       shop_design: { Args: never; Returns: Json }
       take_google_call: {
         Args: { purpose: Database["public"]["Enums"]["google_purpose"] }
@@ -565,6 +594,7 @@ export type Database = {
         Args: { device: string; pass_secret: string; pass_serial: string }
         Returns: undefined
       }
+      unseen_doubles: { Args: never; Returns: Json }
       withdraw_offer: { Args: { message_id: string }; Returns: undefined }
     }
     Enums: {
