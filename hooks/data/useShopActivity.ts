@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import unionBy from 'lodash/unionBy';
+import { useEffect, useState } from 'react';
+import { useMembership } from '@/contexts/AccountContext';
+import type { HistoryEvent } from '@/lib/customers/history';
+import { logError } from '@/lib/error-log';
+import { shopActivity } from '@/services/activity';
+import { useInView } from '../platform/useInView';
+import { usePages, useScreenQuery, useWrite } from './queries';
+
+const DOUBLES_POLL_MS = 30_000;
+
+const activityKeys = {
+  all: ['activity'],
+  list: (till: string | undefined) => [...activityKeys.all, 'list', till],
+  tills: () => [...activityKeys.all, 'tills'],
+  doubles: () => [...activityKeys.all, 'doubles'],
+};
+
+/** Of one till, or of all. */
+export const useShopActivity = (till: string | undefined) =>
+  usePages(activityKeys.list(till), (last) => shopActivity.list(till, last));
+
+export const useActivityTills = () => useScreenQuery(activityKeys.tills(), shopActivity.tills);
+
+function useDoubles() {
+  const { isOwner } = useMembership();
+  return useQuery({
+    queryKey: activityKeys.doubles(),
+    queryFn: shopActivity.unseenDoubles,
+    refetchInterval: DOUBLES_POLL_MS,
+    enabled: useInView() && isOwner,
+  }).data;
+}
+
+/** Whether a reward or offer was handed over twice since the owner last looked. Never for staff. */
+export const useUnseenDoubles = () => Boolean(useDoubles()?.length);
+
+/** The doubles that the owner had not seen. They count as seen now, and stay until the screen is left. */
+export function useShownDoubles() {
+  const unseen = useDoubles();
+  const [shown, setShown] = useState<HistoryEvent[]>([]);
+  const all = unionBy(shown, unseen, 'id');
+  if (all.length > shown.length) setShown(all);
+
+  const markSeen = useWrite(shopActivity.markDoublesSeen, { changes: [activityKeys.doubles()] });
+  const latest = shown.at(-1)?.arrived_at;
+  useEffect(() => {
+    if (latest) markSeen(latest).catch((error: unknown) => logError(error, 'request'));
+  }, [latest, markSeen]);
+  return shown;
+}
