@@ -23,7 +23,10 @@ export async function runScheduled(path) {
 /** Skips the wait that follows a design edit. */
 export async function hurry({ shop }) {
   for (const table of ['sweeps', 'pass_jobs']) {
-    await sql(`update private.${table} set due_at = now() where business_id = $1`, shop.id);
+    await sql(
+      `update private.${table} set due_at = now() where business_id = $1 and due_at < 'infinity'`,
+      shop.id,
+    );
   }
   await runScheduled('pass-worker');
 }
