@@ -5,7 +5,10 @@ import { Hono, type MiddlewareHandler } from 'hono';
 interface Fault {
   status?: number;
   body?: object;
+  headers?: Record<string, string>;
   delayMs?: number;
+  /** The service does what was asked, and only its answer fails. */
+  afterwards?: boolean;
 }
 
 interface Call {
@@ -28,8 +31,8 @@ export function createControl() {
       words.split(' ').every((word) => (call.path + call.body).includes(word));
     const [, fault] = [...faults].find(([words]) => applies(words)) ?? [];
     if (fault?.delayMs) await sleep(fault.delayMs);
-    if (fault?.status) c.res = Response.json(fault.body ?? { reason: 'Refused' }, { status: fault.status });
-    else await next();
+    if (!fault?.status || fault.afterwards) await next();
+    if (fault?.status) c.res = Response.json(fault.body ?? { reason: 'Refused' }, fault);
     if (calls.push({ ...call, status: c.res.status }) > CALLS_KEPT) calls.splice(0, CALLS_KEPT / 2);
   };
 

@@ -72,15 +72,9 @@ drop index private.pass_jobs_in_order;
 create index pass_jobs_by_shop on private.pass_jobs (wallet, urgent, business_id, due_at);
 create index pass_jobs_leased on private.pass_jobs (wallet, urgent, leased_until) where leased_until > '-infinity';
 
--- The sweep that was voiding a deleted shop's passes goes on as the clearing of a closed shop.
-alter table private.closed_shops add column closed_at timestamptz not null default now(), add column after_serial text;
-alter table private.closed_shops alter column after_serial set default '';
-with voiding as (
-  delete from private.sweeps s where not exists (select from public.businesses b where b.id = s.business_id) returning *
-)
-insert into private.closed_shops (business_id, after_serial)
-select business_id, min(after_serial) from voiding group by business_id
-on conflict (business_id) do update set after_serial = excluded.after_serial;
+alter table private.closed_shops
+  add column closed_at timestamptz not null default now(),
+  add column after_serial text default '';
 
 alter table private.sweeps
   add column wallet public.card_platform not null default 'apple',

@@ -1194,6 +1194,13 @@ language sql stable as $$
   select exists (select from private.passes where business_id = business and in_google is not false)
 $$;
 
+create or replace function private.mark_class_due(business uuid, message uuid default null, due timestamptz default now())
+returns void language plpgsql as $$
+begin
+  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
+  where private.uses_google(business);
+end $$;
+
 create or replace function private.mark_shop_due(business uuid, message uuid, due timestamptz, google_cards_too boolean)
 returns void language plpgsql as $$
 begin
@@ -1202,8 +1209,7 @@ begin
   select coalesce(message, business), business, wallet, due
   from unnest(enum_range(null::public.card_platform)) wallet where wallet = 'apple' or google_cards_too
   on conflict (id, wallet) do update set after_serial = '', due_at = due;
-  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
-  where private.uses_google(business);
+  perform private.mark_class_due(business, message, due);
 end $$;
 
 create or replace function private.card_changed() returns trigger
@@ -1502,9 +1508,7 @@ language plpgsql as $$
 begin
   delete from private.sweeps where business_id = business;
   insert into private.closed_shops (business_id) values (business) on conflict do nothing;
-  if found and private.uses_google(business) then
-    perform private.mark_due(business::text, business, 'google', urgent => false);
-  end if;
+  perform private.mark_class_due(business);
 end $$;
 
 create or replace function private.shop_closed() returns trigger

@@ -12,4 +12,9 @@ begin
   from (select distinct card_id from public.messages where kind = 'offer' and closed_as is null) offered;
   -- Every pass gets its new face.
   perform private.mark_shop_due(id, null, now(), google_cards_too => true) from public.businesses;
+  -- So do those of deleted shops, whose clearing takes over from any sweep that was still voiding them.
+  perform private.note_closed(business_id) from (
+    select business_id from private.passes union select business_id from private.sweeps
+    except select id from public.businesses
+  ) deleted;
 end $$;

@@ -79,6 +79,13 @@ language sql stable as $$
   select exists (select from private.passes where business_id = business and in_google is not false)
 $$;
 
+create function private.mark_class_due(business uuid, message uuid default null, due timestamptz default now())
+returns void language plpgsql as $$
+begin
+  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
+  where private.uses_google(business);
+end $$;
+
 create function private.mark_shop_due(business uuid, message uuid, due timestamptz, google_cards_too boolean)
 returns void language plpgsql as $$
 begin
@@ -87,8 +94,7 @@ begin
   select coalesce(message, business), business, wallet, due
   from unnest(enum_range(null::public.card_platform)) wallet where wallet = 'apple' or google_cards_too
   on conflict (id, wallet) do update set after_serial = '', due_at = due;
-  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
-  where private.uses_google(business);
+  perform private.mark_class_due(business, message, due);
 end $$;
 
 create function private.card_changed() returns trigger

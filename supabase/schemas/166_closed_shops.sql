@@ -25,9 +25,7 @@ language plpgsql as $$
 begin
   delete from private.sweeps where business_id = business;
   insert into private.closed_shops (business_id) values (business) on conflict do nothing;
-  if found and private.uses_google(business) then
-    perform private.mark_due(business::text, business, 'google', urgent => false);
-  end if;
+  perform private.mark_class_due(business);
 end $$;
 
 create function private.shop_closed() returns trigger

@@ -1,4 +1,5 @@
 import { FIELDS } from '@/lib/text/fields';
+import { tidy } from '@/lib/text/tidy';
 import {
   action,
   addCard,
@@ -6,6 +7,7 @@ import {
   DAY,
   endTrial,
   eventsOf,
+  eventually,
   newId,
   newShop,
   post,
@@ -56,10 +58,48 @@ test('the app and the database count 150 characters the same way', async () => {
   expect(texts.map((text) => FIELDS.message.safeParse(text).success)).toEqual(accepted);
 });
 
+test('the app and the database find the same characters invisible, and refuse a message of only those', async () => {
+  const every = Array.from({ length: 0xe1000 }, (_, i) => i + 1).filter(
+    (point) => point < 0xd800 || point > 0xdfff,
+  );
+  const [{ points }] = await sql(
+    `select array_agg(n) points from generate_series(1, x'E1000'::int) n
+     where case when n not between x'D800'::int and x'DFFF'::int then not private.is_visible(chr(n)) end`,
+  );
+  expect(points).toEqual(every.filter((point) => !tidy(String.fromCodePoint(point))));
+
+  const owner = await newShop();
+  const blank = '\u200D \u3164\n\u2800\uFE0F\u00AD';
+  expect(FIELDS.message.safeParse(blank).error.issues[0].message).toBe('Write a message.');
+  expect(await send(owner, { text: blank })).toMatchObject({ status: 400, body: { reason: 'invalid' } });
+  expect(tidy('👩‍🍳 ❤️')).toBe('👩‍🍳 ❤️');
+});
+
+test('a customer has at most three open offers, and withdrawing one makes room', async () => {
+  const owner = await newShop();
+  const { id: card_id } = await addCard(owner);
+  const answers = await Promise.all([1, 2, 3, 4].map(() => send(owner, { card_id })));
+  expect(answers.filter(({ status }) => status !== 200)).toMatchObject([
+    { status: 409, body: { reason: 'too_many_offers' } },
+  ]);
+
+  const { cursor, cards } = await scan(owner);
+  const [first, ...others] = cards[0].offers;
+  for (let i = 0; i < 2; i++) await owner.call('withdraw_offer', { message_id: first.id });
+  expect((await scan(owner, [], { cursor })).cards).toMatchObject([{ offers: others, revision: cursor + 1 }]);
+  expect((await owner.call('list_messages')).map(({ closed_as }) => closed_as)).toEqual([
+    null,
+    null,
+    'withdrawn',
+  ]);
+  expect((await send(owner, { card_id })).status).toBe(200);
+});
+
 test('an expired shop sends nothing', async () => {
   const owner = await newShop();
   await endTrial(owner);
   expect(await send(owner, {})).toMatchObject({ status: 402, body: { reason: 'subscription_expired' } });
+  expect((await owner.call('messaging')).paused).toBe(true);
 });
 
 describe('reminders', () => {
@@ -82,6 +122,54 @@ describe('reminders', () => {
     await scan(owner, [action('stamp', card, { at: ago(8 * DAY) })]);
     await runScheduled('reminders');
     expect(await owner.call('list_messages')).toMatchObject([{ reminders: 2 }]);
+  });
+
+  test('more shops than one run can serve all get theirs', async () => {
+    const { userId } = await newShop();
+    const shops = await sql(
+      `insert into businesses (owner_id, name, type, time_zone, reminder_enabled)
+       select $1, 'Branch', 'cafe', $2, true from generate_series(1, 300) on conflict do nothing returning id`,
+      userId,
+      zoneAt(12),
+    );
+    const ids = shops.map(({ id }) => id);
+    await sql('insert into subscriptions (business_id) select unnest($1::uuid[])', ids);
+    await sql(
+      "insert into cards (business_id, platform, last_visit_at) select unnest($1::uuid[]), 'apple', $2",
+      ids,
+      ago(40 * DAY),
+    );
+
+    expect(await runScheduled('reminders')).toEqual({ more: true });
+    await eventually(async () =>
+      expect(await sql('select from messages where business_id = any ($1)', ids)).toHaveLength(ids.length),
+    );
+  });
+
+  test("the list has one row for a day's reminders, and pages through them without a gap", async () => {
+    const owner = await newShop({ time_zone: 'Asia/Tokyo' });
+    const card = await addCard(owner);
+    // Each day has 15 reminders, from 08:00 in Tokyo and so across midnight UTC, with a broadcast among them.
+    await sql(
+      `insert into messages (business_id, card_id, kind, text, status, told, created_at)
+       select $1, case when n <> 5 then $2::uuid end, case n when 5 then 'broadcast' else 'reminder' end::message_kind,
+         'Day ' || day, 'sent', 1, timestamptz '2026-03-01 08:00+09' + day * interval '24 hours' + n * interval '10 minutes'
+       from generate_series(1, 40) day, generate_series(0, 15) n`,
+      owner.shop.id,
+      card.id,
+    );
+    await send(owner, {});
+    const rows = [];
+    for (let page = 0; page < 3; page++)
+      rows.push(
+        ...(await owner.call('list_messages', { before_at: rows.at(-1)?.at, before_id: rows.at(-1)?.id })),
+      );
+    expect(rows.slice(1)).toMatchObject(
+      Array.from({ length: 40 }, (_, i) => `Day ${40 - i}`).flatMap((text) => [
+        { kind: 'broadcast', text },
+        { kind: 'reminder', text, reminders: 15, told: 15, recipient: null },
+      ]),
+    );
   });
 
   test('none at night, for an expired shop, or when turned off', async () => {

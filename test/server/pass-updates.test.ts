@@ -15,28 +15,9 @@ import {
 } from '../helpers/backend';
 import { callsAbout, hurry, injectFault, runScheduled } from '../helpers/fakes';
 import { deno } from '../helpers/lone-function';
-import { addToAppleWallet, addToGoogleWallet, posterUrl } from '../helpers/phone';
+import { addToAppleWallet, posterUrl } from '../helpers/phone';
+import { drained, lastSent, registerPhones, send, shopWithPasses } from '../helpers/wallets';
 
-const drained = ({ shop }) =>
-  eventually(async () => {
-    const left =
-      'select from private.pass_jobs where business_id = $1 union all select from private.sweeps where business_id = $1';
-    expect(await sql(left, shop.id)).toEqual([]);
-  });
-
-/** A shop with a pass in each wallet. `pushes` counts from after the push that follows registering. */
-async function shopWithPasses() {
-  const owner = await newShop();
-  const [apple, google] = await Promise.all([
-    addToAppleWallet(posterUrl(owner)),
-    addToGoogleWallet(posterUrl(owner)),
-  ]);
-  await hurry(owner);
-  await drained(owner);
-  await apple.refresh();
-  return { owner, apple, google, pushes: async () => (await apple.pushes()) - 1 };
-}
-const send = (owner, text, card_id?) => post('messages', owner.token, { client_id: newId(), text, card_id });
 const statuses = async (owner) => (await owner.call('list_messages')).map(({ status }) => status);
 
 test('two stamps within one second both reach both wallets', async () => {
@@ -109,38 +90,49 @@ test('a refused push fails the message, and the next run retries only who missed
   ]);
 });
 
-test("Google announces three of a pass's messages a day, and takes the fourth quietly", async () => {
-  const { owner, google } = await shopWithPasses();
-  const { id } = await cardRow(google);
-  for (const i of [1, 2, 3]) await send(owner, `Offer ${i}`, id);
-  await drained(owner);
-  await owner.call('withdraw_offer', { message_id: (await owner.call('list_messages'))[0].id });
-  await send(owner, 'Offer 4', id);
-  await drained(owner);
-  expect((await google.look()).object.messages.map(({ body }) => body)).toEqual([
-    'Offer 1',
-    'Offer 2',
-    'Offer 4',
-  ]);
-});
-
-test('a dead push token is removed', async () => {
+test('a dead push token is removed, and its message reads as not in a wallet', async () => {
   const { owner, apple } = await shopWithPasses();
   await injectFault(apple.pushToken, { status: 410, body: { reason: 'Unregistered' } });
-  await scan(owner, [action('stamp', apple)]);
+  await send(owner, 'Free bun', apple);
   await drained(owner);
   expect(await sql('select from device_registrations where serial = $1', apple.serial)).toEqual([]);
+  expect((await lastSent(owner)).delivery).toBe('not_in_wallet');
+});
+
+test('a push that Apple says not to retry is tried once', async () => {
+  const { owner, apple } = await shopWithPasses();
+  await injectFault(apple.pushToken, { status: 400, body: { reason: 'DeviceTokenNotForTopic' } });
+  await send(owner, 'Free bun', apple);
+  await eventually(async () => expect((await lastSent(owner)).delivery).toBe('failed'));
+  await runScheduled('pass-worker');
+  expect((await callsAbout(apple.pushToken)).map(({ status }) => status)).toEqual([200, 400]);
+});
+
+test('a pass keeps its ten newest phones', async () => {
+  const { apple } = await shopWithPasses();
+  const phones = [...'abcdefghijkl'];
+  for (const phone of phones)
+    await sql('select register_device($1, $2, $3, $3)', apple.serial, apple.pass.authenticationToken, phone);
+  const kept = await sql(
+    'select push_token from device_registrations where serial = $1 order by 1',
+    apple.serial,
+  );
+  expect(kept.map(({ push_token }) => push_token)).toEqual(phones.slice(2));
+});
+
+test('sending an update again makes a phone fetch the pass', async () => {
+  const { owner, apple, pushes } = await shopWithPasses();
+  await owner.call('resend_pass', { card_id: apple.id });
+  await runScheduled('pass-worker');
+  await drained(owner);
+  expect([await pushes(), (await apple.refresh()).serialNumber]).toEqual([1, apple.serial]);
 });
 
 test('a bulk update spans runs, resumes after a crash, lets a stamp go first and reaches each card once', async () => {
   const owner = await newShop();
   const { id } = owner.shop;
   await addCards(owner, 1100);
-  await sql(
-    `insert into device_registrations (card_id, serial, device_library_id, push_token)
-     select id, serial, serial, business_id || serial from cards where business_id = $1`,
-    id,
-  );
+  await registerPhones(owner);
   await owner.call('send_message', { client_id: newId(), text: 'Hello all' });
   await sql("select advance_sweep('apple') from generate_series(1, 3)");
   const [last] = await sql(
@@ -159,28 +151,6 @@ test('a bulk update spans runs, resumes after a crash, lets a stamp go first and
   await eventually(async () => expect(await statuses(owner)).toEqual(['sent']), 30_000);
   const paths = (await callsAbout(id)).map(({ path }) => path);
   expect([paths.length, new Set(paths).size]).toEqual([1100, 1100]);
-});
-
-test('deleting the business voids its passes and keeps nothing personal', async () => {
-  const { owner, apple, google, pushes } = await shopWithPasses();
-  await owner.call('delete_account');
-  await runScheduled('pass-worker');
-  await drained(owner);
-
-  expect(await pushes()).toBe(1);
-  const { files, ...voided } = await apple.refresh();
-  expect([voided.voided, files['strip@3x.png']]).toEqual([true, undefined]);
-  expect(JSON.stringify(voided)).not.toContain('Corner');
-  expect((await google.look()).object.state).toBe('INACTIVE');
-  expect(await cardRow(apple)).toBeUndefined();
-  expect(await sql('select push_token from device_registrations where serial = $1', apple.serial)).toEqual([
-    { push_token: null },
-  ]);
-  expect(
-    await sql('select distinct visitor from private.passes where business_id = $1', owner.shop.id),
-  ).toEqual([{ visitor: null }]);
-  await runScheduled('pass-worker');
-  expect(await sql("select from storage.objects where name like $1 || '%'", owner.shop.id)).toEqual([]);
 });
 
 test('pushes to Apple go over one HTTP/2 connection, with the pass certificate', async () => {
