@@ -37,6 +37,13 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
       lng: 0,
     });
     expect(await owner.call('list_messages')).toMatchObject([{ text: 'Open on Sunday' }, { text: 'Hello' }]);
+    expect(await owner.call('customer_counts')).toMatchObject({ cards: 2, rewards_open: 1 });
+    expect(await owner.call('shop_activity')).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ kind: 'stamp', delta: 10, earned: 1 }),
+        expect.objectContaining({ kind: 'offer', offer: expect.objectContaining({ text: 'Hello' }) }),
+      ]),
+    );
     expect(await owner.call('list_staff')).toHaveLength(2);
     expect((await owner.call('my_membership')).shop.subscription).toMatchObject({
       status: 'active',
