@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { connect } from '../../dev/accounts';
 import { startBackend } from '../../dev/backend';
 import { PORTS } from '../../dev/ports';
@@ -38,16 +38,15 @@ function asOfYesterday(tables, userId) {
 export async function upgradeFrom({ lastMigration, tables }, beforeUpgrade?) {
   const later = readdirSync('supabase/migrations').filter((file) => file > lastMigration);
   const prepare = (copy) => later.forEach((file) => rmSync(`${copy}/migrations/${file}`));
-  const { address, stop } = await startBackend({
-    name: 'stored-data',
-    port: PORTS.storedData,
-    reset: true,
-    prepare,
-  });
-  const local = connect(address);
-  const owner = await local.signUp(newLogin());
-  await restore(local, asOfYesterday(tables, owner.userId));
-  await beforeUpgrade?.({ ...local, owner });
-  for (const file of later) await local.pool.query(readFileSync(`supabase/migrations/${file}`, 'utf8'));
-  return { ...address, ...local, owner, stop: () => local.pool.end().then(stop) };
+  const options = { name: 'stored-data', port: PORTS.storedData };
+  const old = await startBackend({ ...options, reset: true, prepare });
+  const before = connect(old.address);
+  const owner = await before.signUp(newLogin());
+  await restore(before, asOfYesterday(tables, owner.userId));
+  await beforeUpgrade?.({ ...before, owner });
+  await before.pool.end().then(old.stop);
+
+  const { address, stop } = await startBackend(options);
+  const after = connect(address);
+  return { ...address, ...after, owner, stop: () => after.pool.end().then(stop) };
 }
