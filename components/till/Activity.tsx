@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ShopActivity, UnseenDoubles } from '@/components/customers/ShopActivity';
 import { Page } from '@/components/layout/Page';
 import { Button, Empty, Group, Meta, Notice, Row, Section } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
@@ -61,6 +62,7 @@ export function Activity() {
     <Page title="Activity">
       <Notice kind="error" text={undo.error} />
       {needAttention > 0 && <NeedsAttention />}
+      <UnseenDoubles />
       {pending > 0 && (
         <Section title={`Pending (${pending})`}>
           <Button icon="cloud-upload-outline" label="Send now" busy={send.busy} onPress={send.run} />
@@ -79,7 +81,8 @@ export function Activity() {
           )}
         </Section>
       )}
-      {needAttention + entries.length === 0 && (
+      {isOwner && <ShopActivity />}
+      {!isOwner && needAttention + entries.length === 0 && (
         <Empty
           icon="time-outline"
           title="No scans yet"

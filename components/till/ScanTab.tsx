@@ -5,6 +5,7 @@ import { TabFrame } from '@/components/layout/Frame';
 import { openSupport } from '@/components/support/SupportButton';
 import { Button, IconButton, layout, Notice, SearchField } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
+import { useUnseenDoubles } from '@/hooks/data/useShopActivity';
 import { useInView } from '@/hooks/platform/useInView';
 import { useLandscape } from '@/hooks/platform/useLandscape';
 import { usePalette } from '@/hooks/theme/usePalette';
@@ -22,9 +23,15 @@ import { Viewfinder } from './Viewfinder';
 const GAP = 8;
 
 function HeaderButtons() {
+  const dot = useUnseenDoubles() && 'something was handed over twice';
   return (
     <>
-      <IconButton icon="time-outline" label="Activity" onPress={() => router.navigate('/activity')} />
+      <IconButton
+        icon="time-outline"
+        label="Activity"
+        dot={dot}
+        onPress={() => router.navigate('/activity')}
+      />
       <IconButton
         icon="options-outline"
         label="Scan options"
