@@ -64,7 +64,7 @@ export function googleWallet(keys: Keys) {
         const { payload } = await verifyAsGoogle(keys, c.req.param('jwt'));
         if (payload.aud !== 'google' || payload.typ !== 'savetowallet') throw new HTTPException(400);
         const object = find((payload.payload as { loyaltyObjects: Resource[] }).loyaltyObjects[0]?.id);
-        return c.json({ object, class: find(object.classId) });
+        return c.json({ object, class: find(object.classId ?? '') });
       })
       // These two are for tests, and no part of Google's API.
       .post('/copies/:id', async (c) => {

@@ -9,7 +9,6 @@ import {
   eventually,
   newId,
   newShop,
-  post,
   scan,
   sql,
 } from '../helpers/backend';
