@@ -30,6 +30,7 @@ export function SearchField({ label, ...input }: Props) {
         style={[
           TYPE.input,
           styles.input,
+          { paddingRight: input.value ? TOUCH : 12 },
           { backgroundColor: card, borderColor: inputBorder, color: text, outlineColor: accentText },
         ]}
         {...input}
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
   input: {
     minHeight: TOUCH,
     paddingLeft: 44,
-    paddingRight: TOUCH,
     paddingVertical: 8,
     borderWidth: 1,
     borderRadius: RADIUS.round,
