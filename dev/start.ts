@@ -26,7 +26,7 @@ const forExpo = process.argv.slice(2).filter((flag) => !['--phone', '--reset'].i
 const interrupted = new AbortController();
 
 const runExpo = (args: string[]) =>
-  run('npx', ['expo', 'start', ...args], { show: true, signal: interrupted.signal });
+  run('expo', ['start', ...args], { show: true, signal: interrupted.signal });
 
 /** Gives the address at which a phone reaches the stack. The database and the mail stay closed to it. */
 async function openToPhones() {
