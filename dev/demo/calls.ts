@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { ScanAction } from '@rules/scan-request';
 import type { Backend } from '../backend';
 
-interface Caller {
+export interface Caller {
   token: string;
 }
 
