@@ -1,6 +1,6 @@
 import { action, backend, eventually, newShop, scan, sql } from '../helpers/backend';
-import { injectFault } from '../helpers/fakes';
-import { addToAppleWallet, addToGoogleWallet, cardCount, posterUrl } from '../helpers/phone';
+import { hurry, injectFault } from '../helpers/fakes';
+import { addToAppleWallet, addToGoogleWallet, cardCount, posterUrl, verifiedPass } from '../helpers/phone';
 import { makePng, readPng, uploadPicture } from '../helpers/pictures';
 
 const redesign = (owner, changes) => owner.call('save_design', { changes, editor: null, edit: 1 });
@@ -135,4 +135,33 @@ test("a waiting reward fills much of both wallets' pictures, until it is redeeme
 
   expect(Math.min(...(await inkAfter('stamp', { count: 10 }, '1')))).toBeGreaterThan(0.15);
   expect(await inkAfter('redeem', {}, '0')).toEqual([0, 0]);
+});
+
+test("a closed shop's passes show nothing of it, and point at no deleted picture", async () => {
+  const owner = await newShop();
+  await redesign(owner, { logo_url: (await uploadPicture(owner, 'logo', makePng(64))).path });
+  const [apple, google] = [
+    await addToAppleWallet(posterUrl(owner)),
+    await addToGoogleWallet(posterUrl(owner)),
+  ];
+  const alive = (saved) =>
+    Promise.all(
+      JSON.stringify(saved)
+        .match(/http[^"]+\.png/g)
+        .map(async (url) => (await fetch(url)).ok),
+    );
+  const before = await google.look();
+
+  await owner.call('delete_account');
+  await eventually(async () => {
+    await hurry(owner);
+    expect(await alive(before)).toEqual([false, false]);
+  });
+  const after = await google.look();
+  expect(await alive(after)).toEqual([true]);
+  expect(after.object.state).toBe('INACTIVE');
+  expect(JSON.stringify(after)).not.toContain('Corner');
+
+  const voided = await verifiedPass(await apple.download());
+  expect(Object.keys(voided.files)).toEqual(['icon.png', 'icon@2x.png', 'icon@3x.png', 'pass.json']);
 });
