@@ -1,4 +1,4 @@
-import { backend, newShop, sql } from '../helpers/backend';
+import { backend, newClient, newShop, sql } from '../helpers/backend';
 import { injectFault } from '../helpers/fakes';
 import { AGENTS, cardCount, posterUrl } from '../helpers/phone';
 import { expect, test } from './fixtures';
@@ -31,19 +31,12 @@ test('a customer whom Google refused tries again, and later finds their own card
 });
 
 test("the operator's badge takes the place of the plain button", async ({ newDevice }) => {
-  const badge = (method, body?) =>
-    fetch(`${backend.url}/storage/v1/object/badges/apple.svg`, {
-      method,
-      headers: {
-        authorization: `Bearer ${backend.serviceKey}`,
-        ...(body && { 'content-type': 'image/svg+xml' }),
-      },
-      body,
-    });
+  const badges = newClient(backend.serviceKey).storage.from('badges');
   const { app, visit } = await openStill(newDevice, { userAgent: AGENTS.desktop });
-  await badge(
-    'POST',
+  await badges.upload(
+    'apple.svg',
     '<svg xmlns="http://www.w3.org/2000/svg" width="110" height="34"><rect width="110" height="34" fill="#888"/></svg>',
+    { contentType: 'image/svg+xml' },
   );
   try {
     await visit(posterUrl(await newShop({ stamp_goal: 1 })), 'enrol-badge', 'Not on your phone?');
@@ -55,6 +48,6 @@ test("the operator's badge takes the place of the plain button", async ({ newDev
     await app.page.getByRole('button', { name: 'Add to Apple Wallet' }).click();
     expect((await download).suggestedFilename()).toBe('stamp-card.pkpass');
   } finally {
-    await badge('DELETE');
+    await badges.remove(['apple.svg']);
   }
 });

@@ -24,7 +24,7 @@ const STYLE = `
 body { background: var(--page); color: var(--text); font: 16px/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
 main, form { display: flex; flex-direction: column; gap: 16px }
 main { max-width: 460px; min-height: 90vh; margin: auto; padding: 24px; justify-content: center; text-align: center }
-form { position: sticky; bottom: 12px }
+form { position: sticky; bottom: 0; margin: -12px; padding: 12px; background: var(--page) }
 h1 { font-size: 26px; font-weight: 800; line-height: 1.2 }
 section { display: grid; gap: 12px; padding: 28px 8px; border: 1px solid var(--line); border-radius: 24px }
 section img { margin: auto; border-radius: 16px }
