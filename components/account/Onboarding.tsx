@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportButton } from '@/components/support/SupportButton';
-import { Button, Choices, Field, Labelled, Meta, Notice, Section, Stepper } from '@/components/ui';
+import { Button, Choices, Field, Labelled, Notice, Section, Stepper, Text } from '@/components/ui';
 import { accountActions, useAccount } from '@/contexts/AccountContext';
 import { useForm } from '@/hooks/platform/useForm';
 import { BUSINESS_TYPES, type BusinessType, GOAL } from '@/lib/shop/business-types';
@@ -10,6 +10,11 @@ import { AccountRows } from './AccountRows';
 import { UnsentScans } from './UnsentScans';
 
 const PATHS = { start: 'Start a shop', join: 'Join a shop' };
+const WORDS = {
+  none: { title: 'Start or join a shop', hint: 'Owners start a shop. Staff join with an invite code.' },
+  start: { title: 'Set up your shop', hint: 'Free for 30 days, with no payment details.' },
+  join: { title: 'Join your team', hint: 'The owner makes your invite code under More → Staff devices.' },
+};
 
 export function Onboarding() {
   const account = useAccount();
@@ -21,21 +26,16 @@ export function Onboarding() {
   );
   const join = useForm({ code: FIELDS.inviteCode, device_name: FIELDS.deviceName }, accountActions.joinShop);
   if (account.phase !== 'newcomer') return null;
-
-  const heading = {
-    none: {
-      title: 'Start or join a shop',
-      text: `${account.user.email} has no shop yet. If you expected one, sign out and use the address that it belongs to.`,
-    },
-    start: { title: 'Set up your shop', text: 'Free for 30 days, with no payment details.' },
-    join: { title: 'Join your team', text: 'The owner makes your invite code under More → Staff devices.' },
-  }[path ?? 'none'];
+  const { title, hint } = WORDS[path ?? 'none'];
 
   return (
-    <BrandedPage {...heading}>
+    <BrandedPage
+      title={title}
+      text={`${account.user.email} has no shop yet. If you expected one, sign out and try another address.`}
+    >
       <UnsentScans />
       <Choices label="I want to" options={PATHS} value={path} onChange={setPath} />
-      {!path && <Meta>Owners start a shop. Staff join with an invite code from the owner.</Meta>}
+      <Text tone="secondary">{hint}</Text>
       {path === 'start' && (
         <>
           <Field key="name" label="Business name" autoCapitalize="words" {...start.field('name')} />

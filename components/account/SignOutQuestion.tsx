@@ -1,12 +1,13 @@
 import { Confirm, Notice } from '@/components/ui';
 import { accountActions } from '@/contexts/AccountContext';
 import { useTillIfAny } from '@/hooks/till/useTill';
+import { isCutOff } from '@/lib/connection';
 import { counted } from '@/lib/text/format';
 
 export function SignOutQuestion({ onClose }: { onClose(): void }) {
-  const { pending = 0, online } = useTillIfAny()?.status ?? {};
+  const { pending = 0, connection = 'unknown' } = useTillIfAny()?.status ?? {};
   const warnings = [
-    online === false && 'This device is offline. You cannot sign in again until it has a network.',
+    isCutOff(connection) && 'This device is offline. You cannot sign in again until it has a network.',
     pending > 0 && 'Unsent scans stay on this device, and count only once you sign in here again.',
   ].filter((warning) => warning !== false);
 

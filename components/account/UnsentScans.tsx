@@ -11,13 +11,14 @@ const WORDS = {
   waiting: {
     title: (count: number) => `${counted(count, 'unsent scan')} on this device`,
     advice: 'To send, sign in with the account that scanned.',
-    question: 'Discard only if the account that scanned is gone. A discarded scan never counts.',
+    question: 'Discard only if the account that scanned is gone. A discarded scan is never sent.',
     action: 'Discard scans',
   },
   uncounted: {
     title: (count: number) => `${counted(count, 'scan')} could not be sent`,
     advice: 'Access to the shop had ended. Show the owner, who can correct the cards.',
-    question: 'Dismiss this list once the owner has corrected the cards. It cannot be shown again.',
+    question:
+      "The owner should check each card's history first, since a scan made just as the line dropped may have arrived. A dismissed list cannot be shown again.",
     action: 'Dismiss list',
   },
 };

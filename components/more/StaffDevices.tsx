@@ -66,7 +66,7 @@ export function StaffDevices() {
         <Confirm
           title={`Revoke ${leaving.device_name}?`}
           text={
-            'It is signed out on its next request. Scans that it has not sent will not count, and it lists them for you.' +
+            'It is signed out on its next request. Scans that it has not sent yet will not count, and it lists them for you.' +
             (unused ? ` This also cancels your ${counted(unused, 'unused invite code')}.` : '')
           }
           action="Revoke access"
