@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { TabFrame } from '@/components/layout/Frame';
 import { PagedList } from '@/components/layout/PagedList';
-import { Button, Empty, Group, Meta, Row, Section, Text } from '@/components/ui';
+import { Button, Empty, Group, layout, Meta, Row, Section, Text } from '@/components/ui';
 import { type Reminder, useMessaging, useSentMessages } from '@/hooks/data/useMessages';
 import { useOpenIfSubscribed } from '@/hooks/till/useTill';
 import { describeSent, type SentMessage } from '@/lib/messages/sent';
@@ -11,17 +12,15 @@ import { nextBroadcast } from './Compose';
 function SentRow({ message }: { message: SentMessage }) {
   const { title, status, note } = describeSent(message);
   return (
-    <Row
-      label={title}
-      detail={dayAndTime(message.at)}
-      trail={
-        status && (
+    <Row label={title}>
+      <View style={[layout.wrap, { justifyContent: 'space-between' }]}>
+        <Meta>{dayAndTime(message.at)}</Meta>
+        {status && (
           <Text variant="label" tone={status.tone}>
             {status.label}
           </Text>
-        )
-      }
-    >
+        )}
+      </View>
       {message.text ? <Text>{message.text}</Text> : null}
       {note ? <Meta>{note}</Meta> : null}
     </Row>

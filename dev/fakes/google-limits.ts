@@ -1,4 +1,4 @@
-/** The limits in Google Wallet's reference and guides. What Google only recommends is a limit here too. */
+/** The limits in Google Wallet's reference and guides. Each one that is broken is remembered. */
 import type { walletobjects_v1 as Google } from '@googleapis/walletobjects';
 import type { MiddlewareHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
@@ -18,19 +18,27 @@ function atMost(count: number, withinMs: number) {
 }
 
 function contentRules(resource: Resource) {
-  const points = [resource.loyaltyPoints, resource.secondaryLoyaltyPoints];
   const rows = resource.classTemplateInfo?.cardTemplateOverride?.cardRowTemplateInfos ?? [];
   const named = [...JSON.stringify(rows).matchAll(/class\.textModulesData\['(.+?)'\]/g)];
   return {
     'At most 10 messages': (resource.messages ?? []).length <= 10,
-    'A points label has at most 9 characters': points.every((kind) => (kind?.label ?? '').length <= 9),
-    'A balance has at most 7 characters': points.every((kind) => (kind?.balance?.string ?? '').length <= 7),
     'At most 3 rows on the front': rows.length <= 3,
     'A row names a text module that exists': named.every(([, name]) =>
       resource.textModulesData?.some(({ id }) => id === name),
     ),
   };
 }
+
+/** Google takes what breaks these, and a small screen cuts it off. */
+function recommendations(resource: Resource) {
+  const points = [resource.loyaltyPoints, resource.secondaryLoyaltyPoints];
+  return {
+    'A points label has at most 9 characters': points.every((kind) => (kind?.label ?? '').length <= 9),
+    'A balance has at most 7 characters': points.every((kind) => (kind?.balance?.string ?? '').length <= 7),
+  };
+}
+
+const brokenOf = (rules: Record<string, boolean>) => Object.keys(rules).filter((rule) => !rules[rule]);
 
 export function googleLimits() {
   const broken: string[] = [];
@@ -51,7 +59,8 @@ export function googleLimits() {
       if (!notificationFits(id)) refuse(429, 'QuotaExceededException: at most 3 notifications in 24 hours');
     },
     checkContent(resource: Resource) {
-      for (const [rule, holds] of Object.entries(contentRules(resource))) if (!holds) refuse(400, rule);
+      broken.push(...brokenOf(recommendations(resource)));
+      for (const rule of brokenOf(contentRules(resource))) refuse(400, rule);
     },
   };
 }
