@@ -19,8 +19,8 @@ export const sqlFunctions = {
   // Last, since they change who the callers are.
   join_business: [NO_SHOP, () => ({ code: 'AAAAAAAA', device_name: 'Till' })],
   create_business: [NO_SHOP, () => ({ name: 'Mine', type: 'bar' })],
-  // The owner's shop has cards, and the rival's has none.
-  give_up_shop: [['rival']],
+  // By now those with no shop have started one, and only the owner's has cards.
+  give_up_shop: [[...NO_SHOP, 'rival']],
   delete_account: [SIGNED_IN],
 };
 
