@@ -13,7 +13,7 @@ import { passSchema, type Wallet } from '../_shared/wallet/pass.ts';
 import { openPass, sendApplePass } from '../_shared/wallet/serve.ts';
 import { type Browser, browserOf, sourceOf } from './browser.ts';
 import { enrolPage, explanationPage, pageSchema } from './page.ts';
-import { directions } from './plain-text.ts';
+import { plainDirections } from './plain-text.ts';
 
 const LONGEST_COOKIE_S = 400 * 24 * 3600;
 const WORTH_RETRYING: FaultCode[] = ['server_error', 'too_many_cards', 'wallet_busy'];
@@ -61,7 +61,7 @@ function answerWithoutPage(c: Context, design: Design, browser: Browser, visitor
   const wallet =
     tap.shape.wallet.safeParse(c.req.query('wallet')).data ?? (browser.inApp ? undefined : browser.wallet);
   if (wallet && !browser.robot) return giveCard(c, design, wallet, visitor);
-  return c.text(directions(design, browser, publicUrl + pathOf(c)));
+  return c.text(plainDirections(design, browser, publicUrl + pathOf(c)));
 }
 
 function explain(c: Context, refusal: Refusal) {

@@ -5,7 +5,7 @@ import { type Browser, leaveAppAdvice } from './browser.ts';
 const PHONES = { apple: 'an iPhone', google: 'Android' };
 
 /** The way on for a browser that cannot go straight to a pass. */
-export function directions({ name }: Design, { wallet, inApp }: Browser, posterUrl: string) {
+export function plainDirections({ name }: Design, { wallet, inApp }: Browser, posterUrl: string) {
   const advice =
     wallet && inApp
       ? [`The stamp card of ${name}`, leaveAppAdvice(wallet)]

@@ -6,7 +6,7 @@ import { STRIP } from '../rules/strip.ts';
 import { publicUrl, wallets } from '../settings.ts';
 import { appleMessageFields } from './apple-messages.ts';
 import { signManifest } from './apple-signature.ts';
-import { type Art, logoArt, stampsArt, VOID_BRAND } from './art.ts';
+import { type StoredArt, logoArt, stampsArt, VOID_BRAND } from './art.ts';
 import type { Pass, PassCard } from './pass.ts';
 
 // In points.
@@ -66,7 +66,7 @@ const VOID = {
 };
 
 /** One picture's files, each at so many pixels to a point. */
-const atScales = (name: string, scales: number[], draw: (scale: number) => Promise<Art>) =>
+const atScales = (name: string, scales: number[], draw: (scale: number) => Promise<StoredArt>) =>
   scales.map(
     async (scale) => [`${name}${scale > 1 ? `@${scale}x` : ''}.png`, (await draw(scale)).png] as const,
   );

@@ -12,7 +12,7 @@ const FIRST_COPY = 150;
 /** How the renderer places a picture. Copying takes half the time, and suits one that has its final size. */
 const PLACING = { resample: 0, copy: 1 } as const;
 
-export interface Art {
+export interface StoredArt {
   path: string;
   png: Uint8Array;
 }
@@ -63,7 +63,7 @@ const shrunk = (path: string, size: number): Promise<string> =>
     return asDataUri(await render(square(picture(source)), size, 'resample'));
   });
 
-const drawn = remember<Art>({ maxSize: 100 });
+const drawn = remember<StoredArt>({ maxSize: 100 });
 
 /** `beforeDrawing` may throw, to put off work that would not fit the caller's CPU time. */
 async function drawOnce(

@@ -4,7 +4,7 @@ import { describeCard, type Design, NEW_PHONE, passFace, VOID_FACE } from '../ru
 import { pictureAddress } from '../rules/pictures.ts';
 import { EMPTY_CARD, type Frame } from '../rules/strip.ts';
 import { publicUrl, wallets } from '../settings.ts';
-import { type Art, logoArt, stampsArt, VOID_BRAND } from './art.ts';
+import { type StoredArt, logoArt, stampsArt, VOID_BRAND } from './art.ts';
 import type { PassCard } from './pass.ts';
 
 // Google's shapes: a hero of 1032 × 812 pixels, and a logo that it cuts to a circle.
@@ -19,7 +19,7 @@ export const idOf = (name: string) => `${wallets.google.get().issuer}.${name}`;
 // Google reads some HTML in the bodies of messages and text modules.
 export const plain = (text: string) => text.replace(/<(?=[a-z/!])/gi, '<\u200B');
 
-const image = ({ path }: Art, description: string) => ({
+const image = ({ path }: StoredArt, description: string) => ({
   sourceUri: { uri: pictureAddress(publicUrl, path) },
   contentDescription: { defaultValue: { language: 'en', value: description } },
 });
