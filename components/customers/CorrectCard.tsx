@@ -46,8 +46,15 @@ function Difference({ unit, amount, held, ...field }: DifferenceProps) {
   );
 }
 
+const MAY_BE_SAVED = {
+  title: 'Leave without an answer?',
+  text: "The correction may have been saved. Look in the card's history before you make it again.",
+  action: 'Leave',
+};
+
 function CorrectionForm({ customer }: { customer: Customer }) {
-  const { form, before, change, after, needsSubscription, touched, saved } = useCorrection(customer);
+  const { form, before, change, after, needsSubscription, touched, saved, unanswered } =
+    useCorrection(customer);
   useEffect(() => {
     if (saved) stepBack();
   }, [saved]);
@@ -60,9 +67,12 @@ function CorrectionForm({ customer }: { customer: Customer }) {
 
   return (
     <>
-      <Text tone="secondary">Add to the card of {customerName(customer)}, or take away from it.</Text>
-      <Difference label="Stamps" {...difference('stamps', before.stamps)} />
-      <Difference label="Rewards" {...difference('rewards', after.rewards_open - change.rewards)} />
+      <Text tone="secondary">For {customerName(customer)}. The pass and the tills follow.</Text>
+      <Difference label="Stamps to add or take away" {...difference('stamps', before.stamps)} />
+      <Difference
+        label="Rewards to add or take away"
+        {...difference('rewards', after.rewards_open - change.rewards)}
+      />
       <Preview goal={before.stamp_goal} cards={[{ label: 'Now', card: before }]} result={after} />
       <Field label="Reason" hint="It shows in the card's history, to staff too." {...form.field('reason')} />
       <Notice kind="error" text={!needsSubscription && form.error} />
@@ -73,7 +83,7 @@ function CorrectionForm({ customer }: { customer: Customer }) {
         <Button kind="secondary" small label="See plans" onPress={() => router.navigate('/subscription')} />
       </Notice>
       <Button label="Save correction" busy={form.busy} disabled={needsSubscription} onPress={form.submit} />
-      <LeaveGuard unsaved={touched && !saved && !form.busy} />
+      <LeaveGuard unsaved={touched && !saved} {...(unanswered && MAY_BE_SAVED)} />
     </>
   );
 }

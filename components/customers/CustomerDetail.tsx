@@ -1,15 +1,14 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
 import { BackFrame } from '@/components/layout/Frame';
-import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { Page } from '@/components/layout/Page';
 import { PagedList } from '@/components/layout/PagedList';
 import { OpenOffers } from '@/components/messages/OpenOffers';
 import { PassState } from '@/components/messages/PassState';
 import { openSupport } from '@/components/support/SupportButton';
-import { Button, Empty, Field, Heading, Loaded, Meta, Notice, Section } from '@/components/ui';
+import { Button, Empty, Loaded, Notice, Section } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import {
   type Customer,
@@ -17,38 +16,16 @@ import {
   useCustomer,
   useHistory,
   useReloadCustomer,
-  useRename,
 } from '@/hooks/data/useCustomers';
-import { useForm } from '@/hooks/platform/useForm';
 import { useShop, useTill } from '@/hooks/till/useTill';
 import { connectionAfter, isCutOff } from '@/lib/connection';
-import { FIELDS } from '@/lib/text/fields';
-import { customerName, lastVisit } from '@/lib/text/format';
+import { customerName } from '@/lib/text/format';
 import { isNew } from '@/lib/till/predict';
 import { WIDTH } from '@/theme/metrics';
 import { CardActions } from './CardActions';
+import { CustomerName } from './CustomerName';
 import { FromTill } from './FromTill';
 import { HistoryLine } from './HistoryLine';
-
-function NameForm({ customer }: { customer: Customer }) {
-  const rename = useRename(customer.id);
-  const saved = customer.display_name ?? '';
-  const form = useForm({ name: FIELDS.customerName }, ({ name }) => rename(name), { name: saved });
-  const field = form.field('name');
-  return (
-    <>
-      <Field
-        label="Name"
-        placeholder="Only your shop sees it"
-        autoCapitalize="words"
-        {...field}
-        error={field.error ?? form.error}
-      />
-      {form.edited && <Button label="Save name" busy={form.busy} onPress={form.submit} />}
-      <LeaveGuard unsaved={form.edited} />
-    </>
-  );
-}
 
 function OutOfUse({ customer: { replaced_by: next } }: { customer: Customer }) {
   if (!next)
@@ -80,22 +57,36 @@ function GetHelp({ serial }: { serial?: string }) {
   );
 }
 
+/** While the server's card cannot be had, the till's stands in, if it has one. */
+function NotLoaded({ idOrSerial, query }: { idOrSerial: string; query: UseQueryResult }) {
+  const till = useTill();
+  const { connection, shop, heardAt } = till.status;
+  const trouble = query.isError ? connectionAfter(query.error) : isCutOff(connection) && connection;
+  const card = trouble ? till.cards().find(({ id, serial }) => [id, serial].includes(idOrSerial)) : undefined;
+  return (
+    <Page title={card ? customerName(card) : 'Customer'}>
+      {trouble && card && !isNew(card) ? (
+        <>
+          <CardState card={card} shop={shop} />
+          <FromTill trouble={trouble} heardAt={heardAt} query={query} />
+        </>
+      ) : (
+        <Loaded query={query} />
+      )}
+      {trouble && <GetHelp serial={card?.serial} />}
+    </Page>
+  );
+}
+
 export function CustomerDetail({ id }: { id: string }) {
-  const { isOwner, till } = useMembership();
+  const { isOwner } = useMembership();
   const shop = useShop();
   const query = useCustomer(id);
   const history = useHistory(id);
   const refetch = useReloadCustomer(id);
   const customer = query.data;
 
-  if (!customer) {
-    return (
-      <Page title="Customer">
-        <Loaded query={query} />
-        {query.isError && <GetHelp />}
-      </Page>
-    );
-  }
+  if (!customer) return <NotLoaded idOrSerial={id} query={query} />;
   return (
     <BackFrame width={WIDTH.form}>
       <PagedList
@@ -103,24 +94,18 @@ export function CustomerDetail({ id }: { id: string }) {
         width={WIDTH.form}
         header={
           <>
-            <View>
-              <Heading level={1} variant="title">
-                {customerName(customer)}
-              </Heading>
-              <Meta>{`Card ${cardCode(customer.serial)} · ${lastVisit(customer.last_visit_at, till.now())}`}</Meta>
-            </View>
+            <CustomerName customer={customer} />
             {customer.deleted ? (
               <OutOfUse customer={customer} />
             ) : (
               <>
-                {isOwner && <NameForm customer={customer} />}
                 <CardState card={customer} shop={{ ...shop, stamp_goal: customer.stamp_goal }} />
                 {isOwner && <CardActions customer={customer} />}
-                <OpenOffers cardId={id} />
                 <PassState cardId={id} />
               </>
             )}
             <GetHelp serial={customer.serial} />
+            {!customer.deleted && <OpenOffers cardId={id} />}
             <Section title="History" />
           </>
         }
@@ -131,26 +116,7 @@ export function CustomerDetail({ id }: { id: string }) {
   );
 }
 
-/** A card that was opened from the till. Until the server answers, it shows what the till knows. */
 export function CustomerBySerial({ serial }: { serial: string }) {
-  const till = useTill();
   const query = useCardId(serial);
-  if (query.data) return <CustomerDetail id={query.data} />;
-
-  const { connection, shop } = till.status;
-  const card = till.card(serial);
-  const stored = (query.isError || isCutOff(connection)) && !isNew(card) && !card.deleted;
-  return (
-    <Page title={customerName(card)}>
-      {stored ? (
-        <>
-          <CardState card={card} shop={shop} />
-          <FromTill trouble={query.isError ? connectionAfter(query.error) : connection} query={query} />
-        </>
-      ) : (
-        <Loaded query={query} />
-      )}
-      <GetHelp serial={serial} />
-    </Page>
-  );
+  return query.data ? <CustomerDetail id={query.data} /> : <NotLoaded idOrSerial={serial} query={query} />;
 }

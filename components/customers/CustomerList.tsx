@@ -25,15 +25,22 @@ export function CustomersTab() {
   const list = useCustomerList();
   const stored = useTillsCards(list);
   const { counts } = list;
+  const searching = list.typing || list.pages.isPlaceholderData;
   const tally = counts && counts.cards > 0 && (
-    <Meta>{`${counted(counts.cards, 'card')} · ${counted(counts.rewards_open, 'open reward')}`}</Meta>
+    <Meta>
+      {searching
+        ? 'Searching…'
+        : `${counted(counts.cards, 'card')} · ${counted(counts.rewards_open, 'open reward')}`}
+    </Meta>
   );
 
   return (
     <TabFrame title="Customers">
       <SearchedCards
         list={{ ...list, ...stored }}
-        below={stored ? <FromTill trouble={stored.trouble} query={list.pages} /> : tally}
+        below={
+          stored ? <FromTill trouble={stored.trouble} heardAt={stored.heardAt} query={list.pages} /> : tally
+        }
         empty={
           stored ? <Empty icon="people-outline" title="No cards are stored on this till" /> : <NoCustomers />
         }

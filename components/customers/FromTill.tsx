@@ -1,17 +1,16 @@
 import { Button, Notice } from '@/components/ui';
-import { useMembership } from '@/contexts/AccountContext';
 import { type Connection, isCutOff } from '@/lib/connection';
 import { dayAndTime } from '@/lib/text/format';
 
 interface Props {
   trouble: Connection;
+  heardAt?: number;
   /** The request that failed. */
   query: { isFetching: boolean; refetch(): unknown };
 }
 
 /** Marks cards as this till's copy, shown because the server's cannot be had. */
-export function FromTill({ trouble, query }: Props) {
-  const { heardAt } = useMembership().till.status;
+export function FromTill({ trouble, heardAt, query }: Props) {
   return (
     <Notice
       kind="warning"

@@ -15,8 +15,9 @@ import { SearchedCards } from './SearchedCards';
 function BothCards({ from, to }: { from: Customer; to: Customer }) {
   const now = useMembership().till.now();
   const end = (which: string, card: Customer) => ({
-    label: `${which} ${cardCode(card.serial)}`,
-    detail: `${card.display_name ?? 'No name'} · Added ${timeAgo(card.created_at, now)}`,
+    label: [`${which} ${cardCode(card.serial)}`, card.display_name, `Added ${timeAgo(card.created_at, now)}`]
+      .filter(Boolean)
+      .join(' · '),
     card,
   });
   return (

@@ -12,7 +12,7 @@ export function UnseenDoubles() {
   return (
     <Section title="Since you last looked">
       <Group>{doubles.map((event) => <HistoryLine key={event.id} event={event} />).reverse()}</Group>
-      <Meta>The till had not yet heard that it was gone. Nothing more was taken from the card.</Meta>
+      <Meta>This can happen while a till is offline. Nothing more was taken from the card.</Meta>
     </Section>
   );
 }

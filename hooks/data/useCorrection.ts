@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { FaultCode } from '@rules/faults';
 import { afterCorrection, typedDifference } from '@/lib/customers/mending';
 import { codeOf, Fault } from '@/lib/fault';
 import { newClientId } from '@/lib/platform/random';
@@ -9,34 +10,46 @@ import { type Customer, useCorrectCard, useReloadCustomer } from './useCustomers
 
 const SHAPE = { stamps: typedDifference, rewards: typedDifference, reason: FIELDS.reason };
 
-/** One correction of a card. Every try goes under the same client_id, so a retry counts once. */
+// Each means that the card or the shop is no longer as the form showed it.
+const REFUSALS: FaultCode[] = [
+  'already_sent',
+  'too_few_stamps',
+  'no_reward',
+  'subscription_expired',
+  'card_removed',
+  'card_replaced',
+];
+
+/** One correction of a card. It keeps its client_id until the server has answered, so a retry counts once. */
 export function useCorrection(customer: Customer) {
   const till = useTill();
   const correct = useCorrectCard();
   const reload = useReloadCustomer(customer.id);
   const [client_id, setClientId] = useState(newClientId);
-  const [saved, setSaved] = useState(false);
+  const [outcome, setOutcome] = useState<'unanswered' | 'refused' | 'saved'>();
+  const saved = outcome === 'saved';
 
   const form = useForm(
     SHAPE,
     async (values) => {
       if (!values.stamps && !values.rewards)
         throw new Fault('invalid', 'Change the stamps or the rewards first.');
-      await correct({ ...values, card_id: customer.id, client_id }).catch(async (refusal: unknown) => {
-        const code = codeOf(refusal);
-        if (code === 'already_sent') setClientId(newClientId());
-        if (code === 'subscription_expired') await till.sync();
-        if (['already_sent', 'too_few_stamps', 'no_reward'].includes(code)) await reload();
-        throw refusal;
+      setOutcome('unanswered');
+      await correct({ ...values, card_id: customer.id, client_id }).catch(async (error: unknown) => {
+        if (!REFUSALS.includes(codeOf(error))) throw error;
+        setOutcome('refused');
+        setClientId(newClientId());
+        await Promise.all([reload(), till.sync()]);
+        throw error;
       });
-      setSaved(true);
+      setOutcome('saved');
     },
     { stamps: '0', rewards: '0' },
   );
 
-  // A save loads the card again, and the preview must not add the correction to that a second time.
+  // Once it is sent, the card may hold the correction, and the preview must not add it a second time.
   const [before, setBefore] = useState(customer);
-  if (before !== customer && !form.busy && !saved) setBefore(customer);
+  if (before !== customer && outcome !== 'unanswered' && !saved) setBefore(customer);
 
   const typed = (name: keyof typeof SHAPE) => form.field(name).value;
   const amount = (name: 'stamps' | 'rewards') => typedDifference.safeParse(typed(name)).data ?? 0;
@@ -50,5 +63,6 @@ export function useCorrection(customer: Customer) {
     needsSubscription: (change.stamps > 0 || change.rewards > 0) && !till.canStamp(),
     touched: Boolean(change.stamps || change.rewards || typed('reason')),
     saved,
+    unanswered: outcome === 'unanswered',
   };
 }

@@ -81,10 +81,10 @@ export function useTillsCards({ search, pages: server }: CustomerSearch) {
     );
   }, [till, trouble, inView, refetch]);
 
-  const cards = useMemo(() => {
-    if (!trouble || !status) return [];
-    const matching = till.cards().filter(matcherFor(search)).reverse();
-    return matching.sort((a, b) => (b.last_visit_at ?? 0) - (a.last_visit_at ?? 0));
+  const { cards, heardAt } = useMemo(() => {
+    const matching = trouble ? till.cards().filter(matcherFor(search)).reverse() : [];
+    matching.sort((a, b) => (b.last_visit_at ?? 0) - (a.last_visit_at ?? 0));
+    return { cards: matching, heardAt: status.heardAt };
   }, [till, status, trouble, search]);
   if (!trouble) return undefined;
 
@@ -97,5 +97,5 @@ export function useTillsCards({ search, pages: server }: CustomerSearch) {
     fetchNextPage: () => setShown(shown + PAGE_SIZE),
     refetch,
   };
-  return { pages, loading: false, trouble };
+  return { pages, loading: false, trouble, heardAt };
 }

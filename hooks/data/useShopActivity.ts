@@ -6,20 +6,28 @@ import type { HistoryEvent } from '@/lib/customers/history';
 import { logError } from '@/lib/error-log';
 import { shopActivity } from '@/services/activity';
 import { useInView } from '../platform/useInView';
+import { useTill } from '../till/useTill';
 import { usePages, useScreenQuery, useWrite } from './queries';
 
 const DOUBLES_POLL_MS = 30_000;
 
 const activityKeys = {
   all: ['activity'],
-  list: (till: string | undefined) => [...activityKeys.all, 'list', till],
+  list: (member: string | undefined) => [...activityKeys.all, 'list', member],
   tills: () => [...activityKeys.all, 'tills'],
   doubles: () => [...activityKeys.all, 'doubles'],
 };
 
-/** Of one till, or of all. */
-export const useShopActivity = (till: string | undefined) =>
-  usePages(activityKeys.list(till), (last) => shopActivity.list(till, last));
+/** Of one till, or of all. It loads again once this device has sent what it had. */
+export function useShopActivity(member: string | undefined) {
+  const pages = usePages(activityKeys.list(member), (last) => shopActivity.list(member, last));
+  const allSent = useTill().status.pending === 0;
+  const { refetch } = pages;
+  useEffect(() => {
+    if (allSent) void refetch({ cancelRefetch: false });
+  }, [allSent, refetch]);
+  return pages;
+}
 
 export const useActivityTills = () => useScreenQuery(activityKeys.tills(), shopActivity.tills);
 

@@ -2,7 +2,9 @@ import {
   action,
   addCard,
   addCards,
+  ago,
   cardRow,
+  DAY,
   endTrial,
   eventsOf,
   newStaff,
@@ -39,6 +41,9 @@ test('Customers pages and searches, and a detail takes a name and an offer', asy
 
   await app.doubleTap(app.row(card.code));
   await expect(app.text('+2 stamps')).toBeVisible();
+  await app.field('Name').fill('Jo');
+  await app.field('Name').press('Enter');
+  await app.button('Edit name').click();
   await app.field('Name').fill(' José ');
   await app.button('Back').click();
   await app.tapAndClose('Cancel');
@@ -67,7 +72,7 @@ test("staff see a goal that was raised elsewhere, can change nothing, and offlin
   await app.tab('Customers').click();
   await expect(app.row('Anna')).toContainText('9 of 10');
   await sql('update businesses set stamp_goal = 14 where id = $1', owner.shop.id);
-  await scan(owner, [action('stamp', anna, { count: 2 })]);
+  await scan(owner, [action('stamp', anna, { count: 2, at: ago(DAY) })]);
   await app.field(SEARCH).fill('an');
   await expect(app.row('Anna')).toContainText('11 of 14');
   await app.row('Anna').click();
@@ -99,13 +104,15 @@ test("staff see a goal that was raised elsewhere, can change nothing, and offlin
 
 test('a correction shows its result first, and counts once through a lost reply', async ({ app, owner }) => {
   const card = await addCard(owner, { stamps: 8 });
+  const stamps = app.field('Stamps to add or take away');
   const preview = app.page.getByRole('status').filter({ hasText: 'Afterwards' });
   await app.openTill(owner);
-  await app.page.goto(`/customer/${card.serial}`);
+  await app.scan(card);
+  await app.button('Customer details').click();
   await app.doubleTap(app.button('Correct stamps or rewards'));
-  await app.field('Stamps').fill('−9');
+  await stamps.fill('−9');
   await expect(app.text('The card has only 8 to take away.')).toBeVisible();
-  await app.field('Stamps').fill(' + 3');
+  await stamps.fill(' + 3');
   await app.doubleTap(app.button('More stamps'));
   await expect(preview).toContainText('3 of 10 stamps, 1 reward');
   await app.button('Save correction').click();
@@ -117,6 +124,9 @@ test('a correction shows its result first, and counts once through a lost reply'
   app.setNetwork('losingReplies');
   await app.button('Save correction').click();
   await expect(app.text("Can't reach the server")).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.text('The correction may have been saved')).toBeVisible();
+  await app.tapAndClose('Cancel');
   app.setNetwork('online');
   await scan(owner, [action('stamp', card)]);
   await app.doubleTap(app.button('Save correction'));
@@ -124,13 +134,13 @@ test('a correction shows its result first, and counts once through a lost reply'
   expect(await cardRow(card)).toMatchObject({ stamps: 4, rewards_open: 1 });
 
   await app.button('Correct stamps or rewards').click();
-  await app.field('Stamps').fill('-4');
+  await stamps.fill('-4');
   await app.field('Reason').fill('Wrong card');
   await adjust(owner, card, -2);
   await app.button('Save correction').click();
   await expect(app.text('The card has only 2 to take away.')).toBeVisible();
   await endTrial(owner);
-  await app.field('Stamps').fill('1');
+  await stamps.fill('1');
   await app.button('Save correction').click();
   await expect(app.button('See plans')).toBeVisible();
 });
