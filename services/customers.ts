@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cleanCode } from '@rules/codes';
 import { cardLink, historyRow } from '@/lib/customers/history';
-import type { Correction } from '@/lib/customers/mending';
+import type { Differences } from '@/lib/customers/mending';
 import { callSql } from './api';
 import { after, type PageRow } from './pages';
 
@@ -37,7 +37,7 @@ export const customers = {
     callSql('card_history', z.array(historyRow), { card_id, ...after(last) }),
   rename: (card_id: string, display_name: string) =>
     callSql('rename_customer', z.unknown(), { card_id, display_name }),
-  adjust: (correction: Correction & { card_id: string; reason: string; client_id: string }) =>
+  adjust: (correction: Differences & { card_id: string; reason: string; client_id: string }) =>
     callSql('adjust_card', z.unknown(), correction),
   move: (from_card: string, to_card: string) => callSql('move_card', z.unknown(), { from_card, to_card }),
   remove: (card_id: string) => callSql('remove_card', z.unknown(), { card_id }),

@@ -10,8 +10,8 @@ export interface Counts {
   rewards_open: number;
 }
 
-/** Differences: below 0 takes away. */
-export interface Correction {
+/** Below 0 takes away. */
+export interface Differences {
   stamps: number;
   rewards: number;
 }
@@ -30,7 +30,7 @@ export const typedDifference = z
   .transform((text) => parseInt(text, 10) || 0);
 
 /** A count below 0 means that the correction would be refused. */
-export function afterCorrection(card: Counts, { stamps, rewards }: Correction, goal: number): Counts {
+export function afterCorrection(card: Counts, { stamps, rewards }: Differences, goal: number): Counts {
   const after = stamps > 0 ? addStamps(card, stamps, goal) : { ...card, stamps: card.stamps + stamps };
   return { stamps: after.stamps, rewards_open: after.rewards_open + rewards };
 }
