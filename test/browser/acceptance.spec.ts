@@ -12,7 +12,7 @@ import {
   sql,
 } from '../helpers/backend';
 import { hurry, runScheduled, zoneAt } from '../helpers/fakes';
-import { addToAppleWallet, AGENTS, posterUrl } from '../helpers/phone';
+import { addToAppleWallet, AGENTS, posterUrl, verifiedPass } from '../helpers/phone';
 import { decodeQr } from '../helpers/pictures';
 import { printCounterDisplay } from '../helpers/printer';
 import { expect, test } from './fixtures';
@@ -64,6 +64,16 @@ test('3. Enrolment', async ({ app, owner, newDevice }) => {
     phone.button('Add to wallet').click(),
   ]);
   expect(download.suggestedFilename()).toBe('stamp-card.pkpass');
+  // Wallet registers a pass once it is added.
+  const pass = await verifiedPass(await fetch(download.url()));
+  await fetch(
+    `${pass.webServiceURL}/v1/devices/phone/registrations/${pass.passTypeIdentifier}/${pass.serialNumber}`,
+    {
+      method: 'POST',
+      headers: { authorization: `ApplePass ${pass.authenticationToken}` },
+      body: JSON.stringify({ pushToken: 'ab'.repeat(32) }),
+    },
+  );
 
   await app.button('Back').click();
   await app.tab('Customers').click();

@@ -18,7 +18,8 @@ describe.each(RELEASES)('passes and posters of release %s', (release) => {
   beforeAll(async () => {
     stack = await upgradeFrom(database);
     await atGoogle('loyaltyClass', google.class);
-    await atGoogle('loyaltyObject', google.object);
+    // The fake holds labels to a length that Google only recommends, and 1.0.0's was longer.
+    await atGoogle('loyaltyObject', { ...google.object, secondaryLoyaltyPoints: undefined });
   });
   afterAll(() => stack.stop());
 
@@ -31,6 +32,7 @@ describe.each(RELEASES)('passes and posters of release %s', (release) => {
 
     const object = await atGoogle(`loyaltyObject/${google.object.id}`);
     expect([object.loyaltyPoints.balance.string, ...bodies(object)]).toEqual(['3 of 10', 'A bun on us']);
+    expect(object.secondaryLoyaltyPoints.label).toBe('Rewards');
     expect(bodies(await atGoogle(`loyaltyClass/${google.class.id}`))).toEqual(['Open on Sunday']);
 
     expect(await askFakes(`control/calls/${apple.pushToken}`)).toContainEqual(
@@ -45,6 +47,7 @@ describe.each(RELEASES)('passes and posters of release %s', (release) => {
         },
       ),
     );
+    expect(Object.keys(pass.files)).toContain('strip@2x.png');
     expect(Date.parse(pass.modified)).toBeGreaterThan(Date.parse(apple.modified));
     for (const text of ['3 of 10', 'A bun on us', 'Open on Sunday'])
       expect(Object.values(pass.fields).join()).toContain(text);
