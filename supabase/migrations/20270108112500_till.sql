@@ -25,9 +25,9 @@ alter table private.scan_receipts
 
 drop index private.scan_receipts_no_reward;
 create index scan_receipts_doubles_by_card on private.scan_receipts (card_id, at)
-  where reason in ('no_reward', 'offer_used') and cause is null;
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
 create index scan_receipts_doubles_by_shop on private.scan_receipts (business_id, arrived_at)
-  where reason in ('no_reward', 'offer_used') and cause is null;
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
 
 create table private.cursor_tags (
   business_id uuid not null references private.ledgers on delete cascade,

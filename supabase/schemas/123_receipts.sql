@@ -18,11 +18,12 @@ create table private.scan_receipts (
   primary key (business_id, client_id),
   check ((revision is null) <> (reason is null))
 );
--- A reward or an offer that was handed over twice shows in the card's history, and in the owner's Activity.
+-- A reward or an offer that was handed over though not due shows in the card's history and the owner's Activity.
+-- With no cause, it was handed over twice.
 create index scan_receipts_doubles_by_card on private.scan_receipts (card_id, at)
-  where reason in ('no_reward', 'offer_used') and cause is null;
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
 create index scan_receipts_doubles_by_shop on private.scan_receipts (business_id, arrived_at)
-  where reason in ('no_reward', 'offer_used') and cause is null;
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
 alter table private.scan_receipts enable row level security;
 
 -- A refused action that its till had undone comes to nothing, so its own receipt is marked too.
