@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { z } from 'zod';
 
 /** The part of AsyncStorage that the app uses. */
@@ -12,8 +13,11 @@ export const keysUnder = async (storage: DeviceStorage, prefix: string) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 export async function readUnder(storage: DeviceStorage, prefix: string) {
-  const keys = await keysUnder(storage, prefix);
-  return new Map(keys.length ? await storage.multiGet(keys) : []);
+  const found = new Map<string, string | null>();
+  // On a phone, AsyncStorage compares each key of a call with all the others.
+  for (const keys of chunk(await keysUnder(storage, prefix), 200))
+    for (const [key, text] of await storage.multiGet(keys)) found.set(key, text);
+  return found;
 }
 
 /** AsyncStorage refuses an empty list of keys. */

@@ -1,42 +1,28 @@
 /** Cards as the device stores them. Rows, not objects: Android gives the whole app 6 MB. */
 import { z } from 'zod';
 import { UNDO_WINDOW_MS } from './predict';
-import { type Card, offerSchema } from './protocol';
+import type { Card } from './protocol';
 
 /** With every record at this size, a full outbox still fits. It is far from Android's 2 MB row limit, too. */
 const RECORD_BYTES = 440_000;
 
-const moment = z.number().nullable();
-const storedUndo = z.object({
-  client_id: z.string(),
-  stamps: z.number(),
-  rewards_open: z.number(),
-  last_visit_at: moment,
-  last_stamp_at: moment,
-  offer: offerSchema.optional(),
-});
-/** What few cards have. */
-const extras = z.object({
-  replaced_by: z.string().nullable(),
-  offers: z.array(offerSchema),
-  undone_at: moment,
-});
+type Row = [
+  serial: string,
+  display_name: string | null,
+  stamps: number,
+  rewards_open: number,
+  last_visit_at: number | null,
+  last_stamp_at: number | null,
+  deleted: boolean,
+  revision: number,
+  undo: Card['undo'],
+  rare?: Pick<Card, 'replaced_by' | 'offers' | 'undone_at'>,
+];
 
-export const storedRows = z.array(
-  z.tuple([
-    z.string(),
-    z.string().nullable(),
-    z.number(),
-    z.number(),
-    moment,
-    moment,
-    z.boolean(),
-    z.number(),
-    storedUndo.nullable(),
-    extras.optional(),
-  ]),
-);
-type Row = z.infer<typeof storedRows>[number];
+// Damage shows as broken JSON. A schema for each of 100,000 values would take ten times as long as reading them.
+const isRow = (row: unknown) =>
+  Array.isArray(row) && typeof row[0] === 'string' && [row[2], row[3], row[7]].every(Number.isInteger);
+export const storedRows = z.custom<Row[]>((rows) => Array.isArray(rows) && rows.every(isRow));
 
 function toRow({ replaced_by, offers, undone_at, ...c }: Card): Row {
   const row: Row = [

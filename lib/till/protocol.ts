@@ -12,7 +12,7 @@ const momentIfAny = moment.nullable().catch(null);
 
 const leftOut = ({ issues }: { issues: unknown }) => void logError(serverProblem(issues), 'sync');
 
-export const offerSchema = z.object({ id: z.string(), text: z.string() });
+const offer = z.object({ id: z.string(), text: z.string() });
 
 const progress = z.object({
   stamps: z.int(),
@@ -30,13 +30,13 @@ const card = progress.extend({
   /** The id of the card that this one was moved to. */
   replaced_by: z.string().nullable().catch(null),
   revision: z.int(),
-  offers: z.array(offerSchema).catch([]),
+  offers: z.array(offer).catch([]),
   /** This member's latest action on the card, with what undoing it would restore. */
   undo: progress
-    .extend({ client_id: z.string(), offer: offerSchema.optional().catch(undefined) })
+    .extend({ client_id: z.string(), offer: offer.optional().catch(undefined) })
     .nullable()
     .catch(null),
-  /** Any till's latest undo. The server tells of it for ten minutes. */
+  /** Set while the card's latest action is any till's undo. The server tells of it for ten minutes. */
   undone_at: momentIfAny,
 });
 export type Card = z.infer<typeof card>;
