@@ -68,7 +68,7 @@ export class Disk {
 
   private change(job: () => Promise<void>) {
     return this.inTurn(() =>
-      this.closed ? Promise.reject(new Error('The till is closed.')) : job().catch(fail),
+      this.closed ? Promise.reject(refusal('storage_failed', 'The till is closed.')) : job().catch(fail),
     );
   }
 

@@ -11,7 +11,7 @@ const storedEntry = z.object({
   time: z.number().optional(),
   earliest: z.number().optional(),
   /** On a redeem whose reward was only predicted: from the stamps since this `order`, with this goal. */
-  predicted: z.object({ from: z.int(), goal: z.int() }).optional(),
+  predicted: z.object({ from: z.int(), goal: z.int().optional() }).optional(),
   /** Once accepted: the card revision that includes this action. */
   revision: z.int().optional(),
   /** Once refused: why. The entry stays until staff deal with it. */
@@ -34,6 +34,8 @@ export function readEntries(stored: Map<string, string | null>) {
   const damaged: string[] = [];
   for (const [key, text] of stored) {
     const entry = parseStored(storedEntry, text);
+    // 1.0.0 did not note this, so any earlier stamp may have filled the card.
+    if (entry?.action.kind === 'redeem' && entry.time === undefined) entry.predicted = { from: 0 };
     if (entry) entries.push(Object.assign(entry, { key }));
     else damaged.push(key);
   }

@@ -4,12 +4,12 @@ import type { Shop } from '../shop/membership';
 import type { DeviceStorage } from '../storage';
 import { cancelledOut, type RefusedItem, refusedItems } from './attention';
 import { Disk } from './disk';
-import type { Entry } from './entry';
+import type { Answer, Entry } from './entry';
 import { lastSyncKey, outboxPrefix, rosterPrefix } from './keys';
 import { LastSync } from './last-sync';
 import { Outbox } from './outbox';
 import { newCard, predict } from './predict';
-import type { Card, ScanAction } from './protocol';
+import type { Card, ScanAction, ScanReply } from './protocol';
 import { Roster } from './roster';
 import { type Clock, ServerClock } from './server-clock';
 import { StoredRoster } from './stored-roster';
@@ -20,6 +20,14 @@ export interface MemoryParts {
   shop: Shop;
   storage: DeviceStorage;
   clock: Clock;
+}
+
+interface Exchange {
+  batch: Entry[];
+  /** By the device's clock. */
+  sentAt: number;
+  reply: ScanReply;
+  answers: Answer[];
 }
 
 /** All that a till knows, and keeps across a restart. */
@@ -107,6 +115,17 @@ export class TillMemory {
     this.refused = refusedItems(this.outbox, (entry) => this.clock.timeOf(entry));
   }
 
+  /** Stores a reply's answers, then shows them together with its cards. */
+  async take({ batch, answers, reply, sentAt }: Exchange, served?: string) {
+    const showAnswers = await this.outbox.storeAnswers(batch, answers);
+    showAnswers();
+    this.roster.take(reply, served);
+    if (!reply.more) this.outbox.dropAccepted();
+    const accepted = batch.filter(({ reason }) => !reason);
+    this.lastSync.take(reply, sentAt, accepted);
+    if (batch.some(({ reason, predicted }) => reason || predicted)) this.sortRefusals();
+  }
+
   /**
    * Follows the stored answers with the cards, then the pruning: a crash between any two changes no count.
    * What fails is tried again next time, and holds up nothing.
@@ -114,7 +133,8 @@ export class TillMemory {
   async save() {
     await Promise.allSettled([this.roster.save(this.clock.now())]);
     await Promise.allSettled([
-      this.outbox.remove([...this.outbox.accepted, ...cancelledOut(this.outbox)]),
+      this.outbox.prune(),
+      this.outbox.remove(cancelledOut(this.outbox)),
       this.lastSync.save(),
     ]);
     this.rosterLeftOut = this.roster.isUnstored;

@@ -1,8 +1,6 @@
 import type { Disk } from './disk';
 import { type Answer, asPair, type Entry, isUnanswered, readEntries } from './entry';
 
-export { countUnsent } from './unsent';
-
 export const OUTBOX_LIMIT = 5000;
 
 const keyOf = ({ key }: Entry) => key;
@@ -10,11 +8,13 @@ const keyOf = ({ key }: Entry) => key;
 /** Every action from its tap until the roster holds it. One key an action, so a tap is one small write. */
 export class Outbox {
   readonly pending = new Set<Entry>();
-  readonly accepted = new Set<Entry>();
   readonly refused = new Set<Entry>();
   /** Keys of records that cannot be read. They stay as they are until staff dismiss them. */
   readonly damaged = new Set<string>();
   nextOrder = 1;
+  private readonly accepted = new Set<Entry>();
+  /** Keys that are left on disk only until the roster is stored. */
+  private readonly spent: string[] = [];
   private readonly byCard = new Map<string, Set<Entry>>();
   private readonly undos = new Map<string, Entry>();
 
@@ -76,9 +76,23 @@ export class Outbox {
     await this.disk.write(answered.map(asPair)).catch(async () => {
       // A full device must still drain, and what the server has accepted is safe there.
       await this.disk.remove(answered.filter(({ reason }) => !reason).map(keyOf));
-      await this.disk.write(answered.filter(({ reason }) => reason).map(asPair));
+      // A refusal that finds no room is sent again after a restart, and refused again.
+      await Promise.allSettled([this.disk.write(answered.filter(({ reason }) => reason).map(asPair))]);
     });
     return () => batch.forEach((entry, i) => this.file(Object.assign(entry, answers[i])));
+  }
+
+  /** For when the roster has caught up with the server, and so holds all that was accepted. */
+  dropAccepted() {
+    for (const entry of this.accepted) {
+      this.forget(entry);
+      this.spent.push(entry.key);
+    }
+  }
+
+  async prune() {
+    await this.disk.remove(this.spent);
+    this.spent.length = 0;
   }
 
   async remove(entries: Entry[]) {

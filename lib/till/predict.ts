@@ -42,7 +42,7 @@ export function predict(card: Card, action: ScanAction, goal: number, at: number
   if (card.deleted) return card;
   const { stamps, rewards_open, last_visit_at, last_stamp_at, offers } = card;
   const undo = { client_id: action.client_id, stamps, rewards_open, last_visit_at, last_stamp_at };
-  const visited = { ...card, last_visit_at: Math.max(last_visit_at ?? at, at), undo };
+  const visited = { ...card, last_visit_at: Math.max(last_visit_at ?? at, at), undo, undone_at: null };
 
   switch (action.kind) {
     case 'stamp':

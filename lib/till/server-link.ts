@@ -95,21 +95,13 @@ export class ServerLink {
 
     const answers = reply.results.map((result, i) => this.answerTo(batch[i]!, result, wasOnline));
     await this.memory.inTurn(async () => {
-      const showAnswers = await outbox.storeAnswers(batch, answers).catch((error: unknown) => {
-        this.onChange();
-        throw error;
-      });
-      showAnswers();
-      roster.take(reply, this.lookUp?.code);
-      lastSync.take(
-        reply,
-        sentAt,
-        batch.filter(({ reason }) => !reason),
-      );
-      if (lookUp && reply.cards) lookUp.answered = true;
-      this.sent = outbox.pending.size ? this.sent + batch.length : 0;
-      if (batch.some(({ reason, predicted }) => reason || predicted)) this.memory.sortRefusals();
-      this.onChange(this.memory.refused.filter(({ entries }) => batch.includes(entries.at(-1)!)));
+      try {
+        await this.memory.take({ batch, sentAt, reply, answers }, this.lookUp?.code);
+        if (lookUp && reply.cards) lookUp.answered = true;
+        this.sent = outbox.pending.size ? this.sent + batch.length : 0;
+      } finally {
+        this.onChange(this.memory.refused.filter(({ entries }) => batch.includes(entries.at(-1)!)));
+      }
     });
 
     await this.save();

@@ -1,7 +1,6 @@
 import type { Connection } from '../connection';
 import type { Shop } from '../shop/membership';
 import type { TillMemory } from './memory';
-import type { ScanAction } from './protocol';
 import type { ServerLink } from './server-link';
 
 export interface TillStatus {
@@ -10,7 +9,6 @@ export interface TillStatus {
   shopKnown: boolean;
   connection: Connection;
   online?: boolean;
-  recent: ScanAction[];
   /** The server's time in its last answer. */
   heardAt?: number;
   /** Server time minus device time at that answer, in ms. */
@@ -31,7 +29,6 @@ export function tillStatus(memory: TillMemory, { connection, sent }: ServerLink)
     shopKnown,
     connection,
     online: connection === 'unknown' ? undefined : connection === 'online',
-    recent: lastSync.recent,
     heardAt: clock.heardAt,
     clockGap: clock.gap,
     rosterLoaded: roster.place?.loaded ?? false,
