@@ -18,3 +18,30 @@ export function memoryStorage(data = new Map(), beforeWrite = (_key, _value?) =>
     },
   };
 }
+
+/** Counts the bytes that iOS would write. One file lists every key, and holds each value of up to 1,024 characters. */
+export function iosStorage(data = new Map()) {
+  const storage = memoryStorage(data);
+  const inline = (value) => (value?.length > 1024 ? null : value);
+  const listSize = () =>
+    Buffer.byteLength(
+      JSON.stringify(Object.fromEntries([...data].map(([key, value]) => [key, inline(value)]))),
+    );
+  let bytes = 0;
+  return {
+    ...storage,
+    written: () => bytes,
+    async multiSet(pairs) {
+      const listChanges = pairs.some(
+        ([key, value]) => inline(value) !== null || inline(data.get(key)) !== null,
+      );
+      await storage.multiSet(pairs);
+      for (const [, value] of pairs) if (inline(value) === null) bytes += Buffer.byteLength(value);
+      if (listChanges) bytes += listSize();
+    },
+    async multiRemove(keys) {
+      await storage.multiRemove(keys);
+      bytes += listSize();
+    },
+  };
+}

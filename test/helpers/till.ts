@@ -26,11 +26,19 @@ export const wireCard = (number, fields = {}) => ({
   ...fields,
 });
 
-/** A reply to `request` that accepts every action, or refuses each for `reason`. */
+export const manyCards = (count, fields?) => Array.from({ length: count }, (_, i) => wireCard(i + 1, fields));
+
+export const keysOf = (storage, word) => [...storage.data.keys()].filter((key) => key.includes(word));
+
+/** A reply to `request` that accepts every action, or refuses each for `reason`, which may be a function of it. */
 export const replyTo = (request, { reason, ...fields } = {}) => ({
-  results: request.actions.map(({ client_id }) =>
-    reason ? { client_id, status: 409, reason } : { client_id, status: 200, revision: 1 },
-  ),
+  results: request.actions.map((action) => {
+    const refusal = typeof reason === 'function' ? reason(action) : reason && { reason };
+    return {
+      client_id: action.client_id,
+      ...(refusal ? { status: 409, ...refusal } : { status: 200, revision: 1 }),
+    };
+  }),
   cards: [],
   cursor: 1,
   more: false,
@@ -42,16 +50,16 @@ export const replyTo = (request, { reason, ...fields } = {}) => ({
 let ids = 0;
 
 /** A till whose server is `rig.answer`. With none it is offline. */
-export async function openRig(storage = memoryStorage()) {
-  const rig = { storage, time: virtualTime(), requests: [], answer: undefined };
+export async function openRig(storage = memoryStorage(), { shop = SHOP, time = virtualTime() } = {}) {
+  const rig = { storage, time, clockError: 0, requests: [], answer: undefined };
   rig.till = await Till.open({
     memberId: 'member',
-    shop: SHOP,
+    shop,
     storage,
-    clock: rig.time,
+    clock: { ...time, now: () => time.now() + rig.clockError },
     newId: () => String(++ids).padStart(21, '0'),
-    async send(request) {
-      rig.requests.push({ ...request, at: rig.time.now() });
+    async send(request, via) {
+      rig.requests.push({ ...request, via, at: rig.time.now() });
       return rig.answer ? rig.answer(request) : Promise.reject(unreachable());
     },
   });
