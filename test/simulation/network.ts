@@ -1,3 +1,4 @@
+import { LoginPageFault } from '../../lib/connection';
 import { Fault, unreachable } from '../../lib/fault';
 
 const TIMEOUT_MS = 10_000;
@@ -22,7 +23,8 @@ export function badNetwork(world, isCutOff, deliver) {
         http_429: () => fail(new Fault('rate_limited', '')),
         http_500: () => fail(new Fault('server_error', '')),
         http_504_after_commit: () => arrive(lag(), () => fail(new Fault('server_error', ''))),
-        login_page: () => time.after(lag(), () => resolve('<h1>Free Wi-Fi</h1>')),
+        login_page: () => fail(new LoginPageFault()),
+        other_json: () => time.after(lag(), () => resolve({ results: 'none' })),
       };
 
       if (world.stormy && isCutOff()) return fail(unreachable());

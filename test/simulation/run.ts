@@ -1,4 +1,4 @@
-/** npm run simulate -- --actions 100000 --seed 7 [--without dedupe|write] */
+/** npm run simulate -- --actions 100000 --seed 7 [--without dedupe|write|cursor_tag|context] */
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { startTestBackend } from '../../scripts/test-backend';
@@ -9,9 +9,12 @@ const { actions, seed, without } = z
   .object({
     actions: z.coerce.number().int().positive().default(10_000),
     seed: z.string().default('1'),
-    without: z.enum(['dedupe', 'write']).optional(),
+    without: z.enum(['dedupe', 'write', 'cursor_tag', 'context']).optional(),
   })
   .parse(parseArgs({ options: { actions: text, seed: text, without: text } }).values);
+
+// The engine logs each fault that the simulation brings about.
+console.debug = () => {};
 
 async function main() {
   const { stop } = await startTestBackend('simulation', PORTS.simulation);
