@@ -1,16 +1,16 @@
 import { deviceTimeZone } from '@/lib/platform/clock';
 import { storage } from '@/lib/platform/storage';
-import { api, session } from './api';
+import { deviceApi, deviceSession } from './api';
 import { createAccount } from './factories/account';
 import { createSignIn } from './factories/sign-in';
 import { openTill } from './till';
 
-export const signIn = createSignIn(session);
+export const signIn = createSignIn(deviceSession);
 
 export const { store: accountStore, actions: accountActions } = createAccount({
-  session,
-  api,
+  session: deviceSession,
+  api: deviceApi,
   storage,
   timeZone: deviceTimeZone,
-  openTill: (membership) => openTill(membership, api, storage),
+  openTill: (membership) => openTill(membership, deviceApi, storage),
 });

@@ -7,6 +7,6 @@ import { guardedFetch } from './network';
 
 const project = { url: settings.supabaseUrl, key: settings.supabaseKey, fetch: guardedFetch };
 
-export const session = createSession(project, vault);
-export const api = createApi(project, session);
-export const { callSql, callFunction, serverTime } = api;
+export const deviceSession = createSession(project, vault);
+export const deviceApi = createApi(project, deviceSession);
+export const { callSql, callFunction, serverTime } = deviceApi;
