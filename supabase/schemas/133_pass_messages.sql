@@ -33,7 +33,8 @@ language plpgsql stable as $$
 begin
   return to_json(array(
     select private.shown_json(m, shop, not (m).quiet and (m).created_at = greatest(
-      max((m).created_at) over (), (select max(created_at) from public.messages where card_id = card.id)))
+      (select max(created_at) from public.messages where card_id = card.id),
+      (select max(created_at) from public.messages where business_id = shop.id and card_id is null)))
     from (
       select o m from private.own_messages(card) o
       union all

@@ -137,6 +137,9 @@ begin
     delete from private.pass_jobs where target = job.target;
     update public.device_registrations set push_token = null where serial = job.target and card_id is null;
     update private.passes set in_google = outcome = 'told' where serial = job.target and in_google is null;
+    -- A wallet that refused before takes updates again, so what was given up has another chance.
+    perform private.deliver_missed(c) from public.cards c
+    where outcome = 'told' and job.answer is not null and c.serial = job.target;
   elsif outcome = 'given_up' then
     ended := job.message_ids;
     update private.pass_jobs set due_at = 'infinity', message_ids = '{}', refusals = refusals + 1, answer = refusal

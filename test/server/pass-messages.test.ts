@@ -93,13 +93,17 @@ test('messages sent while pushes are refused all reach the pass', async () => {
 
 test('a message to all shows for a week: on Apple to the cards of its day, on Google to newer ones too', async () => {
   const { owner, apple } = await shopWithPasses();
+  await send(owner, 'Free bun', apple);
   await send(owner, 'Today only');
   const { at } = await lastSent(owner);
   const [newApple, newGoogle] = await Promise.all(
     [addToAppleWallet, addToGoogleWallet].map((add) => add(posterUrl(owner))),
   );
   await deliverAll(owner);
-  expect([(await onIphone(apple)).shown, (await onIphone(newApple)).shown]).toEqual([['Today only'], []]);
+  expect([(await onIphone(apple)).shown, (await onIphone(newApple)).shown]).toEqual([
+    ['Today only', 'Free bun'],
+    [],
+  ]);
   expect((await newGoogle.look()).class.messages).toMatchObject([
     {
       body: 'Today only',
@@ -113,7 +117,7 @@ test('a message to all shows for a week: on Apple to the cards of its day, on Go
       owner.shop.id,
     );
   await scan(owner, [action('stamp', apple)]);
-  expect(await onIphone(apple)).toEqual({ shown: [], notified: [] });
+  expect(await onIphone(apple)).toEqual({ shown: ['Free bun'], notified: [] });
 });
 
 test('on Google a stamp is one call that repeats no message, and a visit takes the reminder off', async () => {

@@ -97,6 +97,16 @@ test.each([
   expect(await lastSent(owner)).toMatchObject({ status: 'sent', told: 1, given_up: 0 });
 });
 
+test('an offer that was given up goes out once a later stamp gets through', async () => {
+  const { owner, card, phones } = await offerToPhones('only');
+  push.refusals.set(phones[0], 'hopeless');
+  await run();
+  push.refusals.clear();
+  await sql('update cards set stamps = 1 where id = $1', card.id);
+  await run();
+  expect(await lastSent(owner)).toMatchObject({ delivery: 'sent', told: 1, given_up: 0 });
+});
+
 test('being told to wait is no failure', async () => {
   const { owner, phones } = await offerToPhones('only');
   push.refusals.set(phones[0], 'busy');

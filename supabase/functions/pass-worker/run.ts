@@ -7,8 +7,7 @@ import type { Miss, PassPush } from './pass-push.ts';
 
 // A hosted request has 2 s of CPU and 150 s in all. A run stops well short of both, and starts the next.
 // Google's batch is about a second of its budget, so that another shop's turn is never far off.
-const BATCH = { apple: 100, google: 12 };
-const BATCHES_PER_RUN = 5;
+const RUNS = { apple: { batches: 5, size: 100 }, google: { batches: 10, size: 6 } };
 const RUN_MS = 30_000;
 /** With the queue's growing waits, this is about three days. */
 const MOST_TRIES = 80;
@@ -56,13 +55,14 @@ function pushBatch(jobs: Job[], { callSql, pushFor }: WorkerParts) {
 /** Works through one wallet's jobs. Answers whether some may be left. */
 export async function runWorker(for_wallet: Wallet, { only, began }: WorkerRun, parts: WorkerParts) {
   const deadline = Date.now() + RUN_MS;
+  const { batches, size } = RUNS[for_wallet];
   const bulk = only !== 'urgent';
 
-  for (let i = 0; i < BATCHES_PER_RUN && Date.now() < deadline; i++) {
+  for (let i = 0; i < batches && Date.now() < deadline; i++) {
     const swept = bulk && (await parts.callSql('advance_sweep', z.boolean(), { for_wallet }));
     const jobs = await parts.callSql('claim_pass_jobs', z.array(jobSchema), {
       for_wallet,
-      size: BATCH[for_wallet],
+      size,
       bulk,
       retry_before: began,
     });

@@ -46,7 +46,11 @@ export const edgeRequests = [
 
 export const sqlRequests = [
   ['list_messages', 'owner', () => page],
-  ['send_message', 'owner', () => ({ client_id: newId(), text: 'Hi', card_id: null })],
+  [
+    'send_message',
+    'owner',
+    ({ spareCards }) => ({ client_id: newId(), text: 'Hi', card_id: spareCards[1].id }),
+  ],
   ['sent_message', 'owner', () => ({ client_id: newId() })],
   ['withdraw_offer', 'owner', ({ offer }) => ({ message_id: offer })],
   ['card_pass', 'owner', aboutCard()],
