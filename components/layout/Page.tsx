@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { ScrollViewProps, ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, layout, RevealingScroll } from '@/components/ui';
@@ -16,11 +16,13 @@ export function useColumn(maxWidth: number): ViewStyle {
 export function Scroller({
   width = WIDTH.page,
   style,
+  onScroll,
   children,
-}: PropsWithChildren<{ width?: number; style?: ViewStyle }>) {
+}: PropsWithChildren<{ width?: number; style?: ViewStyle } & Pick<ScrollViewProps, 'onScroll'>>) {
   return (
     <RevealingScroll
       as={KeyboardAwareScrollView}
+      onScroll={onScroll}
       bottomOffset={100}
       keyboardShouldPersistTaps="handled"
       style={layout.fill}

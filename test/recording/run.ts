@@ -1,6 +1,7 @@
 /** `npm run fixtures` records two shops' database rows and one till's storage, as this release writes them. */
 import { chromium } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { exitWith } from '../../dev/plain-error';
 import { version } from '../../package.json';
 import { launchOptions, prepareBrowser, serveWebBuild } from '../../scripts/web-build';
 import { action, addCard, backend, eventually, newId, post, scan, sql } from '../helpers/backend';
@@ -76,4 +77,4 @@ async function main() {
   process.exit();
 }
 
-void main();
+main().catch(exitWith);

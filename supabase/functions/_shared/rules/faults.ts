@@ -40,6 +40,7 @@ export const FAULT_CODES = [
   'already_sent',
   'bad_picture',
   'broadcast_limit',
+  'design_changed',
   'too_many_cards',
   'too_many_offers',
   'too_many_pictures',
