@@ -27,7 +27,7 @@ const OWNER = {
   guide: 'Make the card yours',
   reminder: 'Days of absence',
   staff: 'No staff yet',
-  subscription: 'open the Stampfinch app from the App Store',
+  subscription: 'To subscribe or manage your plan',
 };
 
 test('every screen renders, clear of the status bar', async () => {

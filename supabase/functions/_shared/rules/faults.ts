@@ -49,6 +49,7 @@ export const FAULT_CODES = [
   'wallet_busy',
   // Purchases
   'cancelled',
+  'managed_elsewhere',
   'nothing_to_restore',
   'other_business',
   'pending',
