@@ -88,19 +88,14 @@ function Composer({ cardId, blocked, question }: Props) {
 }
 
 export function ComposeBroadcast() {
+  const { next_broadcast_at, holders } = useMessaging().data ?? {};
+  const audience = holders === undefined ? 'all card holders' : counted(holders, 'card holder');
   return (
     <Page title="Message all card holders">
       <Text tone="secondary">
         It shows on every pass for a week, with a notification. You can send one a day.
       </Text>
-      <Loaded query={useMessaging()}>
-        {({ next_broadcast_at, holders }) => (
-          <Composer
-            blocked={nextBroadcast(next_broadcast_at)}
-            question={`Send to ${counted(holders, 'card holder')}?`}
-          />
-        )}
-      </Loaded>
+      <Composer blocked={nextBroadcast(next_broadcast_at)} question={`Send to ${audience}?`} />
     </Page>
   );
 }

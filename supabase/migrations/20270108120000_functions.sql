@@ -968,7 +968,9 @@ language sql stable as $$
     p.voided_at,
     (select closed_at from private.closed_shops s where s.business_id = p.business_id),
     (select timestamptz '2020-01-01Z' + interval '1 second' * (c.revision + l.shared_version + p.version)
-     from public.cards c join private.ledgers l using (business_id) where c.serial = p.serial)
+     from public.cards c join private.ledgers l using (business_id) where c.serial = p.serial),
+    -- The card's row was deleted by hand.
+    p.created_at
   )
 $$;
 
