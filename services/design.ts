@@ -1,39 +1,80 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
-import { type Design, designSchema } from '@rules/pass-face';
+import { designSchema } from '@rules/pass-face';
 import type { PictureKind } from '@rules/pictures';
+import { serverProblem } from '@/lib/connection';
+import { isLocalPicture } from '@/lib/design/picture-slot';
+import { DesignSaver } from '@/lib/design/saver';
+import { Fault, unreachable } from '@/lib/fault';
+import { deviceClock } from '@/lib/platform/clock';
+import { pictureFiles } from '@/lib/platform/picture-files';
 import { newClientId } from '@/lib/platform/random';
-import { readPicture } from '@/lib/platform/pictures';
-import { isUnsent } from '@/lib/shop/links';
-import { createMutex } from '@/lib/mutex';
+import { readFile } from '@/lib/platform/read-file';
+import { storage } from '@/lib/platform/storage';
+import { pictureUrl } from '@/lib/shop/links';
+import type { Till } from '@/lib/till/till';
+import { accountStore } from './account';
 import { callFunction, callSql } from './api';
 
-const inTurn = createMutex();
-const uploaded = new Map<string, string>();
-let editor: string | undefined;
-let edits = 0;
+export const designReach = (goal: number) =>
+  callSql('design_reach', z.object({ at_goal: z.int(), with_reward: z.int() }), { goal });
 
-async function stored(kind: PictureKind, picture: string | null | undefined) {
-  if (!picture || !isUnsent(picture)) return picture;
-  if (!uploaded.has(picture)) {
-    const answer = await callFunction(`pictures/${kind}`, await readPicture(picture));
-    uploaded.set(picture, z.object({ path: z.string() }).parse(answer).path);
-  }
-  return uploaded.get(picture);
+async function upload(kind: PictureKind, png: string) {
+  const answer = await callFunction(`pictures/${kind}`, toByteArray(png).buffer);
+  return z.object({ path: z.string() }).parse(answer).path;
 }
 
-export const design = {
-  get: () => callSql('shop_design', designSchema),
+async function bytesOf(picture: string) {
+  // Release 1.0.0 left an unsent picture in the phone's cache folder.
+  if (isLocalPicture(picture))
+    return readFile(picture).catch(() => {
+      throw new Fault('bad_picture', 'The picture is no longer on this device. Choose it again.');
+    });
+  const response = await fetch(pictureUrl(picture)).catch((cause: unknown) =>
+    Promise.reject(unreachable(cause)),
+  );
+  // A Wi-Fi login page must not be kept as the logo.
+  if (response.headers.get('content-type') !== 'image/png') throw serverProblem('The picture is no PNG.');
+  return response.arrayBuffer().catch((cause: unknown) => Promise.reject(unreachable(cause)));
+}
 
-  /** Saves go one at a time and are numbered, so that one that timed out cannot land on top of a later one. */
-  save: (changes: Partial<Design>) =>
-    inTurn(async () => {
-      const logo_url = await stored('logo', changes.logo_url);
-      const stamp_image_url = await stored('stamp', changes.stamp_image_url);
-      editor ??= newClientId();
-      return callSql('save_design', designSchema, {
-        changes: { ...changes, logo_url, stamp_image_url },
-        editor,
-        edit: ++edits,
-      });
-    }),
-};
+function openSaver(userId: string, till: Till) {
+  // Saves are numbered, so that one that timed out cannot land on top of a later one.
+  const editor = newClientId();
+  let edit = 0;
+
+  const saver = new DesignSaver({
+    userId,
+    shop: till.status.shop,
+    storage,
+    files: pictureFiles,
+    clock: deviceClock,
+    newId: newClientId,
+    upload,
+    fetchPicture: async (picture) => fromByteArray(new Uint8Array(await bytesOf(picture))),
+    load: () => callSql('shop_design', designSchema),
+    countFullCards: async (goal) => (await designReach(goal)).at_goal,
+    async save(changes, expected) {
+      const saved = await callSql('save_design', designSchema, { changes, expected, editor, edit: ++edit });
+      void till.sync();
+      return saved;
+    },
+  });
+
+  const unsubscribe = accountStore.subscribe(() => {
+    const account = accountStore.get();
+    if (account.phase === 'member' && account.till === till) return;
+    unsubscribe();
+    void saver.close();
+  });
+  return saver;
+}
+
+const savers = new WeakMap<Till, DesignSaver>();
+
+/** An owner has one saver, for as long as their till is open. */
+export function designSaverOf({ user, till }: { user: { id: string }; till: Till }) {
+  const saver = savers.get(till) ?? openSaver(user.id, till);
+  savers.set(till, saver);
+  return saver;
+}

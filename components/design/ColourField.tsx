@@ -3,13 +3,19 @@ import { Field, type FieldProps, layout, Touch } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 
+const round = (size: number) => ({ width: size, height: size, borderRadius: RADIUS.round });
+
+export function ColourDot({ colour }: { colour: string }) {
+  const borderColor = usePalette().inputBorder;
+  return <View style={[round(36), { backgroundColor: colour, borderWidth: 1, borderColor }]} />;
+}
+
 export function ColourField({
   swatches,
   chosen,
   ...field
 }: FieldProps & { swatches: Record<string, string>; chosen: string }) {
-  const { accentText, inputBorder } = usePalette();
-  const round = (size: number) => ({ width: size, height: size, borderRadius: RADIUS.round });
+  const { accentText } = usePalette();
   return (
     <View style={layout.tight}>
       <Field autoCapitalize="characters" autoCorrect={false} {...field} />
@@ -27,9 +33,7 @@ export function ColourField({
               colour === chosen && { borderWidth: 3, borderColor: accentText },
             ]}
           >
-            <View
-              style={[round(36), { backgroundColor: colour, borderWidth: 1, borderColor: inputBorder }]}
-            />
+            <ColourDot colour={colour} />
           </Touch>
         ))}
       </View>

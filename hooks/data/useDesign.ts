@@ -1,88 +1,77 @@
-import { useQueryClient } from '@tanstack/react-query';
-import omitBy from 'lodash/omitBy';
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { Design } from '@rules/pass-face';
-import type { PictureKind } from '@rules/pictures';
-import { type Inputs, inputsSchema, readEdits, toInputs } from '@/lib/design/inputs';
-import { codeOf, explain } from '@/lib/fault';
-import { pickPicture } from '@/lib/platform/pictures';
-import { isUnsent } from '@/lib/shop/links';
-import { design } from '@/services/design';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useAccount, useMembership } from '@/contexts/AccountContext';
+import { designReach, designSaverOf } from '@/services/design';
+import { useForeground } from '../platform/useForeground';
 import { useInView } from '../platform/useInView';
-import { useStoredDraft } from '../platform/useStoredDraft';
-import { useScreenQuery, useWrite } from './queries';
 
-const IDLE_MS = 1000;
-const designKeys = { all: ['design'] };
+const designKeys = { reach: ['design', 'reach'] };
+const neverChanges = () => () => {};
 
-type Edits = Partial<Inputs>;
-const editsSchema = inputsSchema.partial();
-const NONE: Edits = {};
-const storedOrNone = (stored?: Edits) => stored ?? NONE;
-
-export const useDesign = () => useScreenQuery(designKeys.all, design.get);
-
-/** Saves after a second's pause, and at once when the tab or the app is left. Unsaved edits survive a restart. */
-export function useDesignEditor(saved: Design) {
-  const queries = useQueryClient();
-  const send = useWrite(design.save, { changesTill: true });
-  const inView = useInView();
-  const [unsaved = NONE, setUnsaved] = useStoredDraft('design', editsSchema, storedOrNone);
-  // Fields keep what was typed until the screen is left, so that a save cannot tidy text under the cursor.
-  const [typed, setTyped] = useState(NONE);
-  if (!inView && typed !== NONE) setTyped(NONE);
-  const [failure, setFailure] = useState<string>();
-  const [pictureError, setPictureError] = useState<string>();
-
-  const { changes, errors } = readEdits(saved, unsaved);
-  const changed = Object.keys(changes).length > 0;
-
-  async function save() {
-    setFailure(undefined);
-    if (!changed) return;
-    const settle = (done: (field: keyof Edits, value: unknown) => boolean) =>
-      setUnsaved((latest) => omitBy(latest, (value, field) => done(field as keyof Edits, value)));
-    try {
-      const result = await send(changes);
-      await queries.cancelQueries({ queryKey: designKeys.all });
-      queries.setQueryData<Design>(designKeys.all, (shown) => (shown?.id === result.id ? result : shown));
-      settle((field, value) => field in changes && value === unsaved[field]);
-      setFailure(undefined);
-    } catch (error) {
-      if (codeOf(error) !== 'bad_picture') return setFailure(explain(error));
-      // No retry can help, and the other edits must not wait on it.
-      settle((field, value) => field.endsWith('_url') && isUnsent(String(value)));
-      setPictureError(explain(error));
-    }
-  }
-
-  const autoSave = useEffectEvent(() => changed && void save());
-  useEffect(() => {
-    // A phone in the background may never run a timer.
-    if (!inView) return queueMicrotask(autoSave);
-    const timer = setTimeout(autoSave, IDLE_MS);
-    return () => clearTimeout(timer);
-  }, [unsaved, inView]);
-
-  function edit(change: Edits) {
-    setTyped((before) => ({ ...before, ...change }));
-    setUnsaved((before) => ({ ...before, ...change }));
-  }
-
-  return {
-    inputs: { ...toInputs(saved), ...unsaved, ...typed },
-    preview: { ...saved, ...changes },
-    errors,
-    failure,
-    saving: changed,
-    retry: save,
-    edit,
-    pictureError,
-    async choosePicture(kind: PictureKind) {
-      setPictureError(undefined);
-      const picture = await pickPicture(kind).catch((error: unknown) => setPictureError(explain(error)));
-      if (picture) edit(kind === 'logo' ? { logo_url: picture } : { stamp_image_url: picture });
-    },
-  };
+function useOwnerIfAny() {
+  const account = useAccount();
+  return account.phase === 'member' && account.member.role === 'owner'
+    ? { till: account.till, saver: designSaverOf(account) }
+    : {};
 }
-export type DesignEditor = ReturnType<typeof useDesignEditor>;
+
+/** Keeps the design moving whichever screen is open: at start, on return to the app and when the till is back online. */
+export function useDesignSync() {
+  const { till, saver } = useOwnerIfAny();
+  const foreground = useForeground();
+
+  useEffect(() => {
+    if (foreground) void saver?.sync();
+  }, [saver, foreground]);
+
+  useEffect(() => {
+    if (!till) return;
+    let last = till.status.connection;
+    return till.changed.subscribe(() => {
+      const { connection } = till.status;
+      if (connection === 'online' && last !== 'online' && last !== 'unknown') void saver.sync();
+      last = connection;
+    });
+  }, [till, saver]);
+}
+
+/** Whether this device has design edits that the server does not. */
+export function useUnsavedDesign() {
+  const { saver } = useOwnerIfAny();
+  return useSyncExternalStore(saver?.changed.subscribe ?? neverChanges, () =>
+    Boolean(saver?.state?.unsaved.length),
+  );
+}
+
+/** The owner's design, kept fresh while the screen is in view. Leaving the screen or the app saves at once. */
+export function useDesign() {
+  const saver = designSaverOf(useMembership());
+  const inView = useInView();
+
+  useEffect(() => {
+    if (!inView) return;
+    void saver.sync();
+    const stopWatching = saver.watch();
+    return () => {
+      stopWatching();
+      // A phone in the background may never run a timer.
+      saver.endPause();
+    };
+  }, [saver, inView]);
+
+  return { saver, state: useSyncExternalStore(saver.changed.subscribe, () => saver.state) };
+}
+
+/** How many customers have a reward waiting. Offline, as many as the till knows of. */
+export function useRewardHolders() {
+  const { till } = useMembership();
+  const { data, isError } = useQuery({
+    queryKey: designKeys.reach,
+    queryFn: () => designReach(till.status.shop.stamp_goal),
+    gcTime: 0,
+  });
+  return useMemo(
+    () => (isError ? till.cards().filter(({ rewards_open }) => rewards_open).length : data?.with_reward),
+    [till, data, isError],
+  );
+}

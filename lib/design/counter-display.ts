@@ -1,6 +1,7 @@
 import escape from 'lodash/escape';
 import QRCode from 'qrcode';
 import { type Design, offerText } from '@rules/pass-face';
+import { readableInk } from './ink';
 
 /** In points. */
 export const A6 = { width: 298, height: 420 };
@@ -10,7 +11,10 @@ export const INVITATION = {
   text: 'For Apple Wallet and Google Wallet. No app needed.',
 };
 
-/** One A6 page. Sizes are shares of its width, since each platform's printer has its own idea of a pixel. */
+/**
+ * One A6 page. Sizes are shares of its width, since each platform's printer has its own idea of a pixel.
+ * `main` repeats the colour because Safari leaves out the page's own, which would put light text on white paper.
+ */
 export async function counterDisplayHtml(design: Design, url: string, logoUrl: string | null) {
   const qr = await QRCode.toString(url, { type: 'svg', margin: 4 });
   return `<!doctype html>
@@ -21,8 +25,8 @@ export async function counterDisplayHtml(design: Design, url: string, logoUrl: s
 <style>
   @page { size: ${A6.width}pt ${A6.height}pt; margin: 0 }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  html, body { background: ${design.color_bg}; color: ${design.color_fg} }
-  body {
+  html, main { background: ${design.color_bg}; color: ${readableInk(design)} }
+  main {
     display: flex; flex-direction: column; align-items: center; justify-content: space-evenly;
     height: 140vw; padding: 4vw 6vw; overflow: hidden; overflow-wrap: anywhere;
     font: 3.2vw/1.2 system-ui, sans-serif; text-align: center;
@@ -32,10 +36,12 @@ export async function counterDisplayHtml(design: Design, url: string, logoUrl: s
   strong { display: block; margin: 1vw 0; font-size: ${design.reward_text.length > 30 ? 4.2 : 5.4}vw }
   svg { flex: none; width: 52vw; height: 52vw; border-radius: 4vw }
 </style>
+<main>
 ${logoUrl ? `<img src="${escape(logoUrl)}" alt="">` : ''}
 <h1>${escape(design.name)}</h1>
 <p>${offerText(design)} <strong>${escape(design.reward_text)}</strong></p>
 ${qr}
 <p><strong>${INVITATION.title}</strong> ${INVITATION.text}</p>
+</main>
 </html>`;
 }

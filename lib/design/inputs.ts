@@ -1,17 +1,15 @@
-import { colord, extend } from 'colord';
-import a11y from 'colord/plugins/a11y';
+import { colord } from 'colord';
 import { z } from 'zod';
 import { type Design, designSchema } from '@rules/pass-face';
 import { FIELDS } from '../text/fields';
 import { readLocation } from './location';
-
-extend([a11y]);
 
 /** A design as its form holds it: what was typed, valid or not. */
 export const inputsSchema = designSchema
   .omit({ id: true, type: true })
   .extend({ lat: z.string(), lng: z.string() });
 export type Inputs = z.infer<typeof inputsSchema>;
+export type Edits = Partial<Inputs>;
 
 const colour = z
   .string()
@@ -33,7 +31,7 @@ export const toInputs = (design: Design): Inputs => ({
 });
 
 /** Sorts edits into changes to save and errors to show, so that one bad field holds up no other. */
-export function readEdits(saved: Design, edits: Partial<Inputs>) {
+export function readEdits(saved: Design, edits: Edits) {
   const { lat, lng, ...rest } = edits;
   const location =
     lat === undefined && lng === undefined ? {} : readLocation({ ...toInputs(saved), ...edits });
@@ -50,5 +48,3 @@ export function readEdits(saved: Design, edits: Partial<Inputs>) {
   }
   return { changes, errors };
 }
-
-export const isReadable = ({ color_bg, color_fg }: Design) => colord(color_fg).isReadable(color_bg);

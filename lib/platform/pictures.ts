@@ -1,46 +1,50 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { byteLength } from 'base64-js';
+import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { View } from 'react-native';
 import { PICTURE_MAX_KB, PICTURE_SIZES, type PictureKind } from '@rules/pictures';
+import { cropArea, type CropSquare, hasMargins, type PickedPicture } from '../design/crop';
 import { Fault } from '../fault';
-import { readFile } from './read-file';
+import { withMargins } from './margins';
 
-async function pickSquare(largest: number) {
-  const picked = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsEditing: true,
-    aspect: [1, 1],
-    quality: 1,
-  });
-  const uri = picked.assets?.[0]?.uri;
-  if (!uri) return undefined;
+/** Enough to zoom into, and little enough for a cheap phone to drag. */
+const WORKING_SIDE = 2000;
 
-  // Not every picker crops, and some report no size, so both are settled here.
-  const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
-  const side = Math.min(width, height);
-  const size = Math.min(side, largest);
-  context
-    .crop({
-      originX: Math.floor((width - side) / 2),
-      originY: Math.floor((height - side) / 2),
-      width: side,
-      height: side,
-    })
-    .resize({ width: size, height: size });
-  return (await (await context.renderAsync()).saveAsync({ format: SaveFormat.PNG })).uri;
+const unreadable = (cause: unknown) =>
+  Promise.reject(
+    new Fault('bad_picture', 'That file could not be read as a picture. Try a PNG or a JPEG.', cause),
+  );
+
+// PNG keeps transparency.
+const savePng = async (image: ImageManipulatorContext, base64 = false) =>
+  (await image.renderAsync()).saveAsync({ format: SaveFormat.PNG, base64 });
+
+/** The picture's URI, or nothing when the user backs out. */
+export async function pickPicture() {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 }).catch(unreadable);
+  return assets?.[0]?.uri;
 }
 
-/** A square PNG on the device, or nothing when the user backs out. PNG keeps transparency. */
-export const pickPicture = (kind: PictureKind) =>
-  pickSquare(PICTURE_SIZES[kind]).catch(() => {
-    throw new Fault('bad_picture', 'That file could not be read as a picture. Try a PNG or a JPEG.');
-  });
+async function workingCopy(kind: PictureKind, uri: string): Promise<PickedPicture> {
+  // Some pickers report no size, or that of a photo on its side.
+  const image = ImageManipulator.manipulate(uri);
+  const { width, height } = await image.renderAsync();
+  const scale = WORKING_SIDE / Math.max(width, height);
+  if (scale < 1) image.resize({ width: Math.ceil(width * scale), height: Math.ceil(height * scale) });
+  return { kind, ...(await savePng(image)) };
+}
 
-export async function readPicture(uri: string) {
-  const bytes = await readFile(uri).catch(() => {
-    throw new Fault('bad_picture', 'The picture is no longer on this device. Choose it again.');
-  });
-  if (bytes.byteLength > PICTURE_MAX_KB * 1024)
+export const openPicture = (kind: PictureKind, uri: string) => workingCopy(kind, uri).catch(unreadable);
+
+/** The square as a PNG in base 64. `shown` is the view that shows just that square, on no background. */
+export async function cutPicture(picture: PickedPicture, square: CropSquare, shown: View) {
+  const area = cropArea(square);
+  const size = Math.min(area.width, PICTURE_SIZES[picture.kind]);
+  const image = hasMargins(picture, area)
+    ? await withMargins({ uri: picture.uri, area, shown })
+    : ImageManipulator.manipulate(picture.uri).crop(area);
+  const { base64 = '' } = await savePng(image.resize({ width: size, height: size }), true);
+  if (byteLength(base64) > PICTURE_MAX_KB * 1024)
     throw new Fault('bad_picture', 'The picture is over 2 MB. Choose a simpler one.');
-  return bytes;
+  return base64;
 }

@@ -2,7 +2,8 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { A6 } from '../design/counter-display';
 
-const toPdf = async (html: string) => (await printToFileAsync({ html, ...A6 })).uri;
+// Without `textZoom`, Android prints in the system's font size, and large text runs off the page.
+const toPdf = async (html: string) => (await printToFileAsync({ html, ...A6, textZoom: 100 })).uri;
 
 export async function printPage(html: string) {
   await printAsync({ uri: await toPdf(html) }).catch((error: unknown) => {

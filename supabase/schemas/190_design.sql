@@ -16,8 +16,8 @@ $$;
 grant execute on function public.shop_design to authenticated;
 
 -- Saves the fields in `changes`. A save that arrives after a later one of the same editor is dropped,
--- since the later one carried its changes too.
-create function public.save_design(changes jsonb, editor text, edit int) returns json
+-- since the later one carried its changes too. `expected` holds fields as the caller last saw them.
+create function public.save_design(changes jsonb, editor text, edit int, expected jsonb default null) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   business uuid := (private.calling_owner()).business_id;
@@ -28,6 +28,9 @@ begin
   select * into shop from public.businesses where id = business;
   if shop.design_editor = editor and shop.design_edit >= edit then
     return private.design_json(shop);
+  end if;
+  if not private.design_json(shop)::jsonb @> expected then
+    perform private.refuse('design_changed', 'The design was changed on another device.');
   end if;
 
   shop := jsonb_populate_record(shop, changes);
@@ -54,3 +57,17 @@ exception when data_exception or integrity_constraint_violation then
   perform private.refuse('invalid', rule);
 end $$;
 grant execute on function public.save_design to authenticated;
+
+-- Whom a change touches: the cards that `goal` would make full, and the cards that have a reward waiting.
+create function public.design_reach(goal int) returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  business uuid := (private.calling_owner()).business_id;
+begin
+  return (
+    select json_build_object(
+      'at_goal', count(*) filter (where stamps >= goal), 'with_reward', count(*) filter (where rewards_open > 0))
+    from public.cards where business_id = business and not deleted
+  );
+end $$;
+grant execute on function public.design_reach to authenticated;

@@ -468,6 +468,7 @@ export type Database = {
       customer: { Args: { card_id: string }; Returns: Json }
       customer_counts: { Args: never; Returns: Json }
       delete_account: { Args: never; Returns: undefined }
+      design_reach: { Args: { goal: number }; Returns: Json }
       enrol_card: {
         Args: {
           business: string
@@ -553,7 +554,7 @@ export type Database = {
       resend_pass: { Args: { card_id: string }; Returns: undefined }
       revoke_member: { Args: { member_id: string }; Returns: undefined }
       save_design: {
-        Args: { changes: Json; edit: number; editor: string }
+        Args: { changes: Json; edit: number; editor: string; expected?: Json }
         Returns: Json
       }
       save_reminder: {

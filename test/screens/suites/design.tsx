@@ -1,19 +1,22 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 import { screen } from '@testing-library/react-native';
+import { storage } from '@/lib/platform/storage';
 import { newShop } from '../../helpers/backend';
 import { makePng } from '../../helpers/pictures';
-import { openApp, see, soon, switchApp, tap, type } from '../app';
+import { closeApp, openApp, see, soon, switchApp, tap, type } from '../app';
+import { disk } from '../native/file-system';
 
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///a6.pdf' })),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('../native/file-system'));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'data:screen') }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -29,6 +32,7 @@ test('the counter display is printed and shared as an A6 PDF, and a closed print
     html: expect.stringContaining('Corner Café'),
     width: 298,
     height: 420,
+    textZoom: 100,
   });
   expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///a6.pdf' });
   expect(screen.queryAllByText(/went wrong/)).toHaveLength(0);
@@ -42,30 +46,56 @@ test('the counter display is printed and shared as an A6 PDF, and a closed print
   );
 });
 
-test('a photo is cropped square, brought to 660 pixels and uploaded, unless it is over 2 MB', async () => {
+test('a photo is cropped, or given margins from the screen, and uploaded unless it is over 2 MB', async () => {
   const owner = await newShop();
-  const saveAsync = jest.fn(async () => ({ uri: 'file:///logo.png' }));
+  let result = Buffer.alloc(2 ** 21 + 1);
+  const saveAsync = async () => ({
+    uri: 'file:///copy.png',
+    width: 2000,
+    height: 1500,
+    base64: result.toString('base64'),
+  });
   const editing = {
     crop: jest.fn().mockReturnThis(),
     resize: jest.fn().mockReturnThis(),
     renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }),
   };
-  const fileHolds = (bytes) =>
-    File.mockImplementation(() => ({ arrayBuffer: async () => new Uint8Array(bytes).buffer }));
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
   ImageManipulator.manipulate.mockReturnValue(editing);
   await openApp('/design', owner);
 
-  fileHolds(2 ** 21 + 1);
   await tap(/Add a logo/);
+  await screen.findByLabelText('Your logo, as cropped');
+  await tap('Use as logo');
   await see('The picture is over 2 MB');
-
-  fileHolds(makePng(660));
-  await tap(/Add a logo/);
+  result = makePng(192);
+  await tap('Use as logo');
   await soon(async () => expect((await owner.call('shop_design')).logo_url).toContain('/logo-'));
-  expect(editing.crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
-  expect(editing.resize).toHaveBeenCalledWith({ width: 660, height: 660 });
-  expect(saveAsync).toHaveBeenCalledWith({ format: 'png' });
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith('data:screen');
+  expect(editing.resize).toHaveBeenLastCalledWith({ width: 660, height: 660 });
+
+  await tap(/your own stamp image/);
+  await screen.findByLabelText('Your stamp, as cropped');
+  await tap('Use as stamp');
+  await soon(async () => expect((await owner.call('shop_design')).stamp_image_url).toContain('/stamp-'));
+  expect(editing.crop.mock.calls).toEqual([[{ originX: 250, originY: 0, width: 1500, height: 1500 }]]);
+  expect(captureRef).toHaveBeenCalledTimes(2);
+
+  expect(disk.size).toBeGreaterThan(0);
+  await see('Saved');
+  await closeApp();
+  await soon(() => expect(disk.size).toBe(0));
+});
+
+test('a logo that release 1.0.0 left unsent goes out once the owner says so', async () => {
+  const owner = await newShop();
+  disk.set('file:///cache/logo.png', makePng(99));
+  await storage.setItem(`user.v1.${owner.userId}.design`, '{"logo_url":"file:///cache/logo.png"}');
+  await openApp('/design', owner);
+  await see('Which logo do you want?');
+  expect((await owner.call('shop_design')).logo_url).toBeNull();
+  await tap(/Use this device's/);
+  await soon(async () => expect((await owner.call('shop_design')).logo_url).toContain('/logo-'));
 });
 
 test('Design saves on going to the background, where no timer runs', async () => {
