@@ -33,6 +33,8 @@ export const historyRow = z.object({
   earned: z.int().default(0),
   typed: z.boolean().default(false),
   reason: z.string().optional(),
+  /** Why a hand-over was refused, unless another till had been first. */
+  cause: z.string().optional(),
   offer: offer.default({}),
   other_card: cardLink.optional(),
   /** Only in the shop's activity. */
@@ -48,14 +50,23 @@ const DELIVERIES: Record<string, string> = {
   failed: 'Offer failed',
 };
 const ENDINGS: Record<string, string> = { used: 'Used', withdrawn: 'Withdrawn', lapsed: 'Ended' };
+const CAUSES: Record<string, string> = {
+  goal_raised: 'the goal had been raised',
+  withdrawn: 'it had been withdrawn',
+};
 
 const parts = (list: (string | false | 0 | undefined)[]) => list.filter((part) => typeof part === 'string');
 const signed = (count: number, noun: string) =>
   count !== 0 && `${count > 0 ? '+' : '−'}${counted(Math.abs(count), noun)}`;
 
-function headline({ kind, delta, rewards, offer, other_card }: HistoryEvent) {
+function headline({ kind, delta, rewards, cause, offer, other_card }: HistoryEvent) {
   const undone = (what: string) => ({ label: `${what} undone`, icon: 'arrow-undo-outline' }) as const;
-  const doubled = (label: string) => ({ label, icon: 'alert-circle-outline', tone: 'warning' }) as const;
+  const refused = (what: string, why: string) =>
+    ({
+      label: `${what}, but ${CAUSES[cause ?? ''] ?? why}`,
+      icon: 'alert-circle-outline',
+      tone: 'warning',
+    }) as const;
   const amounts = parts([signed(delta, 'stamp'), signed(rewards, 'reward')]).join(', ');
   const withAmounts = (what: string) => (amounts ? `${what}: ${amounts}` : what);
   const other = other_card ? `card ${cardCode(other_card.serial)}` : 'another card';
@@ -84,19 +95,19 @@ function headline({ kind, delta, rewards, offer, other_card }: HistoryEvent) {
     case 'remove':
       return { label: 'Card removed', icon: 'trash-outline' } as const;
     case 'no_reward':
-      return doubled('Redeemed, but no reward was left');
+      return refused('Redeemed', 'no reward was left');
     case 'offer_used':
-      return doubled('Offer given, but it was already used');
+      return refused('Offer given', 'it was already used');
     default:
       return { label: 'Other change', icon: 'ellipse-outline' } as const;
   }
 }
 
 /** What an owner would ask about. */
-function marksOf({ kind, delta, typed, at, arrived_at }: HistoryEvent) {
+function marksOf({ kind, delta, typed, cause, at, arrived_at }: HistoryEvent) {
   const late = Date.parse(arrived_at) - Date.parse(at) >= LATE_MS;
   return parts([
-    (kind === 'no_reward' || kind === 'offer_used') && 'Handed over twice',
+    (kind === 'no_reward' || kind === 'offer_used') && !cause && 'Handed over twice',
     typed && 'Typed, not scanned',
     kind === 'stamp' && delta > 1 && 'Several at once',
     late && `Arrived ${formatDistanceStrict(at, arrived_at, { roundingMethod: 'floor' })} later`,

@@ -121,10 +121,17 @@ begin
 end $$;
 
 create or replace function private.lock_all_ledgers() returns trigger
-language plpgsql security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' set lock_timeout = '200ms' as $$
 begin
-  lock table private.ledgers in exclusive mode;
-  return null;
+  loop
+    begin
+      lock table private.ledgers in exclusive mode;
+      return null;
+    -- Every shop queues behind this wait, so one slow shop must not make it a long one.
+    exception when lock_not_available then
+      perform pg_sleep(0.2);
+    end;
+  end loop;
 end $$;
 
 create or replace function private.number_card_change() returns trigger
@@ -1837,15 +1844,18 @@ grant execute on function public.remove_card to authenticated;
 
 create or replace function private.history() returns table (
   business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz, is_double boolean,
-  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid, other_card_id uuid
+  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid,
+  other_card_id uuid, cause text
 ) language sql stable as $$
   select business_id, member_id, card_id, client_id, at, arrived_at, false, kind::text, delta, rewards_given,
-    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id, other_card_id
+    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id,
+    other_card_id, null
   from public.stamp_events
   union all
-  select business_id, member_id, card_id, client_id, at, arrived_at, true, reason, 0, null,
-    null, typed, null, offer_id, null
-  from private.scan_receipts where reason in ('no_reward', 'offer_used') and cause is null
+  select business_id, member_id, card_id, client_id, at, arrived_at, cause is null, reason, 0, null,
+    null, typed, null, offer_id, null, cause
+  from private.scan_receipts
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
 $$;
 
 create or replace function private.offer_story(offer uuid) returns json
@@ -1865,7 +1875,7 @@ begin
     'by', (select m.device_name from public.members m where m.id = h.member_id),
     'rewards', nullif(h.rewards_given, 0), 'earned', nullif(h.rewards_earned, 0), 'typed', nullif(h.typed, false),
     'reason', h.reason, 'offer', private.offer_story(h.offer_id), 'other_card', private.card_link(h.other_card_id),
-    'card', case when name_card then private.card_link(h.card_id) end
+    'cause', h.cause, 'card', case when name_card then private.card_link(h.card_id) end
   ));
 end $$;
 

@@ -63,10 +63,17 @@ end $$;
 -- Our functions lock a shop's ledger and then its cards. An edit with the service key would do the reverse, and
 -- deadlock with them. Which shops it touches is known only once it holds their cards, so it takes every ledger.
 create function private.lock_all_ledgers() returns trigger
-language plpgsql security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' set lock_timeout = '200ms' as $$
 begin
-  lock table private.ledgers in exclusive mode;
-  return null;
+  loop
+    begin
+      lock table private.ledgers in exclusive mode;
+      return null;
+    -- Every shop queues behind this wait, so one slow shop must not make it a long one.
+    exception when lock_not_available then
+      perform pg_sleep(0.2);
+    end;
+  end loop;
 end $$;
 
 create trigger lock_all_ledgers before update or delete on public.cards

@@ -1,18 +1,21 @@
 -- What happened, to one card and in the whole shop. A page starts after the last row of the one before.
 
--- The events, and beside them each double: a reward or offer that a till handed over and the server refused,
--- because another till had been first. The planner inlines this, so a caller's filter and order reach the indexes.
+-- The events, and beside them each reward or offer that a till handed over and the server refused. It is a double
+-- when another till had been first. The planner inlines this, so a caller's filter and order reach the indexes.
 create function private.history() returns table (
   business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz, is_double boolean,
-  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid, other_card_id uuid
+  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid,
+  other_card_id uuid, cause text
 ) language sql stable as $$
   select business_id, member_id, card_id, client_id, at, arrived_at, false, kind::text, delta, rewards_given,
-    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id, other_card_id
+    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id,
+    other_card_id, null
   from public.stamp_events
   union all
-  select business_id, member_id, card_id, client_id, at, arrived_at, true, reason, 0, null,
-    null, typed, null, offer_id, null
-  from private.scan_receipts where reason in ('no_reward', 'offer_used') and cause is null
+  select business_id, member_id, card_id, client_id, at, arrived_at, cause is null, reason, 0, null,
+    null, typed, null, offer_id, null, cause
+  from private.scan_receipts
+  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
 $$;
 
 create function private.offer_story(offer uuid) returns json
@@ -33,7 +36,7 @@ begin
     'by', (select m.device_name from public.members m where m.id = h.member_id),
     'rewards', nullif(h.rewards_given, 0), 'earned', nullif(h.rewards_earned, 0), 'typed', nullif(h.typed, false),
     'reason', h.reason, 'offer', private.offer_story(h.offer_id), 'other_card', private.card_link(h.other_card_id),
-    'card', case when name_card then private.card_link(h.card_id) end
+    'cause', h.cause, 'card', case when name_card then private.card_link(h.card_id) end
   ));
 end $$;
 

@@ -5,9 +5,11 @@ import {
   addCards,
   backend,
   cardRow,
+  eventually,
   newClient,
   newShop,
   newStaff,
+  pool,
   scan,
   sql,
 } from '../helpers/backend';
@@ -115,4 +117,21 @@ test('edits with the service key do not deadlock against busy tills', async () =
     ]);
   }
   expect(await sql('select distinct stamps from cards where id = any($1)', ids)).toEqual([{ stamps: 24 }]);
+});
+
+test("an edit with the service key that waits for one shop does not hold up another's tills", async () => {
+  const [slow, other] = [await newShop(), await newShop()];
+  const [edited, stamped] = [await addCard(slow), await addCard(other)];
+  const holder = await pool.connect();
+  await holder.query(`begin; select private.lock_ledger('${slow.shop.id}')`);
+  const edit = Promise.resolve(operator.from('cards').update({ deleted: true }).eq('id', edited.id));
+  try {
+    const waiting = "select from pg_locks where relation = 'private.ledgers'::regclass and not granted";
+    await eventually(async () => expect(await sql(waiting)).not.toEqual([]));
+    expect((await scan(other, [action('stamp', stamped)])).results).toMatchObject([{ status: 200 }]);
+  } finally {
+    holder.release(true);
+  }
+  await edit;
+  expect(await cardRow(edited)).toMatchObject({ deleted: true });
 });

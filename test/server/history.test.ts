@@ -69,6 +69,22 @@ test('a refused hand-over that its till undid raises nothing, even when the undo
   expect(await owner.call('unseen_doubles')).toEqual([]);
 });
 
+test('a hand-over that the owner had overtaken shows as that, and not as a double', async () => {
+  const card = await addCard(owner, { stamps: 9 });
+  const offer = await offerTo(owner, card, 'A bun');
+  await owner.call('withdraw_offer', { message_id: offer });
+  await sql('update businesses set stamp_goal = 12 where id = $1', owner.shop.id);
+  const redeem = action('redeem', card);
+  await scan(staff, [action('stamp', card), redeem, action('use_offer', card, { offer })], {
+    context: { [redeem.client_id]: { goal: 10 } },
+  });
+  expect((await historyOf(card)).slice(-2).sort()).toEqual([
+    'Offer given, but it had been withdrawn | “A bun”',
+    'Redeemed, but the goal had been raised',
+  ]);
+  expect(await owner.call('unseen_doubles')).toEqual([]);
+});
+
 test("the shop's activity goes by arrival, and marks what an owner would ask about", async () => {
   const card = await addCard(owner, { display_name: 'Anna', rewards_open: 1 });
   await scan(owner, [action('stamp', card), action('redeem', card)]);
