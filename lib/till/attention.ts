@@ -1,10 +1,10 @@
 /** Which refusals staff must deal with, and which of them belong together. */
-import { type Entry, isUnanswered } from './entry';
+import { type Entry, isUnanswered, mayBringReward } from './entry';
 import type { Outbox } from './outbox';
 import type { ScanAction } from './protocol';
 import { describeRefusal } from './refusals';
 
-/** One thing to deal with: a refused action, or refused stamps with the redeem that needed them. */
+/** One thing to deal with: a refused action, or several with the redeem that needed them. */
 export interface RefusedItem {
   /** The first of `actions`. */
   action: ScanAction;
@@ -18,12 +18,17 @@ export interface RefusedItem {
   entries: Entry[];
 }
 
-const restsOn = ({ predicted, order }: Entry, stamp: Entry) =>
-  stamp.action.kind === 'stamp' && stamp.order >= (predicted?.from ?? order) && stamp.order < order;
+/** Causes that name another refusal. */
+const KNOCK_ON = ['stamp_refused', 'undo_refused'];
 
-/** The stamps from which a redeem's reward was predicted. */
-export const stampsUnder = (outbox: Outbox, redeem: Entry) =>
-  outbox.on(redeem.action.serial).filter((entry) => restsOn(redeem, entry) && !outbox.undoOf(entry));
+const restsOn = ({ predicted, order }: Entry, earlier: Entry) =>
+  mayBringReward(earlier) && earlier.order >= (predicted?.from ?? order) && earlier.order < order;
+
+/** The entries from which a redeem's reward was predicted. */
+export const neededBy = (outbox: Outbox, redeem: Entry) =>
+  outbox
+    .on(redeem.action.serial)
+    .filter((entry) => restsOn(redeem, entry) && !outbox.undoOf(entry) && entry.cause !== 'taken_back');
 
 /** Refused actions that staff had taken back, each before its undo, once the server has answered both. */
 export function cancelledOut(outbox: Outbox) {
@@ -40,8 +45,8 @@ export function refusedItems(outbox: Outbox, timeOf: (entry: Entry) => number) {
   const groupOf = new Map<Entry, Entry[]>();
   for (const entry of outbox.refused) {
     if (cancelled.has(entry) || outbox.undoOf(entry)) continue;
-    const stamps = entry.cause === 'stamp_refused' ? stampsUnder(outbox, entry) : [];
-    const group = [...new Set(stamps.map((stamp) => groupOf.get(stamp) ?? [])), [entry]].flat();
+    const needed = KNOCK_ON.includes(entry.cause ?? '') ? neededBy(outbox, entry) : [];
+    const group = [...new Set(needed.map((earlier) => groupOf.get(earlier) ?? [])), [entry]].flat();
     for (const member of group) groupOf.set(member, group);
   }
 

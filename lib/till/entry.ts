@@ -10,8 +10,10 @@ const storedEntry = z.object({
   /** The server's time at the tap: as the till believed it, and the earliest that it can have been. */
   time: z.number().optional(),
   earliest: z.number().optional(),
-  /** On a redeem whose reward was only predicted: from the stamps since this `order`, with this goal. */
+  /** On a redeem whose reward was only predicted: from the entries since this `order`, with this goal. */
   predicted: z.object({ from: z.int(), goal: z.int().optional() }).optional(),
+  /** On the undo of a redeem. */
+  restoresReward: z.boolean().optional(),
   /** Once accepted: the card revision that includes this action. */
   revision: z.int().optional(),
   /** Once refused: why. The entry stays until staff deal with it. */
@@ -25,6 +27,9 @@ export type Entry = z.infer<typeof storedEntry> & { key: string; elapsed?: numbe
 export type Answer = Pick<Entry, 'revision' | 'reason' | 'cause'>;
 
 export const isUnanswered = ({ revision, reason }: Entry) => revision === undefined && !reason;
+
+export const mayBringReward = ({ action, restoresReward = false }: Entry) =>
+  action.kind === 'stamp' || restoresReward;
 
 export const asPair = ({ key, elapsed, ...stored }: Entry): [string, unknown] => [key, stored];
 

@@ -64,6 +64,13 @@ const CAUSES = new Map([
   ],
   ['withdrawn', { title: 'This offer had been withdrawn', advice: 'If you handed it over, tell the owner.' }],
   [
+    'undo_refused',
+    {
+      title: 'Too late to undo',
+      advice: 'The first redeem still counts, and stands for the second. One reward has come off the card.',
+    },
+  ],
+  [
     'goal_raised',
     {
       title: 'The stamp goal had been raised',

@@ -1,6 +1,6 @@
 import { type Connection, connectionAfter, isCutOff, serverProblem } from '../connection';
 import { codeOf } from '../fault';
-import { type RefusedItem, stampsUnder } from './attention';
+import { neededBy, type RefusedItem } from './attention';
 import { type Answer, type Entry, isUnanswered } from './entry';
 import type { TillMemory } from './memory';
 import { type ActionContext, MAX_BATCH, scanReply, type ScanRequest, type ScanResult } from './protocol';
@@ -140,10 +140,10 @@ export class ServerLink {
   private contextOf(entry: Entry): ActionContext {
     const bounds = this.memory.clock.boundsOf(entry);
     if (!entry.predicted) return bounds;
-    const stamps = stampsUnder(this.memory.outbox, entry);
-    // One refused stamp is cause enough, which keeps the request small.
-    const refused = stamps.find(({ reason }) => reason);
-    const needs = (refused ? [refused] : stamps.filter(isUnanswered)).map(({ action }) => action.client_id);
+    const needed = neededBy(this.memory.outbox, entry);
+    // One refusal is cause enough, which keeps the request small.
+    const refused = needed.find(({ reason }) => reason);
+    const needs = (refused ? [refused] : needed.filter(isUnanswered)).map(({ action }) => action.client_id);
     return { ...bounds, needs, goal: entry.predicted.goal };
   }
 

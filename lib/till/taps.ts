@@ -1,6 +1,6 @@
 /** Turns what staff mean into outbox entries. Call these in the memory's turn. */
 import type { RefusedItem } from './attention';
-import { type Answer, type Entry, isUnanswered } from './entry';
+import { type Answer, type Entry, isUnanswered, mayBringReward } from './entry';
 import type { TillMemory } from './memory';
 import { OUTBOX_LIMIT } from './outbox';
 import type { Card, ScanAction } from './protocol';
@@ -18,7 +18,7 @@ export interface Tap {
   after: Card;
 }
 
-type Draft = Pick<Entry, 'action' | 'predicted'> & Answer;
+type Draft = Pick<Entry, 'action' | 'predicted' | 'restoresReward'> & Answer;
 
 async function store(memory: TillMemory, drafts: Draft[], replacing: Entry[]): Promise<Tap> {
   if (memory.outbox.pending.size >= OUTBOX_LIMIT) throw refusal('outbox_full');
@@ -41,16 +41,20 @@ function keptAtPaywall({ outbox, clock }: TillMemory, { kind, serial }: ScanActi
     .slice(-1);
 }
 
-/** For a redeem that has a reward only if stamps that are still waiting count. */
-function predictedReward(memory: TillMemory, { kind, serial }: ScanAction) {
-  const isWaitingStamp = (entry: Entry) => entry.action.kind === 'stamp' && isUnanswered(entry);
-  const first = kind === 'redeem' && memory.outbox.on(serial).find(isWaitingStamp);
-  if (!first || memory.card(serial, (entry) => !isWaitingStamp(entry)).rewards_open > 0) return undefined;
-  return { from: first.order, goal: memory.lastSync.shop.stamp_goal };
+/** Notes when a redeem has its reward only if actions that are still waiting count, and which those can be. */
+function draftOf(memory: TillMemory, action: ScanAction): Draft {
+  const { kind, serial } = action;
+  const { undo, rewards_open } = memory.card(serial);
+  if (kind === 'undo' && undo && undo.rewards_open > rewards_open) return { action, restoresReward: true };
+
+  const isUnsure = (entry: Entry) => mayBringReward(entry) && isUnanswered(entry);
+  const first = kind === 'redeem' && memory.outbox.on(serial).find(isUnsure);
+  if (!first || memory.card(serial, (entry) => !isUnsure(entry)).rewards_open > 0) return { action };
+  return { action, predicted: { from: first.order, goal: memory.lastSync.shop.stamp_goal } };
 }
 
 export const storeTap = (memory: TillMemory, action: ScanAction) =>
-  store(memory, [{ action, predicted: predictedReward(memory, action) }], keptAtPaywall(memory, action));
+  store(memory, [draftOf(memory, action)], keptAtPaywall(memory, action));
 
 /** The stamp is never sent. It waits among the refusals, to be given again. */
 export const keepAtPaywall = (memory: TillMemory, action: ScanAction) =>
@@ -62,7 +66,9 @@ export const keepAtPaywall = (memory: TillMemory, action: ScanAction) =>
 
 /** `actions` are the item's own, made anew. */
 export function storeAgain(memory: TillMemory, { entries }: RefusedItem, actions: ScanAction[]) {
-  const predicted = { from: memory.outbox.nextOrder, goal: memory.lastSync.shop.stamp_goal };
-  const drafts = actions.map((action) => (action.kind === 'redeem' ? { action, predicted } : { action }));
+  const drafts = entries.map(({ predicted }, i) => ({
+    action: actions[i]!,
+    predicted: predicted && { ...predicted, from: memory.outbox.nextOrder },
+  }));
   return store(memory, drafts, entries);
 }

@@ -182,6 +182,18 @@ describe('the true outcome', () => {
     expect([till.status.needAttention, await doubles()]).toEqual([0, []]);
   });
 
+  test('a second redeem after an undo that came too late is one item, and no double', async () => {
+    const { till, card, serial, reconnect, alarms } = await tillWith({ rewards_open: 1 });
+    const first = await till.redeem(serial);
+    await reconnect();
+    await till.undo(first.action);
+    await till.redeem(serial);
+    await scan(other, [action('stamp', card)]);
+    await reconnect();
+    expect(alarms).toMatchObject([{ advice: expect.stringContaining('stands for the second') }]);
+    expect(await doubles()).toEqual([]);
+  });
+
   test('a redeem that a raised goal left without its reward says so', async () => {
     const { till, serial, reconnect, alarms } = await tillWith({ stamps: 9 });
     await setGoal(12);

@@ -23,7 +23,7 @@ export function createChecks({ violations, time }, { taps, truth, owner }) {
   /** Whether a refusal is what really happened. */
   function isTrue(tap, { reason, cause }) {
     // A till that has lost its last write knows what it knew one answer earlier.
-    const since = tap.heardAt - MINUTE;
+    const since = tap.root.heardAt - MINUTE;
     if (restoredSince(since)) return true;
     const heir = truth.heirOf(tap.serial);
     const byOthers = (from, what = (_change) => true) =>
@@ -36,8 +36,10 @@ export function createChecks({ violations, time }, { taps, truth, owner }) {
         return tap.declined || !tap.answer.paying;
       case 'stamp_refused':
         return tap.answer.needs.some((id) => taps.get(id).answer.reason === 'subscription_expired');
+      case 'undo_refused':
+        return tap.answer.needs.some((id) => taps.get(id).answer.reason === 'cannot_undo');
       case 'goal_raised':
-        return tap.answer.goal > tap.goal;
+        return tap.answer.goal > tap.root.goal;
       case 'no_reward':
         return byOthers(since, ({ kind }) => kind !== 'stamp' && kind !== 'use_offer');
       case 'offer_used':
