@@ -9,6 +9,11 @@ export const subscriptionSchema = z.object({
   trial_ends_at: z.string(),
   period_ends_at: z.string().nullable(),
   plan: z.enum(subscription_plan).nullable().catch(null),
+  // 1.0.0 stored none of these.
+  grace_ends_at: z.string().nullish(),
+  store: z.string().nullish(),
+  /** The plan that the store bills next. Null once it will bill no more. */
+  renews_as: z.enum(subscription_plan).nullish().catch(undefined),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 

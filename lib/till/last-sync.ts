@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
-import { type Shop, shopSchema } from '../shop/membership';
+import { type Shop, shopSchema, type Subscription } from '../shop/membership';
 import { parseStored } from '../storage';
 import { ACTIVITY_LIMIT, storedSentAction, toSentRow } from './activity';
 import type { Disk } from './disk';
@@ -65,15 +65,22 @@ export class LastSync {
     this.unsaved = true;
   }
 
+  /** With no tag, the next exchange brings the whole shop again. */
+  takeSubscription(subscription: Subscription) {
+    if (!isEqual(subscription, this.shop.subscription)) this.takeShop({ ...this.shop, subscription });
+  }
+
   /** On a failing disk it writes in any case, to learn when that is over. */
   async save() {
     if (!this.unsaved && !this.disk.failing) return;
     const { gap, heardAt } = this.clock;
     const shop = this.shopIsFromServer ? this.shop : undefined;
     const recent = this.recent.map(toSentRow);
-    await this.disk.write([[this.key, { shop, shopTag: this.shopTag, clockGap: gap, heardAt, recent }]]);
     this.savedClock = { heardAt: heardAt ?? 0, gap };
     this.unsaved = false;
+    await this.disk
+      .write([[this.key, { shop, shopTag: this.shopTag, clockGap: gap, heardAt, recent }]])
+      .catch(() => (this.unsaved = true));
   }
 
   private takeShop(shop: Shop | null | undefined, tag?: string) {

@@ -1,5 +1,6 @@
 import { isCutOff, serverProblem } from '../connection';
 import { unreachable } from '../fault';
+import type { Subscription } from '../shop/membership';
 import { statusAt } from '../shop/subscription';
 import { createSignal } from '../signal';
 import { findCards } from '../text/search';
@@ -146,6 +147,12 @@ export class Till {
     return this.link.refresh(code);
   }
 
+  /** The server's answer to a purchase, which counts even if the next sync fails. */
+  takeSubscription(subscription: Subscription) {
+    this.memory.lastSync.takeSubscription(subscription);
+    return this.change(() => this.memory.lastSync.save());
+  }
+
   /** Without a subscription it throws, having kept the stamp to be given again. */
   stamp(serial: string, count: number, { typed }: Found = {}) {
     return this.record({ kind: 'stamp', serial, count, typed }, async (_, action) => {
@@ -218,7 +225,7 @@ export class Till {
     return { ...intent, ...(typed && { typed }), client_id: this.parts.newId(), at };
   }
 
-  /** Changes the outbox in its turn, shows the result, and sends whatever it added. */
+  /** Changes the memory in its turn, shows the result, and sends whatever it added. */
   private change<T>(job: () => Promise<T>) {
     return this.memory.inTurn(async () => {
       const { pending } = this.status;

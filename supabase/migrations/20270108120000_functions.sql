@@ -726,10 +726,12 @@ begin
     return null;
   end if;
 
-  perform from private.scan_receipts r
-  where r.business_id = refused.business_id and r.reason = 'subscription_expired'
-    and r.client_id = any (array(select jsonb_array_elements_text(context->'needs')));
-  return case when found then 'stamp_refused' when goal > (context->>'goal')::int then 'goal_raised' end;
+  return coalesce((
+    select case r.reason when 'cannot_undo' then 'undo_refused' else 'stamp_refused' end from private.scan_receipts r
+    where r.business_id = refused.business_id and r.reason in ('subscription_expired', 'cannot_undo') and r.cause is null
+      and r.client_id = any (array(select jsonb_array_elements_text(context->'needs')))
+    order by 1 limit 1
+  ), case when goal > (context->>'goal')::int then 'goal_raised' end);
 end $$;
 
 create or replace function private.answer_action(
