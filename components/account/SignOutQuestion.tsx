@@ -1,12 +1,15 @@
 import { Confirm, Notice } from '@/components/ui';
 import { accountActions } from '@/contexts/AccountContext';
+import { useUnsavedDesign } from '@/hooks/data/useDesign';
 import { useTillIfAny } from '@/hooks/till/useTill';
 import { isCutOff } from '@/lib/connection';
 import { counted } from '@/lib/text/format';
 
 export function SignOutQuestion({ onClose }: { onClose(): void }) {
   const { pending = 0, connection = 'unknown' } = useTillIfAny()?.status ?? {};
+  const unsavedDesign = useUnsavedDesign();
   const warnings = [
+    unsavedDesign && 'Unsaved design edits stay on this device, and go out only once you sign in here again.',
     isCutOff(connection) && 'This device is offline. You cannot sign in again until it has a network.',
     pending > 0 && 'Unsent scans stay on this device, and count only once you sign in here again.',
   ].filter((warning) => warning !== false);

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { accountActions, useAccount } from '@/contexts/AccountContext';
+import { useDesignSync } from '@/hooks/data/useDesign';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
 import { hasServer } from '@/lib/platform/settings';
@@ -18,6 +19,7 @@ export function Routes() {
   const { phase } = account;
   const { page } = usePalette();
   useBackgroundSync();
+  useDesignSync();
 
   useEffect(() => {
     if (phase !== 'starting') SplashScreen.hide();

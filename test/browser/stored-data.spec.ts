@@ -14,13 +14,6 @@ for (const release of RELEASES) {
     await app.field('Card code or name').pressSequentially('anna\n');
     await expect(app.meter('2 of 10')).toBeVisible();
 
-    // Design lays its unsaved edits over what the server has, so it needs a session and an answer.
-    const session = JSON.parse(storedBy(release, 'device')['stampfinch.session']);
-    await app.page.route('**/token?*', (route) =>
-      route.fulfill({ json: { ...session, expires_at: undefined } }),
-    );
-    const [design] = storedBy(release, 'database').tables['public.businesses'];
-    await app.page.route('**/rpc/shop_design', (route) => route.fulfill({ json: design }));
     for (const [path, field, draft] of [
       ['/support', 'What happened? (optional)', 'The till is slow'],
       ['/compose', 'Message', 'Half-written'],
