@@ -1,12 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { Crashed } from '@/components/system/Crashed';
+import { CrashLog } from '@/components/system/CrashLog';
 import { Providers } from '@/components/system/Providers';
 import { Routes } from '@/components/system/Routes';
 
-export function ErrorBoundary(props: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return (
     <Providers>
-      <Crashed {...props} />
+      <CrashLog caught={error} />
+      <Crashed retry={retry} />
     </Providers>
   );
 }
@@ -14,6 +16,7 @@ export function ErrorBoundary(props: ErrorBoundaryProps) {
 export default function Stampfinch() {
   return (
     <Providers>
+      <CrashLog />
       <Routes />
     </Providers>
   );

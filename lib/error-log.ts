@@ -2,7 +2,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { knownCode } from '@rules/faults';
-import { codeOf } from './fault';
+import { codeOf, Fault } from './fault';
 import { type DeviceStorage, parseStored } from './storage';
 
 const KEY = 'errors.v1';
@@ -18,11 +18,14 @@ export type LoggedError = z.infer<typeof storedErrors>[number];
 
 let recent: LoggedError[] = [];
 let device: DeviceStorage | undefined;
+let stored: Promise<void> | undefined;
 
 function keep(errors: LoggedError[]) {
-  recent = uniqBy(errors, 'code').slice(0, KEPT);
-  // Storage may be the very thing that failed.
-  device?.multiSet([[KEY, JSON.stringify(recent)]]).catch(() => {});
+  // Everyday faults must not push a crash out before anyone has asked about it.
+  recent = uniqBy(errors, 'code').filter(({ code }, i) => i < KEPT || code === 'crash');
+  stored = device
+    ?.multiSet([[KEY, JSON.stringify(recent)]])
+    .catch((cause: unknown) => console.debug('The error log was not stored.', cause));
 }
 
 /** `where` may end up in a support message, so it is our own name for the place and never a user's text. */
@@ -35,11 +38,26 @@ export function logError(error: unknown, where: string) {
   keep([{ code, where, at }, ...recent]);
 }
 
+/** An error's built-in kind, and the line and column of its innermost frames in the bundle. */
+function traceOf(error: unknown) {
+  if (!(error instanceof Error)) return [];
+  const kind = [TypeError, RangeError, ReferenceError, SyntaxError].find((type) => error instanceof type);
+  // A stack begins with the message, which could pass for a frame.
+  const frames = error.stack?.replace(error.message, '').match(/\d+:\d+(?=\)?$)/gm) ?? [];
+  return [(kind ?? Error).name, ...frames.slice(0, 3)];
+}
+
+/** `route` is a file's name under app/, with no parameter filled in. Settles once the crash is stored. */
+export async function logCrash(error: unknown, route: string) {
+  logError(new Fault('crash', 'The app crashed.', error), [route, ...traceOf(error)].join(' '));
+  await stored;
+}
+
 /** Takes up what earlier runs kept, and keeps later errors there too. */
 export async function keepErrorsIn(storage: DeviceStorage) {
-  const [stored] = await storage.multiGet([KEY]).catch(() => []);
+  const [earlier] = await storage.multiGet([KEY]).catch(() => []);
   device = storage;
-  keep([...recent, ...(parseStored(storedErrors, stored?.[1]) ?? [])]);
+  keep([...recent, ...(parseStored(storedErrors, earlier?.[1]) ?? [])]);
 }
 
 /** Newest first, and one of each code. */

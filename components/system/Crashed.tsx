@@ -4,18 +4,13 @@ import { BrandedPage } from '@/components/layout/BrandedPage';
 import { SupportPage } from '@/components/support/SupportPage';
 import { Button } from '@/components/ui';
 import { useBackgroundSync } from '@/hooks/till/useBackgroundSync';
-import { logError } from '@/lib/error-log';
-import { Fault } from '@/lib/fault';
 
 /** Shows Support in place, since the navigator may be what crashed. */
-export function Crashed({ error, retry }: { error?: Error; retry(): unknown }) {
+export function Crashed({ retry }: { retry(): unknown }) {
   const [askingForHelp, setAskingForHelp] = useState(false);
   useBackgroundSync();
 
-  useEffect(() => {
-    if (error) logError(new Fault('crash', 'A screen crashed.', error), 'screen');
-    SplashScreen.hide();
-  }, [error]);
+  useEffect(() => SplashScreen.hide(), []);
 
   if (askingForHelp) return <SupportPage topic="crash" onBack={() => setAskingForHelp(false)} />;
   return (

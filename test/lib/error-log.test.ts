@@ -1,4 +1,4 @@
-import { forgetErrors, keepErrorsIn, logError, recentErrors } from '@/lib/error-log';
+import { forgetErrors, keepErrorsIn, logCrash, logError, recentErrors } from '@/lib/error-log';
 import { Fault, unreachable } from '@/lib/fault';
 import { memoryStorage } from '../helpers/memory-storage';
 import { openRig } from '../helpers/till';
@@ -44,4 +44,25 @@ test('errors are still listed while storage fails', async () => {
   await keepErrorsIn({ multiGet: fail, multiSet: fail });
   logError(new Fault('storage_failed', ''), 'scan');
   expect(recentErrors()).toMatchObject([{ code: 'storage_failed' }]);
+});
+
+test('a crash is stored with its screen, kind and place in the bundle, and outlasts everyday faults', async () => {
+  const error = new TypeError('Anna came at 12:30\n    at PLANTED (0151:2345678)');
+  error.name = 'PLANTED';
+  error.stack = `${error.name}: ${error.message}
+    at PLANTED (address at /data/PLANTED/index.android.bundle:1:482113)
+    at map (native)
+    at renderWithHooks (address at index.android.bundle:1:90210)`;
+  await logCrash(error, '/customer/[id]');
+  const [[, stored]] = await storage.multiGet(['errors.v1']);
+  const crash = { code: 'crash', where: '/customer/[id] TypeError 1:482113 1:90210', at: expect.any(Number) };
+  expect(JSON.parse(stored)).toEqual([crash]);
+
+  for (const code of ['unreachable', 'no_reward', 'unknown_card', 'server_error', 'no_app', 'invalid'])
+    logError(new Fault(code, ''), 'scan');
+  expect(recentErrors()).toHaveLength(6);
+  expect(recentErrors().at(-1)).toEqual(crash);
+
+  await logCrash('PLANTED', '/scan');
+  expect(recentErrors()[0].where).toBe('/scan');
 });
