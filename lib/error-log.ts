@@ -43,8 +43,8 @@ function traceOf(error: unknown) {
   if (!(error instanceof Error)) return [];
   const kind = [TypeError, RangeError, ReferenceError, SyntaxError].find((type) => error instanceof type);
   // A stack begins with the message, which could pass for a frame.
-  const frames = error.stack?.replace(error.message, '').match(/\d+:\d+(?=\)?$)/gm) ?? [];
-  return [(kind ?? Error).name, ...frames.slice(0, 3)];
+  const frames = error.stack?.replace(error.message, '').matchAll(/\S:(\d+:\d+)\)?$/gm) ?? [];
+  return [(kind ?? Error).name, ...Array.from(frames, ([, place]) => place).slice(0, 3)];
 }
 
 /** `route` is a file's name under app/, with no parameter filled in. Settles once the crash is stored. */

@@ -1,29 +1,34 @@
-import { type PropsWithChildren, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Disc, Field, Heading, Icon, layout, Meta, Notice } from '@/components/ui';
 import { useNow } from '@/hooks/platform/useNow';
-import { type HandOvers, support } from '@/hooks/support/useHandOver';
+import type { HandOvers } from '@/hooks/support/useHandOver';
 import type { SupportDraft } from '@/hooks/support/useSupportDraft';
+import { support } from '@/lib/platform/support';
 import { describeHours } from '@/lib/support/hours';
 import { ContinueOnPhone } from './ContinueOnPhone';
-import { LinkButton, OtherWays } from './OtherWays';
+import { MessagePreview } from './MessagePreview';
+import { HandOverResult, OtherWays } from './OtherWays';
 
-type Props = PropsWithChildren<{ message: SupportDraft; handOver: HandOvers }>;
+interface Props {
+  message: SupportDraft;
+  handOver: HandOvers;
+  card?: string;
+}
 
-export function ContactCard({ message, handOver, children }: Props) {
-  const { chat, result } = handOver;
+export function ContactCard({ message, handOver, card }: Props) {
   const now = useNow();
   const hours = useMemo(() => support.hours && describeHours(support.hours, now), [now]);
-  const [otherWays, setOtherWays] = useState(!chat);
-  if (result?.kind === 'failed' && !otherWays) setOtherWays(true);
+  const { words, withDetails } = message.draft;
+  const added = card ? `We add card ${card} and device details.` : 'We add device details for you.';
 
-  const answer = (then: () => void) => () => {
-    handOver.clearResult();
-    then();
-  };
+  function startAgain() {
+    handOver.clear();
+    message.startAgain();
+  }
 
   return (
-    <Card>
+    <Card style={{ paddingBottom: 6 }}>
       <View style={layout.row}>
         <Disc size={42}>
           <Icon name="chatbubbles-outline" size={22} tone="accentText" />
@@ -35,40 +40,23 @@ export function ContactCard({ message, handOver, children }: Props) {
       </View>
       <Field
         label="What happened? (optional)"
+        hint={withDetails ? added : 'Device details are left out.'}
         multiline
-        value={message.draft.words}
-        onChangeText={(words) => message.edit({ words })}
+        value={words}
+        onChangeText={(typed) => message.edit({ words: typed })}
       />
-      {chat ? (
-        <LinkButton link={chat} icon="open-outline" />
-      ) : (
-        <Notice
-          kind="warning"
-          text="This build has no support channel. You can still copy or share your message."
-        />
-      )}
-      <Notice kind={result?.kind === 'failed' ? 'error' : 'success'} text={result?.text}>
-        {result?.kind === 'opened' && (
-          <>
-            <Button
-              kind="secondary"
-              small
-              label="It did not open"
-              onPress={answer(() => setOtherWays(true))}
-            />
-            <Button kind="secondary" small label="New message" onPress={answer(message.startAgain)} />
-          </>
-        )}
-      </Notice>
-      {otherWays && <OtherWays handOver={handOver} />}
-      {support.chat && (
-        <ContinueOnPhone
-          setting={support.chat.setting}
-          app={support.chat.channel.name}
-          draft={message.draft}
-        />
-      )}
-      {children}
+      <Notice
+        kind="warning"
+        text={!support.chat && 'This build has no support channel. You can still copy or share your message.'}
+      />
+      <HandOverResult handOver={handOver}>
+        <Button kind="secondary" small label="New message" onPress={startAgain} />
+      </HandOverResult>
+      <View style={{ gap: 8 }}>
+        {support.chat && <ContinueOnPhone handOver={handOver} />}
+        <OtherWays handOver={handOver} />
+        <MessagePreview message={message} text={handOver.text} />
+      </View>
     </Card>
   );
 }

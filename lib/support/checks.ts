@@ -1,71 +1,144 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import sortBy from 'lodash/sortBy';
+import { cardCode } from '@rules/codes';
 import { describeSubscription, statusAt } from '../shop/subscription';
-import { counted, dayAndTime } from '../text/format';
+import { counted, timeAgo } from '../text/format';
 import type { Till } from '../till/till';
+import { troubleWithPasses } from './passes';
+import { refusalIn, type Situation } from './situation';
+import type { Topic } from './topics';
+import { type Advice, type Trouble, TROUBLES } from './troubles';
 
-const CLOCK_TOLERANCE_MS = 2 * 60_000;
+const MINUTE = 60_000;
+const CLOCK_TOLERANCE_MS = 2 * MINUTE;
+const OLD_CARDS_MS = 30 * MINUTE;
 
-export type Fix = 'check_again' | 'send_now' | 'allow_camera' | 'open_settings' | 'subscription';
+type Finding = Advice & { state: 'good' | 'fault' | 'unknown' | 'checking'; trouble?: Trouble };
+export type Check = Finding & { label: string };
 
-export interface Check {
-  label: string;
-  state: 'good' | 'fault' | 'unknown';
-  detail: string;
-  fix?: Fix;
+const good = (title: string): Finding => ({ state: 'good', title });
+const fault = (trouble: Trouble, particular?: Partial<Advice>): Finding => ({
+  state: 'fault',
+  trouble,
+  ...TROUBLES[trouble],
+  ...particular,
+});
+const CHECKING: Finding = { state: 'checking', title: 'Checking…' };
+const NEEDS_SERVER: Finding = { state: 'unknown', title: 'Cannot be checked without the server' };
+
+const isUnserved = ({ connection }: Situation) => connection !== 'online' && connection !== 'unknown';
+
+function server({ connection, till, hasRoom, storeName }: Situation) {
+  if (connection === 'unknown') return CHECKING;
+  if (connection === 'online') return good('Our server answers');
+  const pending = till?.status.pending;
+  const advice = [
+    TROUBLES[connection].advice.replace('{store}', storeName),
+    pending && `This device is keeping ${counted(pending, 'scan')} safe.`,
+    hasRoom !== false && till?.canStamp() && 'You can go on stamping.',
+  ];
+  return fault(connection, {
+    advice: advice.filter(Boolean).join(' '),
+    fix: pending ? 'send_now' : 'check_again',
+  });
 }
-type Finding = Omit<Check, 'label'>;
 
-export interface Probe {
-  /** Undefined while the first try is under way. */
-  reached?: boolean;
-  /** Server time minus device time, in ms. */
-  clockGap?: number;
+function scans(situation: Situation, till: Till): Finding {
+  const refused = refusalIn(situation);
+  if (refused) {
+    const advice = `Card ${cardCode(refused.action.serial)}. ${refused.advice}`;
+    return fault('refused', { title: refused.title, advice });
+  }
+  if (till.attention().damaged) return fault('unreadable');
+  const { pending } = till.status;
+  if (!pending) return good('All sent');
+  // Whatever holds them up is a finding of its own.
+  return {
+    state: 'unknown',
+    title: `${counted(pending, 'scan')} ${isUnserved(situation) ? 'waiting' : 'being sent'}`,
+  };
 }
 
-const good = (detail: string): Finding => ({ state: 'good', detail });
-const fault = (detail: string, fix: Fix): Finding => ({ state: 'fault', detail, fix });
-const CHECKING: Finding = { state: 'unknown', detail: 'Checking…' };
-
-function server({ reached }: Probe) {
-  if (reached === undefined) return CHECKING;
-  return reached
-    ? good('Reachable')
-    : fault('Not reachable. The Wi-Fi may want a login first.', 'check_again');
-}
-
-function clock({ reached, clockGap }: Probe): Finding {
-  if (reached === undefined) return CHECKING;
-  if (clockGap === undefined) return { state: 'unknown', detail: 'Cannot be checked offline' };
-  if (Math.abs(clockGap) < CLOCK_TOLERANCE_MS) return good('Right');
-  const off = `${formatDistanceStrict(0, clockGap)} ${clockGap > 0 ? 'behind' : 'ahead'}`;
-  return fault(`${off}. Turn on automatic date and time in the device's settings.`, 'check_again');
-}
-
-function queue(till: Till) {
-  const [oldest] = till.pending(1);
-  if (!oldest) return good('All sent');
-  return fault(`${counted(till.status.pending, 'scan')} waiting since ${dayAndTime(oldest.at)}`, 'send_now');
+function cards(situation: Situation, till: Till): Finding {
+  const { heardAt, rosterLoaded } = till.status;
+  if (!heardAt || !rosterLoaded) {
+    const title = 'This till has not loaded all cards';
+    return isUnserved(situation)
+      ? fault('old_cards', { title })
+      : { state: 'unknown', title: 'Still loading' };
+  }
+  const title = `This till's cards are ${formatDistanceStrict(heardAt, till.now())} old`;
+  const old = isUnserved(situation) && till.now() - heardAt > OLD_CARDS_MS;
+  return old ? fault('old_cards', { title }) : good(`Updated ${timeAgo(heardAt, till.now())}`);
 }
 
 function subscription(till: Till) {
-  const [current, now] = [till.status.shop.subscription, till.now()];
-  const detail = describeSubscription(current, now);
-  return ['expired', 'grace'].includes(statusAt(current, now)) ? fault(detail, 'subscription') : good(detail);
+  if (!till.status.shopKnown) return NEEDS_SERVER;
+  const current = till.status.shop.subscription;
+  const status = statusAt(current, till.now());
+  if (status === 'expired')
+    return fault('subscription_ended', current.plan ? {} : { title: 'The trial has ended' });
+  return status === 'grace' ? fault('payment_overdue') : good(describeSubscription(current, till.now()));
 }
 
-function camera(status: string | undefined) {
-  if (!status) return CHECKING;
-  if (status === 'granted') return good('Allowed');
-  return status === 'denied' ? fault('Not allowed', 'open_settings') : fault('Not asked yet', 'allow_camera');
+function camera({ camera }: Situation): Finding {
+  if (!camera) return CHECKING;
+  if (camera === 'denied') return fault('camera_denied');
+  return camera === 'granted'
+    ? good('Allowed')
+    : { state: 'unknown', title: 'Not asked yet', fix: 'allow_camera' };
 }
 
-export function checkDevice(probe: Probe, cameraStatus: string | undefined, till?: Till): Check[] {
+function storage({ hasRoom, till }: Situation) {
+  if (hasRoom === false || (till && till.status.storage !== 'ok')) return fault('storage_full');
+  return hasRoom ? good('There is room for more scans') : CHECKING;
+}
+
+function clock({ connection, clockGap }: Situation) {
+  if (connection === 'unknown') return CHECKING;
+  if (clockGap === undefined) return NEEDS_SERVER;
+  if (Math.abs(clockGap) < CLOCK_TOLERANCE_MS) return good('Right');
+  const title = `The clock is ${formatDistanceStrict(0, clockGap)} ${clockGap > 0 ? 'behind' : 'ahead'}`;
+  return fault('wrong_clock', { title });
+}
+
+function passUpdates(situation: Situation) {
+  const { passes, card } = situation;
+  if (!passes) return passes === null || isUnserved(situation) ? NEEDS_SERVER : CHECKING;
+  const trouble = troubleWithPasses(passes);
+  if (trouble) return fault(trouble);
+  return good(passes.card ? `${card} is in a wallet, and no update is stuck` : 'No update is stuck');
+}
+
+/** What someone came about goes before a graver trouble that they did not. */
+const CAME_ABOUT: Partial<Record<Topic, string>> = {
+  customer: 'Passes',
+  refused: 'Scans',
+  subscription: 'Subscription',
+  crash: 'App',
+};
+
+/** Every check that applies, with the likeliest cause first. */
+export function runChecks(situation: Situation): Check[] {
+  const { till, ended, topic, errors } = situation;
   const findings = {
-    Server: server(probe),
-    Scans: till && queue(till),
-    Camera: camera(cameraStatus),
-    Subscription: till && subscription(till),
-    Clock: clock(probe),
+    Access: (ended?.why === 'revoked' || ended?.why === 'session_ended') && fault(ended.why),
+    App: topic === 'crash' && errors.some(({ code }) => code === 'crash') && fault('crashed'),
+    Connection: server(situation),
+    ...(till && {
+      Scans: scans(situation, till),
+      Cards: cards(situation, till),
+      Passes: passUpdates(situation),
+      Subscription: subscription(till),
+      Camera: camera(situation),
+    }),
+    Storage: storage(situation),
+    Clock: clock(situation),
   };
-  return Object.entries(findings).flatMap(([label, finding]) => (finding ? [{ label, ...finding }] : []));
+  const gravestFirst: (string | undefined)[] = [...Object.keys(TROUBLES), undefined];
+  return sortBy(
+    Object.entries(findings).flatMap(([label, finding]) => (finding ? [{ label, ...finding }] : [])),
+    ({ label, trouble }) =>
+      trouble && topic && label === CAME_ABOUT[topic] ? -1 : gravestFirst.indexOf(trouble),
+  );
 }

@@ -1,8 +1,20 @@
+/** Only the build runs this. The app is handed the result, and so carries no table of phone numbers. */
 import { z } from 'zod';
-import { readChat, readSetting } from './channels';
+import { readChat } from './addresses';
 import { type Hours, readSpans, readTimeZone } from './hours';
 
 type Written = Partial<Record<'channel' | 'email' | 'hours' | 'timeZone', string>>;
+
+/** Runs a setting's reader, and puts the setting's name before any cause that it throws. */
+function readSetting<T>(name: string, read: () => T) {
+  try {
+    return read();
+  } catch (error) {
+    throw new Error(`EXPO_PUBLIC_SUPPORT_${name}: ${(error as Error).message}`);
+  }
+}
+
+export const readChannel = (setting: string) => readSetting('CHANNEL', () => readChat(setting));
 
 function readEmail(written: string) {
   const address = written.replace(/^mailto:/i, '').toLowerCase();
@@ -18,9 +30,10 @@ const readHours = (hours: string, timeZone: string | undefined): Hours => ({
   }),
 });
 
-/** Throws on a wrong value. The build runs this too, so that one never reaches a phone. */
+/** Throws on a wrong value. */
 export const readSupportSettings = ({ channel, email, hours, timeZone }: Written) => ({
-  chat: channel ? { setting: channel, ...readChat(channel) } : undefined,
+  chat: channel ? readChannel(channel) : undefined,
   email: email ? readSetting('EMAIL', () => readEmail(email)) : undefined,
   hours: hours ? readHours(hours, timeZone) : undefined,
 });
+export type SupportSettings = Partial<ReturnType<typeof readSupportSettings>>;
