@@ -444,6 +444,7 @@ export type Database = {
       }
       card_pass: { Args: { card_id: string }; Returns: Json }
       changed_passes: { Args: { device: string; tag?: string }; Returns: Json }
+      check_passes: { Args: { card_code?: string }; Returns: Json }
       claim_due_purchases: { Args: never; Returns: Json }
       claim_pass_jobs: {
         Args: {
@@ -586,6 +587,10 @@ export type Database = {
         Returns: Json
       }
       shop_design: { Args: never; Returns: Json }
+      support_report: {
+        Args: { card_code?: string; refused_id?: string; shop_id: string }
+        Returns: Json
+      }
       take_google_call: {
         Args: { purpose: Database["public"]["Enums"]["google_purpose"] }
         Returns: number
