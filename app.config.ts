@@ -35,8 +35,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { typedRoutes: true },
-  // As JSON, since Expo calls any function that it finds here.
-  extra: { support: JSON.parse(JSON.stringify(support)) },
+  extra: { support },
   plugins: [
     'expo-router',
     // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.

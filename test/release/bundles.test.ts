@@ -24,7 +24,9 @@ test.each(['ios', 'android', 'web'])(
     expect(ours.some((source) => source.includes('.web.'))).toBe(platform === 'web');
     const code = read('.js').join();
     expect(
-      [DEMO_LOGINS.owner.email, '/stores/counter', 'WORKER_SECRET'].filter((text) => code.includes(text)),
+      [DEMO_LOGINS.owner.email, '/stores/counter', 'WORKER_SECRET', 'country_calling_codes'].filter((text) =>
+        code.includes(text),
+      ),
     ).toEqual([]);
   },
 );

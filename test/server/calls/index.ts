@@ -6,10 +6,11 @@ import * as delivery from './delivery';
 import * as design from './design';
 import * as enrolment from './enrolment';
 import * as search from './search';
+import * as support from './support';
 import * as till from './till';
 
 // Accounts go last, since their calls change who the callers are.
-const TOPICS = [till, search, customers, delivery, enrolment, design, billing, accounts];
+const TOPICS = [till, search, customers, delivery, enrolment, design, billing, support, accounts];
 const gather = (part) => TOPICS.flatMap((topic) => topic[part] ?? []);
 
 /** Name: [who sees the shop's rows]. Nobody writes any. */
