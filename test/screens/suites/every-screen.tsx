@@ -6,7 +6,7 @@ import { Providers } from '@/components/system/Providers';
 import { addCard, newAccount, newShop, newStaff } from '../../helpers/backend';
 import { closeApp, openApp, pressBack, ROUTE_FILES, see, tap } from '../app';
 
-const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'Reachable', '+not-found': 'No such page' };
+const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'Talk to us', '+not-found': 'No such page' };
 const NEWCOMER = { onboarding: 'Join a shop' };
 const OWNER = {
   scan: 'Point at the card',
