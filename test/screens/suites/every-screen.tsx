@@ -6,7 +6,7 @@ import { Providers } from '@/components/system/Providers';
 import { addCard, newAccount, newShop, newStaff } from '../../helpers/backend';
 import { closeApp, openApp, pressBack, ROUTE_FILES, see, tap } from '../app';
 
-const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'Talk to us', '+not-found': 'No such page' };
+const SIGNED_OUT = { 'sign-in': 'Welcome', support: 'No problem found', '+not-found': 'No such page' };
 const NEWCOMER = { onboarding: 'Join a shop' };
 const OWNER = {
   scan: 'Point at the card',
@@ -60,6 +60,7 @@ test('every screen renders, clear of the status bar', async () => {
 test('the crash screen leads to Support, and a build with no server says what to set', async () => {
   render(<ErrorBoundary retry={jest.fn()} />);
   await tap('Contact support');
+  await tap('See the exact message');
   expect(await see('Stampfinch: App crash')).toBeVisible();
 
   render(<NotSetUp />, { wrapper: Providers });
@@ -68,7 +69,7 @@ test('the crash screen leads to Support, and a build with no server says what to
 
 test.each([
   ['/design', 'Choose a stamp symbol', 'Bakery'],
-  ['/support', 'Continue on my phone', 'It fills in'],
+  ['/support', 'Continue on my phone', 'Scan this code'],
   ['/account', 'Delete account', 'Delete for good'],
   ['/staff', 'Revoke', 'Revoke access'],
 ])('the back button closes what %s opens, and stays on the screen', async (link, opener, inside) => {
