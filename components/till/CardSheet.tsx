@@ -1,10 +1,9 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { memo, type PropsWithChildren, useState } from 'react';
 import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
 import { IconButton, Notice, Sheet } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
-import { useLandscape } from '@/hooks/platform/useLandscape';
 import { useNow } from '@/hooks/platform/useNow';
 import { useFlowState } from '@/hooks/till/useScanFlow';
 import { useTill } from '@/hooks/till/useTill';
@@ -32,13 +31,21 @@ function StampAgain({ card, asked }: { card: Card; asked?: boolean }) {
   );
 }
 
+/** Keeps its children as they last were. Redrawing a sheet that is about to leave would delay the confirmation. */
+const Still = memo(
+  function Still({ children }: PropsWithChildren<{ when: boolean }>) {
+    return children;
+  },
+  (_, { when }) => when,
+);
+
 const UNTOUCHED = { count: 1, asked: false };
 
 export function CardSheet({ flow }: { flow: ScanFlow }) {
   const till = useTill();
   const { isOwner } = useMembership();
   const { visit, busy } = useFlowState(flow);
-  const [focused, landscape] = [useIsFocused(), useLandscape()];
+  const focused = useIsFocused();
   const [choice, setChoice] = useState({ ...UNTOUCHED, visit: 0 });
   if (!visit) return null;
 
@@ -50,68 +57,66 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
     setChoice({ visit: visit.id, asked, count: Math.min(wanted, MAX_STAMPS_AT_ONCE) });
 
   const stamp = () => {
-    if (!visit.open) return;
     if (!asked && inCooldown(card, till.now()) && till.canStamp())
       setChoice({ visit: visit.id, count, asked: true });
     else void flow.stamp(visit, count);
   };
 
   return (
-    <Sheet
-      inWindow
-      wide={landscape}
-      // The visit outlasts a look at Customer detail.
-      open={visit.open && focused}
-      title={customerName(card)}
-      subtitle={card.display_name ? `${cardCode(card.serial)} · ${history}` : history}
-      actions={
-        isOwner && (
-          <IconButton
-            icon="create-outline"
-            label="Customer details"
-            onPress={() => router.navigate(`/customer/${card.serial}`)}
-          />
-        )
-      }
-      above={<AboveSheet flow={flow} />}
-      onClose={() => flow.close()}
-      footer={
-        asked ? (
-          <>
-            <StampAgain card={card} asked />
-            <StampAgainButtons count={count} onYes={stamp} onNo={() => flow.close()} />
-          </>
+    <Still when={busy === 'stamp'}>
+      <Sheet
+        inWindow
+        // The visit outlasts a look at Customer detail.
+        open={visit.open && focused}
+        title={customerName(card)}
+        subtitle={card.display_name ? `${cardCode(card.serial)} · ${history}` : history}
+        actions={
+          isOwner && (
+            <IconButton
+              icon="create-outline"
+              label="Customer details"
+              onPress={() => router.navigate(`/customer/${card.serial}`)}
+            />
+          )
+        }
+        above={<AboveSheet flow={flow} />}
+        onClose={() => flow.close()}
+        footer={
+          asked ? (
+            <>
+              <StampAgain card={card} asked />
+              <StampAgainButtons count={count} onYes={stamp} onNo={() => flow.close()} />
+            </>
+          ) : (
+            <CardActions
+              key={visit.id}
+              card={card}
+              count={count}
+              redeeming={busy === 'redeem'}
+              onCount={setCount}
+              onStamp={stamp}
+              onRedeem={() => flow.redeem(visit)}
+            />
+          )
+        }
+      >
+        {!asked && <StampAgain card={card} />}
+        {isNew(card) ? (
+          <UnloadedCard />
         ) : (
-          <CardActions
-            key={visit.id}
+          <CardState
             card={card}
-            count={count}
-            redeeming={busy === 'redeem'}
-            onCount={setCount}
-            onStamp={stamp}
-            onRedeem={() => visit.open && flow.redeem(visit)}
-          />
-        )
-      }
-    >
-      {visit.open && !asked && <StampAgain card={card} />}
-      {isNew(card) ? (
-        <UnloadedCard />
-      ) : (
-        <CardState
-          card={card}
-          shop={shop}
-          overStamps={
-            visit.open && (
+            shop={shop}
+            overStamps={
               <StampPicker goal={shop.stamp_goal} stamps={card.stamps} count={count} onChange={setCount} />
-            )
-          }
-        >
-          {card.offers.map(({ id, text }) => (
-            <OfferCard key={id} text={text} onUse={() => flow.markUsed(visit, id)} />
-          ))}
-        </CardState>
-      )}
-    </Sheet>
+            }
+          >
+            {card.offers.map(({ id, text }) => (
+              <OfferCard key={id} text={text} onUse={() => flow.markUsed(visit, id)} />
+            ))}
+          </CardState>
+        )}
+      </Sheet>
+    </Still>
   );
 }

@@ -5,8 +5,8 @@ import { usePalette } from '@/hooks/theme/usePalette';
 export function OfferCard({ text, onUse }: { text: string; onUse(): void }) {
   const { accentTint } = usePalette();
   return (
-    <Card style={[layout.row, styles.offer, { backgroundColor: accentTint }]}>
-      <View style={layout.fill}>
+    <Card style={[layout.wrap, styles.offer, { backgroundColor: accentTint }]}>
+      <View style={styles.words}>
         <Text variant="section" tone="accentText">
           Offer
         </Text>
@@ -28,13 +28,15 @@ export function UnloadedCard() {
         Not loaded on this till yet
       </Text>
       <Text tone="secondary" center>
-        Stamp it as usual. Yours are added to any it already has.
+        Stamp it as usual. Any stamps that it already has are safe.
       </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { paddingVertical: 12, paddingRight: 12 },
+  // A long offer takes the whole width, and its button the next line.
+  words: { flexGrow: 1, maxWidth: '100%' },
+  offer: { justifyContent: 'flex-end', paddingVertical: 12, paddingRight: 12 },
   unloaded: { gap: 6 },
 });

@@ -3,13 +3,14 @@ import { Page } from '@/components/layout/Page';
 import { Card, layout, QrCode, Text } from '@/components/ui';
 import { useShop } from '@/hooks/till/useTill';
 import { INVITATION } from '@/lib/design/counter-display';
+import { readableInk } from '@/lib/design/ink';
 import { enrolUrl } from '@/lib/shop/links';
 
 /** The counter display's code, to hold out to a customer. It needs only what the till has stored. */
 export function CounterCode() {
   const { name, enrol_token, color_bg, color_fg } = useShop();
   const { width, height } = useWindowDimensions();
-  const ink = { color: color_fg };
+  const ink = { color: readableInk({ color_bg, color_fg }) };
 
   return (
     <Page title="Counter code">

@@ -56,6 +56,6 @@ export function Matches({ typed, answer, onPick }: Props) {
 
 const styles = StyleSheet.create({
   // It takes only the room that a confirmation leaves.
-  list: { flexGrow: 0, flexShrink: 1000, marginBottom: 'auto' },
+  list: { flexGrow: 0, flexShrink: 10_000, marginBottom: 'auto' },
   more: { padding: 12 },
 });

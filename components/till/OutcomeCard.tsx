@@ -1,27 +1,33 @@
 import type { PropsWithChildren } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { Card, Icon, layout, Text } from '@/components/ui';
+import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
 import type { Outcome } from '@/lib/scan/outcome';
 import type { Note } from '@/lib/scan/outcome-board';
 
 const LOOKS = {
-  stamped: { icon: 'checkmark-circle', ground: 'card', tone: 'accentText', ink: 'text' },
-  earned: { icon: 'gift', ground: 'reward', tone: 'onAccent', ink: 'onAccent' },
-  handedOver: { icon: 'bag-check', ground: 'card', tone: 'accentText', ink: 'text' },
-  undone: { icon: 'arrow-undo-circle', ground: 'card', tone: 'secondary', ink: 'text' },
-  refused: { icon: 'close-circle', ground: 'dangerTint', tone: 'danger', ink: 'text' },
+  stamped: { icon: 'checkmark-circle', ground: 'card', edge: 'hairline', tone: 'accentText', ink: 'text' },
+  earned: { icon: 'gift', ground: 'reward', edge: 'reward', tone: 'onAccent', ink: 'onAccent' },
+  handedOver: {
+    icon: 'bag-check',
+    ground: 'viewfinder',
+    edge: 'accent',
+    tone: 'onViewfinder',
+    ink: 'onViewfinder',
+  },
+  undone: { icon: 'arrow-undo-circle', ground: 'card', edge: 'hairline', tone: 'secondary', ink: 'text' },
+  refused: { icon: 'close-circle', ground: 'dangerTint', edge: 'danger', tone: 'danger', ink: 'text' },
 } as const;
 
 function useLook({ kind }: Outcome) {
   const palette = usePalette();
   const look = LOOKS[kind];
-  const borderColor = kind === 'refused' ? palette.danger : palette.hairline;
   return {
     ...look,
     color: palette[look.tone],
-    paint: { backgroundColor: palette[look.ground], borderColor },
+    paint: { backgroundColor: palette[look.ground], borderColor: palette[look.edge] },
   };
 }
 
@@ -51,37 +57,42 @@ function TimeLeft({ ms, color }: { ms: number; color: string }) {
 export function OutcomeCard({ id, outcome, stays, children }: PropsWithChildren<Note>) {
   const { title, name, count, detail, warning } = outcome;
   const { icon, tone, ink, color, paint } = useLook(outcome);
+  const large = !useShortWindow() && !count;
+  // Shows that this is a new one, when two in a row read alike.
+  const scale = useTween(1).interpolate({ inputRange: [0, 1], outputRange: [0.96, 1] });
   return (
-    <Card style={[styles.card, styles.large, paint]}>
-      <View style={[layout.row, styles.words]}>
-        <View role="alert" style={layout.fill}>
-          <Text variant={count ? 'bar' : 'title'} tone={tone}>
-            {title}
-          </Text>
-          {warning ? (
-            <Text variant="row" tone={ink === 'text' ? 'warning' : ink}>
-              {warning}
+    <Animated.View style={[layout.shrink, { transform: [{ scale }] }]}>
+      <Card style={[styles.card, styles.large, paint]}>
+        <View style={[layout.row, styles.words]}>
+          <View role="alert" style={layout.fill}>
+            <Text variant={large ? 'title' : 'bar'} tone={tone}>
+              {large ? title.replace('! ', '!\n') : title}
             </Text>
-          ) : null}
-          {count ? (
-            <Text variant="hero" tone={ink} maxFontSizeMultiplier={1}>
-              {count}
+            {warning ? (
+              <Text variant="row" tone={ink === 'text' ? 'warning' : ink}>
+                {warning}
+              </Text>
+            ) : null}
+            {count ? (
+              <Text variant="hero" tone={ink} maxFontSizeMultiplier={1}>
+                {count}
+              </Text>
+            ) : null}
+            <Text variant="bar" tone={ink} numberOfLines={1}>
+              {name}
             </Text>
-          ) : null}
-          <Text variant="bar" tone={ink} numberOfLines={1}>
-            {name}
-          </Text>
-          {detail ? (
-            <Text tone={ink} numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
+            {detail ? (
+              <Text tone={ink} numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          <Icon name={icon} size={48} tone={tone} />
         </View>
-        <Icon name={icon} size={48} tone={tone} />
-      </View>
-      {children}
-      <TimeLeft key={id} ms={stays} color={color} />
-    </Card>
+        {children}
+        <TimeLeft key={id} ms={stays} color={color} />
+      </Card>
+    </Animated.View>
   );
 }
 

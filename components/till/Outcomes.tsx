@@ -5,12 +5,12 @@ import { useTill } from '@/hooks/till/useTill';
 import type { ScanFlow } from '@/lib/scan/flow';
 import type { Confirmation } from '@/lib/scan/outcome-board';
 import { canRedeem } from '@/lib/till/predict';
-import { WIDTH } from '@/theme/metrics';
 import { OutcomeCard, OutcomeNote } from './OutcomeCard';
 
 /** A button that no longer applies is disabled, and a new one goes on top, so that none moves. */
 function NextSteps({ confirmation, flow }: { confirmation: Confirmation; flow: ScanFlow }) {
   const till = useTill();
+  const { busy } = useFlowState(flow);
   const { tap, stamp, next } = confirmation;
   const { action } = tap;
   const steps = {
@@ -18,7 +18,7 @@ function NextSteps({ confirmation, flow }: { confirmation: Confirmation; flow: S
       icon: 'gift-outline',
       label: 'Redeem now',
       disabled: !canRedeem(till.card(action.serial)),
-      busy: flow.state.busy === 'redeem',
+      busy: busy === 'redeem',
       onPress: () => flow.redeem(action),
     },
     offer: { icon: 'pricetag-outline', label: 'Show offer', onPress: () => flow.open(action) },
@@ -48,14 +48,14 @@ function NextSteps({ confirmation, flow }: { confirmation: Confirmation; flow: S
   );
 }
 
-/** What has just happened, in the thumb's reach. It leaves by itself; Activity offers the same Undo for longer. */
-export function Outcomes({ flow }: { flow: ScanFlow }) {
-  const { confirmation, notes } = useOutcomes(flow);
+/** Refusals, and news of earlier cards. */
+export function Notes({ flow }: { flow: ScanFlow }) {
+  const { notes } = useOutcomes(flow);
   const { visit, lookingUp } = useFlowState(flow);
   if (visit?.open) return null;
 
   return (
-    <View style={[layout.column, styles.stack]}>
+    <>
       {lookingUp && (
         <Card role="status">
           <Text variant="heading">Looking up the scanned card…</Text>
@@ -64,16 +64,22 @@ export function Outcomes({ flow }: { flow: ScanFlow }) {
       {notes.map(({ id, outcome }) => (
         <OutcomeNote key={id} outcome={outcome} />
       ))}
-      {confirmation && (
-        <OutcomeCard key={confirmation.tap.action.client_id} {...confirmation}>
-          <NextSteps confirmation={confirmation} flow={flow} />
-        </OutcomeCard>
-      )}
-    </View>
+    </>
+  );
+}
+
+/** It leaves by itself; Activity offers the same Undo for longer. */
+export function LatestConfirmation({ flow }: { flow: ScanFlow }) {
+  const { confirmation } = useOutcomes(flow);
+  if (!confirmation) return null;
+
+  return (
+    <OutcomeCard key={confirmation.tap.action.client_id} {...confirmation}>
+      <NextSteps confirmation={confirmation} flow={flow} />
+    </OutcomeCard>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { flexShrink: 1, maxWidth: WIDTH.form, gap: 8, pointerEvents: 'box-none' },
   steps: { gap: 8 },
 });

@@ -37,7 +37,7 @@ export function QueueBanner() {
   const till = useTill();
   const { warningTint, card, hairline } = usePalette();
   const { pending, sent } = till.status;
-  useNow();
+  useNow(5000);
   const { state, headline, detail, alarmed } = describeQueue(
     till.status,
     till.now(),

@@ -21,7 +21,7 @@ export function ScanOptions() {
     <Page title="Scan options">
       {options && (
         <>
-          <Card>
+          <Card style={{ paddingVertical: 4 }}>
             <Toggle
               label="Stamp on scan"
               hint="A scanned card gets one stamp with no tap. It still opens when there is something to decide, such as a reward, an offer or a second visit."
@@ -29,10 +29,10 @@ export function ScanOptions() {
               onChange={(stampOnScan) => change({ stampOnScan })}
             />
           </Card>
-          <Card>
+          <Card style={{ paddingTop: 4, gap: 4 }}>
             <Toggle
               label="Sound"
-              hint="Plays over your music, at the media volume. Tap one to hear it."
+              hint="Plays over your music, at the media volume. Tap a tone to hear it."
               value={options.sound}
               onChange={(sound) => change({ sound })}
             />
@@ -44,6 +44,7 @@ export function ScanOptions() {
                   small
                   repeats
                   icon="play"
+                  style={{ flexGrow: 1 }}
                   label={label}
                   onPress={() => play.run(cue)}
                 />

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { type PropsWithChildren, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabFrame } from '@/components/layout/Frame';
 import { openSupport } from '@/components/support/SupportButton';
 import { Button, IconButton, layout, Notice, SearchField } from '@/components/ui';
 import { accountActions, useMembership } from '@/contexts/AccountContext';
 import { useUnseenDoubles } from '@/hooks/data/useShopActivity';
 import { useInView } from '@/hooks/platform/useInView';
-import { useLandscape } from '@/hooks/platform/useLandscape';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useCardFinder } from '@/hooks/till/useCardFinder';
 import { useFlowState, useScanFlow } from '@/hooks/till/useScanFlow';
@@ -15,12 +14,13 @@ import type { ScanFlow } from '@/lib/scan/flow';
 import { SIDE_SPACE, TOUCH, WIDTH } from '@/theme/metrics';
 import { CardSheet } from './CardSheet';
 import { Matches } from './Matches';
-import { Outcomes } from './Outcomes';
+import { LatestConfirmation, Notes } from './Outcomes';
 import { QueueBanner, SubscriptionBanner } from './QueueBanner';
 import { ScannerInput } from './ScannerInput';
 import { Viewfinder } from './Viewfinder';
 
 const GAP = 8;
+const TWO_COLUMNS_FROM = 560;
 
 function HeaderButtons() {
   const dot = useUnseenDoubles() && 'something was handed over twice';
@@ -65,11 +65,12 @@ function BehindSheet({ flow, children }: PropsWithChildren<{ flow: ScanFlow }>) 
 export function ScanTab() {
   const { notice } = useMembership();
   const { card, inputBorder } = usePalette();
-  const [inView, landscape] = [useInView(), useLandscape()];
+  const inView = useInView();
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height && width >= TWO_COLUMNS_FROM;
   const flow = useScanFlow(inView);
   const { typed, typing, answer, pick, field } = useCardFinder(flow);
   const [fieldHeight, setFieldHeight] = useState(TOUCH);
-  const searching = typed.trim() !== '';
 
   return (
     <>
@@ -99,12 +100,17 @@ export function ScanTab() {
                 </Notice>
               </View>
               <Viewfinder inView={inView} flow={flow} />
-              <View
-                style={[styles.over, landscape && styles.half, { top: searching ? fieldHeight + GAP : 0 }]}
-              >
-                {searching && <Matches typed={typed} answer={answer} onPick={pick} />}
-                <Outcomes flow={flow} />
+              <View style={[styles.over, landscape && styles.half]}>
+                <View style={[styles.clearOfField, { height: fieldHeight }]} />
+                {typed.trim() !== '' && <Matches typed={typed} answer={answer} onPick={pick} />}
+                {!landscape && <Notes flow={flow} />}
+                <LatestConfirmation flow={flow} />
               </View>
+              {landscape && (
+                <View style={[styles.over, styles.overViewfinder]}>
+                  <Notes flow={flow} />
+                </View>
+              )}
             </View>
           </View>
         </TabFrame>
@@ -118,11 +124,12 @@ export function ScanTab() {
 const styles = StyleSheet.create({
   page: { flex: 1, maxWidth: WIDTH.page, paddingHorizontal: SIDE_SPACE.page, paddingBottom: 12 },
   parts: { flex: 1, gap: GAP },
-  sideBySide: { flexDirection: 'row-reverse', gap: 12 },
+  sideBySide: { flexDirection: 'row-reverse' },
   half: { width: '50%' },
   controls: { gap: GAP },
   over: {
     position: 'absolute',
+    top: 0,
     right: 0,
     bottom: 0,
     width: '100%',
@@ -130,4 +137,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     pointerEvents: 'box-none',
   },
+  overViewfinder: { right: '50%', width: '50%', paddingRight: GAP },
+  // A confirmation that needs the room covers the field too.
+  clearOfField: { flexShrink: 100, pointerEvents: 'none' },
 });

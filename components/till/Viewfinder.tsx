@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/theme/usePalette';
 import { useScanOptions } from '@/hooks/till/useScanOptions';
 import '@/lib/platform/decoder';
 import type { ScanFlow } from '@/lib/scan/flow';
-import { RADIUS, TOUCH } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const CORNERS = 'M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76';
@@ -106,8 +106,8 @@ export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: b
           }}
         />
       </View>
-      <View style={[layout.fill, layout.center, styles.aim]} aria-hidden>
-        <Svg viewBox="0 0 100 100" width="72%" height="72%">
+      <View style={[layout.center, styles.aim]} aria-hidden>
+        <Svg viewBox="0 0 100 100" width="72%" height="88%">
           <Path d={CORNERS} fill="none" stroke={onViewfinder} strokeWidth={2} strokeLinecap="round" />
         </Svg>
       </View>
@@ -119,7 +119,8 @@ const styles = StyleSheet.create({
   stage: { flex: 1, padding: 0, borderRadius: RADIUS.card, overflow: 'hidden' },
   message: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
   controls: { justifyContent: 'space-between', padding: 8, gap: 8 },
-  aim: { paddingBottom: TOUCH },
+  // Clear of a confirmation.
+  aim: { flex: 0.66 },
   prompt: {
     flexShrink: 1,
     paddingHorizontal: 12,

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTween } from '@/hooks/theme/useTween';
 import { MOTION_MS, SIDE_SPACE, RADIUS, WIDTH } from '@/theme/metrics';
@@ -38,15 +39,15 @@ interface Props extends PropsWithChildren<HeadProps> {
   footer?: ReactNode;
   /** Floats over the scrim, above the sheet. */
   above?: ReactNode;
-  /** Puts the footer beside the body rather than under it. */
-  wide?: boolean;
   inWindow?: boolean;
 }
 
 /** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
-export function Sheet({ open, footer, above, wide, inWindow, children, ...head }: Props) {
+export function Sheet({ open, footer, above, inWindow, children, ...head }: Props) {
   const { sheet } = usePalette();
   const insets = useSafeAreaInsets();
+  // There is then room for the footer only beside the body.
+  const wide = useShortWindow() && Boolean(footer);
   const shown = useTween(open ? 1 : 0);
   // Readable at once. A plain 1 would not do: a phone ignores it once the property has been animated.
   const opacity = useTween(open ? 1 : 0, open ? 0 : MOTION_MS);
@@ -119,7 +120,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   side: { width: '50%', justifyContent: 'flex-end', paddingLeft: 0 },
   leaving: { pointerEvents: 'none' },
-  head: { paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
+  head: { gap: 0, paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
   body: { flexGrow: 0 },
   part: { paddingHorizontal: SIDE_SPACE.page, paddingTop: 14, gap: 12 },
 });

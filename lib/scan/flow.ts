@@ -6,7 +6,7 @@ import { inCooldown } from '../till/predict';
 import { describeRefusal } from '../till/refusals';
 import type { Clock } from '../till/server-clock';
 import type { Tap, Till } from '../till/till';
-import { type Announcement, announcementOf } from './cues';
+import { type Announcement, announcementOf, describeArrival } from './cues';
 import { refusalOutcome } from './outcome';
 import { type Confirmation, OutcomeBoard } from './outcome-board';
 import { type Reading, readScan, readTyped } from './reading';
@@ -25,6 +25,8 @@ const FEWEST_KEYS = 6;
 export interface Presented {
   serial: string;
   typed?: boolean;
+  /** Which showing of the sheet, when it is on one. */
+  id?: number;
 }
 
 export interface FlowState {
@@ -106,6 +108,7 @@ export class ScanFlow {
   }
 
   open(card: Presented) {
+    if (this.state.busy) return;
     this.board.makeWayFor(card.serial);
     const visit = { serial: card.serial, typed: card.typed, id: ++this.cardsServed, open: true };
     this.update({ visit, waiting: undefined });
@@ -113,14 +116,16 @@ export class ScanFlow {
   }
 
   close() {
-    const { visit, waiting } = this.state;
+    const { visit, waiting, busy } = this.state;
+    // A redeem may still be waiting for the server, and closing would not cancel it.
+    if (busy) return;
     this.update({ visit: visit && { ...visit, open: false }, waiting: undefined });
     // Unlike the camera, a scanner does not read a card again.
     if (waiting?.from === 'scanner') this.serve(readScan(this.till, waiting.serial), false);
   }
 
-  stamp({ serial, typed }: Presented, count: number, onScan = false) {
-    return this.record('stamp', serial, () => this.till.stamp(serial, count, { typed }), onScan);
+  stamp(card: Presented, count: number, onScan = false) {
+    return this.record('stamp', card, () => this.till.stamp(card.serial, count, card), onScan);
   }
 
   /** The confirmation's own stamp. If another till has stamped meanwhile, the sheet asks first. */
@@ -130,16 +135,16 @@ export class ScanFlow {
     else await this.stamp(action, 1, more);
   }
 
-  redeem({ serial, typed }: Presented) {
-    return this.record('redeem', serial, () => this.till.redeem(serial, { typed }));
+  redeem(card: Presented) {
+    return this.record('redeem', card, () => this.till.redeem(card.serial, card));
   }
 
-  markUsed({ serial, typed }: Presented, offer: string) {
-    return this.record('use_offer', serial, () => this.till.useOffer(serial, offer, { typed }));
+  markUsed(card: Presented, offer: string) {
+    return this.record('use_offer', card, () => this.till.useOffer(card.serial, offer, card));
   }
 
   undo({ action }: Tap) {
-    return this.record('undo', action.serial, () => this.till.undo(action));
+    return this.record('undo', action, () => this.till.undo(action));
   }
 
   private get onSheet() {
@@ -158,7 +163,7 @@ export class ScanFlow {
       return void this.stamp(reading, 1, true);
     }
     this.open(reading);
-    const words = customerName(this.till.card(reading.serial));
+    const words = describeArrival(this.till.card(reading.serial));
     this.announced.emit({ words, cue: this.stampOnScan ? 'look' : undefined });
   }
 
@@ -177,9 +182,15 @@ export class ScanFlow {
     });
   }
 
-  private async record(kind: FlowState['busy'], serial: string, store: () => Promise<Tap>, onScan = false) {
-    // A tap may come from a sheet or a confirmation that another card has just replaced.
-    if (this.state.busy || this.mustWait(serial)) return;
+  private async record(
+    kind: FlowState['busy'],
+    { serial, id }: Presented,
+    store: () => Promise<Tap>,
+    onScan = false,
+  ) {
+    const { busy, visit } = this.state;
+    // A tap may come from a sheet that has just closed, or a confirmation that a sheet has just covered.
+    if (busy || id !== (visit?.open ? visit.id : undefined)) return;
     this.update({ busy: kind });
     try {
       this.board.confirm(await store(), onScan);
@@ -190,15 +201,16 @@ export class ScanFlow {
       this.board.note(refusalOutcome(objection, this.till.card(serial)));
       if (atPaywall) this.metPaywall.emit();
     }
-    this.update({ busy: undefined });
-    if (!this.mustWait(serial)) this.close();
+    // The sheet goes at once, since sliding away it would hide the confirmation.
+    this.state = { ...this.state, busy: undefined, visit: undefined };
+    this.close();
   }
 
   private catchUp() {
     this.board.correct();
     // The open card may turn out to be removed, or never to have been ours.
     const reading = this.onSheet && readScan(this.till, this.onSheet);
-    if (!reading || 'serial' in reading) return;
+    if (!reading || 'serial' in reading || this.state.busy) return;
     this.close();
     this.board.note(refusalOutcome(reading));
   }

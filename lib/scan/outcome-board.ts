@@ -76,12 +76,11 @@ export class OutcomeBoard {
       const said = told.outcome;
       told.tap = this.till.corrected(told.tap);
       const outcome = (told.outcome = tapOutcome(told.tap, told.asTapped, this.till.status.shop));
-      if (isEqual(outcome, said)) continue;
-
       const matters = outcome.kind !== said.kind || outcome.warning !== said.warning;
       const { confirmation, notes } = this.shown;
       if (confirmation?.tap === told.asTapped) {
         const next = [...new Set([...confirmation.next, ...nextSteps(told.tap)])];
+        if (isEqual([outcome, next], [said, confirmation.next])) continue;
         this.show(this.timed({ ...confirmation, outcome, next }), notes);
         if (matters) this.told.emit(outcome);
       } else if (matters) this.note(outcome);

@@ -5,7 +5,7 @@ import { REFUSALS } from '../till/refusals';
 import type { Till } from '../till/till';
 import { type Reading, readScan } from './reading';
 
-/** What a device shows for the keys that a scanner, set as they come to a US layout, means. */
+/** What a device shows for the keys that a scanner, set to a US layout as they are sold, means. */
 const LAYOUTS = [
   { name: 'QWERTY', shows: '', means: '' },
   { name: 'QWERTZ', shows: 'ZY', means: 'YZ' },
@@ -39,9 +39,11 @@ function decode(text: string, layout: Layout, prefix: string) {
     layout,
     code,
     serial: fromPrefix.slice(0, SERIAL_LENGTH),
+    /** More follows, which a suffix or a doubled key would explain. */
     runsOn: /^[0-9A-Z]/.test(fromPrefix.slice(SERIAL_LENGTH)),
   };
 }
+type Decoded = ReturnType<typeof decode>;
 
 const decodings = (till: Till, text: string) =>
   LAYOUTS.map((layout) => decode(text, layout, till.status.shop.serial_prefix));
@@ -62,7 +64,24 @@ function whyNoCard(till: Till, text: string) {
   return asLongAsASerial && !foreign ? MISREAD.layout : REFUSALS.unknown_card;
 }
 
-/** Reads one till's scanner. It waits for the server only when a new card's text could mean two serials. */
+/** The serial, if the keys can mean no other. */
+function onlyMeaning(candidates: Decoded[]) {
+  const serial = candidates[0]?.serial;
+  return candidates.every((other) => other.serial === serial && !other.runsOn) ? serial : undefined;
+}
+
+/** Looks each up until one is found. False when the server cannot be asked. */
+async function lookUp(till: Till, candidates: Decoded[], onWait: () => void) {
+  if (isCutOff(till.status.connection)) return false;
+  onWait();
+  for (const serial of new Set(candidates.map((candidate) => candidate.serial))) {
+    if (!(await till.refresh(serial))) return false;
+    if (till.serialOf(serial)) break;
+  }
+  return true;
+}
+
+/** Reads one till's scanner. It waits for the server only when a new card's keys could mean two serials. */
 export function createScannerReader(till: Till, onWait: () => void) {
   /** The layouts that fit the known cards scanned so far. */
   let likely = LAYOUTS;
@@ -71,25 +90,20 @@ export function createScannerReader(till: Till, onWait: () => void) {
     const candidates = decodings(till, text).filter(({ serial }) => isSerial(serial));
     if (!candidates.length) return whyNoCard(till, text);
 
-    const known = () => candidates.filter(({ serial }) => till.serialOf(serial));
-    if (!known().length) {
-      const fitting = candidates.filter(({ layout }) => likely.includes(layout));
-      const [first] = fitting;
-      if (first && fitting.every(({ serial, runsOn }) => serial === first.serial && !runsOn))
-        return readScan(till, first.serial);
-
-      const doubt = candidates.some(({ runsOn }) => runsOn) ? MISREAD.cut : undefined;
-      if (isCutOff(till.status.connection)) return doubt ?? MISREAD.unsure;
-      onWait();
-      for (const serial of new Set(candidates.map((candidate) => candidate.serial))) {
-        if (!known().length && !(await till.refresh(serial))) return doubt ?? MISREAD.unsure;
-      }
-      if (!known().length) return doubt ?? REFUSALS.unknown_card;
+    const isKnown = ({ serial }: Decoded) => till.serialOf(serial);
+    const unasked =
+      !candidates.some(isKnown) && !onlyMeaning(candidates) && !(await lookUp(till, candidates, onWait));
+    const known = candidates.filter(isKnown);
+    if (known.length) {
+      const proven = known.map(({ layout }) => layout);
+      const stillLikely = proven.filter((layout) => likely.includes(layout));
+      likely = stillLikely.length ? stillLikely : proven;
     }
 
-    const proven = known().map(({ layout }) => layout);
-    const stillLikely = proven.filter((layout) => likely.includes(layout));
-    likely = stillLikely.length ? stillLikely : proven;
-    return readScan(till, known()[0]!.serial);
+    const trusted = unasked ? candidates.filter(({ layout }) => likely.includes(layout)) : candidates;
+    const serial = known[0]?.serial ?? onlyMeaning(trusted);
+    if (serial) return readScan(till, serial);
+    if (candidates.some(({ runsOn }) => runsOn)) return MISREAD.cut;
+    return unasked ? MISREAD.unsure : REFUSALS.unknown_card;
   };
 }

@@ -48,13 +48,16 @@ export function matcherFor(typed: string) {
 }
 
 /** The best `limit` matches. Among equals, the last of `cards` comes first. */
-export function findCards<T extends Named>(cards: Iterable<T>, typed: string, limit: number) {
+export function bestMatches<T extends Named>(cards: Iterable<T>, typed: string, limit: number) {
   const fitOf = matcherFor(typed);
   const found = { exact: [] as T[], wordStarts: [] as T[], partial: [] as T[] };
   for (const card of cards) {
     const fit = fitOf(card);
     if (fit) found[fit].push(card);
   }
-  const ranked = found.partial.concat(found.wordStarts, found.exact).reverse();
-  return { cards: ranked.slice(0, limit), more: ranked.length > limit };
+  return found.partial.concat(found.wordStarts, found.exact).reverse().slice(0, limit);
 }
+
+export const findCards = <T extends Named>(cards: Iterable<T>, typed: string, limit: number) => ({
+  cards: bestMatches(cards, typed, limit),
+});

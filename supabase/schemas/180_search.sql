@@ -2,6 +2,7 @@
 
 create extension if not exists pg_trgm with schema extensions;
 create extension if not exists btree_gin with schema extensions;
+-- Unused, but not dropped, since an operator's own queries may need it.
 create extension if not exists unaccent with schema extensions;
 
 -- Lower-case words with no accents, and one space between them. lib/text/fold.ts does the same, and explains the lists.

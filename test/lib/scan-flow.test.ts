@@ -18,10 +18,10 @@ describe('the sheet', () => {
     await film([A, B, C], 3000);
     expect([onSheet(), flow.state.waiting, cues]).toMatchObject([A, { serial: B, inView: true }, ['look']]);
 
-    await flow.stamp({ serial: A }, 1);
+    const { visit } = flow.state;
+    for (let taps = 0; taps < 2; taps++) await flow.stamp(visit, 1);
     await film([A, B]);
-    expect(onSheet()).toBe(B);
-    await flow.stamp({ serial: A }, 1);
+    await flow.stamp(visit, 1);
     expect([onSheet(), stamped(till)]).toEqual([B, [A]]);
   });
 
@@ -41,7 +41,7 @@ describe('the sheet', () => {
     const { flow, onSheet } = await openFlow(threeCards());
     for (const keys of [A, A, B]) await flow.fromScanner(keys);
     expect(onSheet()).toBe(A);
-    await flow.stamp({ serial: A }, 1);
+    await flow.stamp(flow.state.visit, 1);
     expect(onSheet()).toBe(B);
   });
 
@@ -133,7 +133,7 @@ describe('outcomes', () => {
     await film(COUNTER_CODE);
     expect([confirmed().outcome.kind, notes()]).toEqual(['earned', ['That is your counter code']]);
     await film(B);
-    await flow.stamp({ serial: B }, 1);
+    await flow.stamp(flow.state.visit, 1);
     expect([confirmed().outcome.title, notes()]).toEqual(['Stamp added', ['Card full! Reward waiting']]);
     await time.pass(12_000);
     expect([confirmed(), notes()]).toEqual([undefined, []]);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import { cleanCode } from '@rules/codes';
 import { fold } from '../../lib/text/fold';
-import { findCards } from '../../lib/text/search';
+import { bestMatches } from '../../lib/text/search';
 import { addCard, newShop, sql } from '../helpers/backend';
 
 const listed = (owner, typed) =>
@@ -96,7 +96,7 @@ test('the till and Customers find the same cards, whatever is typed in any scrip
           return upper ? piece.toUpperCase() : piece;
         })
         .join(between);
-      const atTheTill = serials(findCards(cards, typed, 30).cards);
+      const atTheTill = serials(bestMatches(cards, typed, 30));
       expect([typed, serials(await listed(owner, typed))]).toEqual([typed, atTheTill]);
       if (atTheTill.length > 0 && atTheTill.length < cards.length) found++;
     });

@@ -22,6 +22,7 @@ async function openTill(...states) {
   const owner = await newShop();
   const cards = await Promise.all(states.map((state) => addCard(owner, state)));
   await openApp('/scan', owner);
+  await see('Cards are up to date');
   return cards;
 }
 
@@ -94,7 +95,6 @@ test("the next card's sheet, opening as the last one leaves, is made opaque by i
 
 test('a keyboard scanner is heard with no tap and no on-screen keyboard, also behind the sheet', async () => {
   const [anna, ben] = await openTill({ display_name: 'Anna' }, { display_name: 'Ben' });
-  await see('Cards are up to date');
   const keys = screen.getByTestId('scanner', { includeHiddenElements: true });
   const timesFocused = () =>
     TextInput.prototype.focus.mock.contexts.filter(({ props }) => props.testID === 'scanner').length;
