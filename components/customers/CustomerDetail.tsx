@@ -1,5 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { cardCode } from '@rules/codes';
 import { CardState } from '@/components/card/CardState';
 import { BackFrame } from '@/components/layout/Frame';
@@ -58,10 +58,10 @@ function GetHelp({ serial }: { serial?: string }) {
 }
 
 /** While the server's card cannot be had, the till's stands in, if it has one. */
-function NotLoaded({ idOrSerial, query }: { idOrSerial: string; query: UseQueryResult }) {
+function NotLoaded({ idOrSerial, query }: { idOrSerial: string } & ComponentProps<typeof Loaded>) {
   const till = useTill();
   const { connection, shop, heardAt } = till.status;
-  const trouble = query.isError ? connectionAfter(query.error) : isCutOff(connection) && connection;
+  const trouble = query.error ? connectionAfter(query.error) : isCutOff(connection) && connection;
   const card = trouble ? till.cards().find(({ id, serial }) => [id, serial].includes(idOrSerial)) : undefined;
   return (
     <Page title={card ? customerName(card) : 'Customer'}>
@@ -81,20 +81,22 @@ function NotLoaded({ idOrSerial, query }: { idOrSerial: string; query: UseQueryR
 export function CustomerDetail({ id }: { id: string }) {
   const { isOwner } = useMembership();
   const shop = useShop();
-  const query = useCustomer(id);
-  const history = useHistory(id);
   const refetch = useReloadCustomer(id);
+  const query = { ...useCustomer(id), refetch };
+  const history = useHistory(id);
   const customer = query.data;
 
   if (!customer) return <NotLoaded idOrSerial={id} query={query} />;
   return (
     <BackFrame width={WIDTH.form}>
       <PagedList
-        pages={{ ...history, error: history.error ?? query.error, refetch }}
+        // When the card could not be loaded again either, one notice at the top says so for both.
+        pages={{ ...history, error: query.error && history.data ? null : history.error, refetch }}
         width={WIDTH.form}
         header={
           <>
             <CustomerName customer={customer} />
+            <Loaded query={query} />
             {customer.deleted ? (
               <OutOfUse customer={customer} />
             ) : (

@@ -1845,19 +1845,21 @@ end $$;
 grant execute on function public.remove_card to authenticated;
 
 create or replace function private.history() returns table (
-  business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz, is_double boolean,
-  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid,
-  other_card_id uuid, cause text
+  refused boolean, business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz,
+  typed boolean, offer_id uuid,
+  kind text, cause text, delta int, rewards_given int, rewards_earned int, reason text, other_card_id uuid
 ) language sql stable as $$
-  select business_id, member_id, card_id, client_id, at, arrived_at, false, kind::text, delta, rewards_given,
-    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id,
-    other_card_id, null
-  from public.stamp_events
-  union all
-  select business_id, member_id, card_id, client_id, at, arrived_at, cause is null, reason, 0, null,
-    null, typed, null, offer_id, null, cause
-  from private.scan_receipts
-  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
+  select * from (
+    select false refused, business_id, member_id, card_id, client_id, at, arrived_at, typed, offer_id,
+      kind::text, null cause, delta, rewards_given,
+      case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, reason, other_card_id
+    from public.stamp_events
+    union all
+    select true, business_id, member_id, card_id, client_id, at, arrived_at, typed, offer_id,
+      reason, cause, 0, null, null, null, null
+    from private.scan_receipts
+  ) h
+  where not refused or kind in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
 $$;
 
 create or replace function private.offer_story(offer uuid) returns json
@@ -1943,7 +1945,8 @@ declare
 begin
   return to_json(array(
     select private.history_json(page, true) from (
-      select * from private.history() h where h.is_double and h.business_id = business and h.arrived_at > seen
+      select * from private.history() h
+      where h.refused and h.cause is null and h.business_id = business and h.arrived_at > seen
       order by h.arrived_at fetch first 30 rows with ties
     ) page
   ));

@@ -1,21 +1,24 @@
 -- What happened, to one card and in the whole shop. A page starts after the last row of the one before.
 
--- The events, and beside them each reward or offer that a till handed over and the server refused. It is a double
--- when another till had been first. The planner inlines this, so a caller's filter and order reach the indexes.
+-- The events, and beside them each reward or offer that a till handed over and the server refused. With no `cause`
+-- that is a double: another till had been first. The planner inlines this, so a caller's filter and order reach
+-- the indexes, as long as neither half has a `where` of its own.
 create function private.history() returns table (
-  business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz, is_double boolean,
-  kind text, delta int, rewards_given int, rewards_earned int, typed boolean, reason text, offer_id uuid,
-  other_card_id uuid, cause text
+  refused boolean, business_id uuid, member_id uuid, card_id uuid, id text, at timestamptz, arrived_at timestamptz,
+  typed boolean, offer_id uuid,
+  kind text, cause text, delta int, rewards_given int, rewards_earned int, reason text, other_card_id uuid
 ) language sql stable as $$
-  select business_id, member_id, card_id, client_id, at, arrived_at, false, kind::text, delta, rewards_given,
-    case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, typed, reason, offer_id,
-    other_card_id, null
-  from public.stamp_events
-  union all
-  select business_id, member_id, card_id, client_id, at, arrived_at, cause is null, reason, 0, null,
-    null, typed, null, offer_id, null, cause
-  from private.scan_receipts
-  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
+  select * from (
+    select false refused, business_id, member_id, card_id, client_id, at, arrived_at, typed, offer_id,
+      kind::text, null cause, delta, rewards_given,
+      case when kind <> 'redeem' then rewards_delta - coalesce(rewards_given, 0) end, reason, other_card_id
+    from public.stamp_events
+    union all
+    select true, business_id, member_id, card_id, client_id, at, arrived_at, typed, offer_id,
+      reason, cause, 0, null, null, null, null
+    from private.scan_receipts
+  ) h
+  where not refused or kind in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'))
 $$;
 
 create function private.offer_story(offer uuid) returns json
@@ -113,7 +116,8 @@ declare
 begin
   return to_json(array(
     select private.history_json(page, true) from (
-      select * from private.history() h where h.is_double and h.business_id = business and h.arrived_at > seen
+      select * from private.history() h
+      where h.refused and h.cause is null and h.business_id = business and h.arrived_at > seen
       order by h.arrived_at fetch first 30 rows with ties
     ) page
   ));

@@ -1,5 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { addCard, cardRow, newShop } from '../../helpers/backend';
-import { openApp, pressBack, see, tap, type } from '../app';
+import { openApp, pressBack, see, soon, tap, type } from '../app';
 
 test('the owner corrects a card, moves it and removes it, and the back button only closes the question', async () => {
   const owner = await newShop();
@@ -25,6 +26,7 @@ test('the owner corrects a card, moves it and removes it, and the back button on
   expect(await cardRow(card)).toMatchObject({ stamps: 7, deleted: false });
   await tap('Remove card');
   await tap('Remove for good');
-  await see('Its pass no longer works');
+  // Once as the card's state, and once in its history.
+  await soon(() => expect(screen.getAllByText('Card removed')).toHaveLength(2));
   expect(await cardRow(card)).toMatchObject({ display_name: null, deleted: true });
 });
