@@ -45,7 +45,7 @@ export function ClashQuestions({ saver, state: { clashes, saved, preview } }: De
         reveal
         kind="warning"
         title={`Which ${name} do you want?`}
-        text="An edit on this device was never sent, and the saved one may be newer."
+        text="This device has an unsaved edit, but what is saved may be newer."
       >
         <View style={layout.fill}>
           <Group>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Button, Meta, Notice } from '@/components/ui';
 import type { DesignEditor } from '@/hooks/data/useDesignFields';
@@ -11,8 +12,6 @@ const WORDS = {
   invalid: ['Check the marked field', 'warning'],
 } as const;
 
-const atBarEnd = { marginRight: 12, flexShrink: 1 };
-
 export function SaveProgress({ saver, state }: DesignEditor) {
   const retry = useTask(() => saver.sync());
   const progress = saveProgress(state);
@@ -21,16 +20,17 @@ export function SaveProgress({ saver, state }: DesignEditor) {
       <Button
         small
         kind="danger"
+        icon="refresh"
         label="Not saved – retry"
         busy={retry.busy}
         onPress={retry.run}
-        style={atBarEnd}
+        style={styles.retry}
       />
     );
 
   const [words, tone] = WORDS[progress];
   return (
-    <Meta role="status" aria-live="polite" tone={tone} style={atBarEnd}>
+    <Meta role="status" aria-live="polite" tone={tone} style={styles.words}>
       {words}
     </Meta>
   );
@@ -54,3 +54,8 @@ export function SaveTrouble({ state }: DesignEditor) {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { flexShrink: 1, borderWidth: 0, backgroundColor: 'transparent', paddingHorizontal: 12 },
+  words: { flexShrink: 1, paddingRight: 12 },
+});

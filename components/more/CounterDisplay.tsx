@@ -7,7 +7,7 @@ import { Button, Card, layout, Loading, Meta, Notice, QrCode, Section, Text } fr
 import { useDesign } from '@/hooks/data/useDesign';
 import { useTask } from '@/hooks/platform/useTask';
 import { useShop } from '@/hooks/till/useTill';
-import { A6, counterDisplayHtml, INVITATION } from '@/lib/design/counter-display';
+import { A6, counterDisplayHtml, hasLongName, INVITATION } from '@/lib/design/counter-display';
 import { isReadable, readableInk } from '@/lib/design/ink';
 import { isLocalPicture } from '@/lib/design/picture-slot';
 import type { DesignState } from '@/lib/design/state';
@@ -20,7 +20,7 @@ function Poster({ design, url }: { design: Design; url: string }) {
   const output = useTask(async (send: typeof printPage) =>
     send(await counterDisplayHtml(design, url, logo_url && pictureUrl(logo_url))),
   );
-  const line = (variant: 'title' | 'heading' | 'meta', text: string) => (
+  const line = (variant: 'title' | 'bar' | 'heading' | 'meta', text: string) => (
     <Text variant={variant} center style={{ color: readableInk(design) }}>
       {text}
     </Text>
@@ -37,7 +37,9 @@ function Poster({ design, url }: { design: Design; url: string }) {
     <>
       <Card style={[sheet, { backgroundColor: color_bg }]}>
         {logo_url && <ShopLogo design={design} picture={logo_url} size={48} />}
-        <View style={{ alignSelf: 'stretch' }}>{line('title', design.name)}</View>
+        <View style={{ alignSelf: 'stretch' }}>
+          {line(hasLongName(design) ? 'bar' : 'title', design.name)}
+        </View>
         <View style={{ alignSelf: 'stretch' }}>
           {line('meta', offerText(design))}
           {line('heading', design.reward_text)}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useAccount, useMembership } from '@/contexts/AccountContext';
+import { onReconnect } from '@/lib/platform/network';
 import { designReach, designSaverOf } from '@/services/design';
 import { useForeground } from '../platform/useForeground';
 import { useInView } from '../platform/useInView';
@@ -15,7 +16,7 @@ function useOwnerIfAny() {
     : {};
 }
 
-/** Keeps the design moving whichever screen is open: at start, on return to the app and when the till is back online. */
+/** Keeps the design moving whichever screen is open: at start, on return to the app, and on any sign of a network. */
 export function useDesignSync() {
   const { till, saver } = useOwnerIfAny();
   const foreground = useForeground();
@@ -23,6 +24,8 @@ export function useDesignSync() {
   useEffect(() => {
     if (foreground) void saver?.sync();
   }, [saver, foreground]);
+
+  useEffect(() => saver && onReconnect(() => void saver.sync()), [saver]);
 
   useEffect(() => {
     if (!till) return;

@@ -11,6 +11,8 @@ export const INVITATION = {
   text: 'For Apple Wallet and Google Wallet. No app needed.',
 };
 
+export const hasLongName = ({ name }: Design) => name.length > 20;
+
 /**
  * One A6 page. Sizes are shares of its width, since each platform's printer has its own idea of a pixel.
  * `main` repeats the colour because Safari leaves out the page's own, which would put light text on white paper.
@@ -32,7 +34,7 @@ export async function counterDisplayHtml(design: Design, url: string, logoUrl: s
     font: 3.2vw/1.2 system-ui, sans-serif; text-align: center;
   }
   img { width: 16vw; height: 16vw; border-radius: 3vw }
-  h1 { font-size: ${design.name.length > 20 ? 5.6 : 8}vw }
+  h1 { font-size: ${hasLongName(design) ? 5.6 : 8}vw }
   strong { display: block; margin: 1vw 0; font-size: ${design.reward_text.length > 30 ? 4.2 : 5.4}vw }
   svg { flex: none; width: 52vw; height: 52vw; border-radius: 4vw }
 </style>

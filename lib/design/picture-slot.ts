@@ -27,6 +27,8 @@ const UNUSABLE: FaultCode[] = ['bad_picture', 'invalid', 'too_large'];
 interface Held {
   name: string;
   png?: string;
+  /** Made once, since every keystroke asks for it. */
+  uri?: string;
   /** Where an unsent picture has been uploaded to. */
   path?: string;
   failure?: string;
@@ -55,9 +57,9 @@ export class PictureSlot {
 
   /** What to draw. */
   get source() {
-    if (!this.held) return null;
-    const { name, png } = this.held;
-    return png ? `data:image/png;base64,${png}` : isLocalPicture(name) ? null : name;
+    const { held } = this;
+    if (held?.png) return (held.uri ??= `data:image/png;base64,${held.png}`);
+    return held && !isLocalPicture(held.name) ? held.name : null;
   }
 
   get awaitsUpload() {

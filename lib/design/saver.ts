@@ -7,7 +7,6 @@ import type { Shop } from '../shop/membership';
 import { createSignal } from '../signal';
 import { SyncLoop } from '../till/sync-loop';
 import {
-  clashesOf,
   type DesignDraft,
   type DesignPart,
   fieldsOf,
@@ -18,9 +17,10 @@ import {
   withoutParts,
   withoutSent,
 } from './draft';
-import { type Edits, readEdits, toInputs } from './inputs';
+import { type Edits, toInputs } from './inputs';
 import { DesignMemory, type DesignMemoryParts } from './memory';
 import { PictureSlot, type PictureSlotParts } from './picture-slot';
+import { reviewDraft } from './review';
 import type { DesignState } from './state';
 
 const IDLE_MS = 1000;
@@ -131,22 +131,8 @@ export class DesignSaver {
     return this.memory.dropUnusedPictures();
   }
 
-  /** Sorts the edits into what can go now and what waits: for a correction, an answer, a count or an upload. */
   private review() {
-    const { changes, errors } = readEdits(this.saved, this.draft.edits);
-    const slots = Object.values(this.pictures);
-    for (const { field, held } of slots) if (held?.path) changes[field] = held.path;
-    const clashes = clashesOf(this.draft, this.saved, changes);
-    const goal = changes.stamp_goal ?? this.saved.stamp_goal;
-    const lowerGoal = goal < this.saved.stamp_goal && goal !== this.agreedGoal ? goal : undefined;
-    const waiting = [...clashes, lowerGoal && 'goal', ...slots.map((slot) => slot.awaitsUpload && slot.kind)];
-    return {
-      changes,
-      errors,
-      clashes,
-      lowerGoal,
-      ready: partsIn(changes).filter((part) => !waiting.includes(part)),
-    };
+    return reviewDraft(this.draft, this.saved, Object.values(this.pictures), this.agreedGoal);
   }
 
   private async exchange() {

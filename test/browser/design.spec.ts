@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { addCard, backend, newShop } from '../helpers/backend';
-import { BLUE, choosePicture, RED, saveElsewhere, stripedPng } from '../helpers/design';
+import { BLUE, chooseFile, choosePicture, RED, saveElsewhere, stripedPng } from '../helpers/design';
 import { posterUrl } from '../helpers/phone';
 import { decodeQr, makePng, readPng, uploadPicture } from '../helpers/pictures';
 import { printCounterDisplay } from '../helpers/printer';
@@ -85,7 +85,10 @@ test('offline, Design and the counter display work, say what is unsent, and send
   await app.doubleTap(app.button('Open Design'));
   await expect(app.heading('Design')).toBeVisible();
   await app.tab('More').click();
-  await app.row('Sign out').click();
+  await app
+    .row(/^Sign out(?! other)/)
+    .first()
+    .click();
   await expect(app.text('Unsaved design edits')).toBeVisible();
 
   await app.page.goto('/metadata.json');
@@ -148,6 +151,9 @@ test('a wide picture can be kept whole on a clear ground, or dragged and zoomed 
 }) => {
   await app.openTill(owner);
   await app.tab('Design').click();
+  await chooseFile(app, 'Add a logo', Buffer.from('No picture'));
+  await expect(app.text('could not be read as a picture')).toBeVisible();
+  await app.tapAndClose('Close');
   await choosePicture(app, 'Add a logo', stripedPng(4500, 1500));
   await app.doubleTap(app.button('Use as logo'));
   const logo = await savedPicture(owner, 'logo_url');

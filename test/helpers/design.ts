@@ -15,9 +15,12 @@ export function stripedPng(width, height) {
   return PNG.sync.write(png, { filterType: 1 });
 }
 
-/** Picks a file in the browser, and waits for the crop step. */
-export async function choosePicture(app, row, buffer) {
+export async function chooseFile(app, row, buffer) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.row(row).click()]);
   await chooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
+}
+
+export async function choosePicture(app, row, png) {
+  await chooseFile(app, row, png);
   await app.page.getByRole('img', { name: 'as cropped' }).waitFor();
 }
