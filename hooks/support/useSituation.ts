@@ -65,6 +65,7 @@ export function useSituation(entry: SupportEntry) {
     ...(till ? lineOf(till, server.isFetchedAfterMount, server.dataUpdatedAt) : server.data),
     camera: camera.permission?.status,
     hasRoom: room.data,
+    unreadable: account.phase === 'unreadable',
     passes: passes.data,
     errors: recentErrors(),
   };

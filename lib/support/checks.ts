@@ -89,7 +89,8 @@ function camera({ camera }: Situation): Finding {
     : { state: 'unknown', title: 'Not asked yet', fix: 'allow_camera' };
 }
 
-function storage({ hasRoom, till }: Situation) {
+function storage({ unreadable, hasRoom, till }: Situation) {
+  if (unreadable) return fault('storage_unreadable');
   if (hasRoom === false || (till && till.status.storage !== 'ok')) return fault('storage_full');
   return hasRoom ? good('There is room for more scans') : CHECKING;
 }

@@ -22,6 +22,8 @@ export interface Situation extends SupportEntry {
   clockGap?: number;
   camera?: string;
   hasRoom?: boolean;
+  /** The app could not read its storage as it started. */
+  unreadable?: boolean;
   /** Undefined while the server is being asked, and null if it did not say. */
   passes?: PassCheck | null;
   errors: LoggedError[];

@@ -22,6 +22,10 @@ export const TROUBLES = {
       'A new password or "Sign out other devices" does that. Sign in again, and any waiting scans go out.',
     place: 'signIn',
   },
+  storage_unreadable: {
+    title: 'The app cannot read what it stored',
+    advice: 'Restart the device. Keep Stampfinch: removing it removes any waiting scans.',
+  },
   storage_full: {
     title: "This device's storage is full",
     advice: 'Delete some photos or other apps. Keep Stampfinch: removing it removes any waiting scans.',
@@ -77,8 +81,8 @@ export const TROUBLES = {
   not_in_wallet: {
     title: 'This pass is in no wallet',
     advice:
-      'It was never added, was deleted, or has its updates off. Have them scan your counter code again. If that makes a second card, move this one to it.',
-    place: 'cardToChange',
+      'It was never added, was deleted, or has its updates off. Have them scan your counter code again. If that makes a second card, the owner moves this one to it.',
+    place: 'counterCode',
   },
   wallet_refusing: {
     title: 'The wallet is refusing updates',

@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import { troubleWithPasses } from '../../lib/support/passes';
 import type { Trouble } from '../../lib/support/troubles';
 import type { Known } from './look-up';
-import type { Message } from './read-message';
+import type { PastedMessage } from './read-message';
 
 type Cause = Trouble | 'handed_over_twice' | 'refused_then_renewed';
 
@@ -15,6 +15,10 @@ export const CAUSES: Record<Cause, [cause: string, next: string]> = {
   session_ended: [
     'The till was signed out, by a new password or by "Sign out other devices".',
     'They sign in again with the same account, and its waiting scans go out.',
+  ],
+  storage_unreadable: [
+    'The app could not read its storage as it started.',
+    'They restart the device. Removing Stampfinch would lose its waiting scans.',
   ],
   storage_full: [
     "The device's storage is full.",
@@ -109,7 +113,7 @@ function whyRefused({ refusal, subscription }: Known): Cause {
   return isDouble(refusal?.reason) && !refusal?.cause ? 'handed_over_twice' : 'refused';
 }
 
-function seenByServer(message: Message, known: Known) {
+function seenByServer(message: PastedMessage, known: Known) {
   const { status } = known.subscription;
   const sender = known.tills.find(({ id }) => message.till && id.startsWith(message.till));
   const causes: (Cause | false | null | undefined)[] = [
@@ -127,7 +131,7 @@ function seenByServer(message: Message, known: Known) {
 }
 
 /** Likeliest first: what the device found, in its order, and then what only the server sees. */
-export function likelyCauses(message: Message, known?: Known): Cause[] {
+export function likelyCauses(message: PastedMessage, known?: Known): Cause[] {
   if (!known) return message.found;
   const seen = seenByServer(message, known);
   const stillTrue = message.found

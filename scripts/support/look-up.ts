@@ -6,7 +6,7 @@ import { historyRow } from '../../lib/customers/history';
 import { subscriptionSchema } from '../../lib/shop/membership';
 import { checkedCard, passCheck } from '../../lib/support/passes';
 import type { Database } from '../../types/database';
-import type { Message } from './read-message';
+import type { PastedMessage } from './read-message';
 
 const TIMEOUT_MS = 20_000;
 
@@ -45,7 +45,7 @@ const report = passCheck.extend({
 export type Known = z.infer<typeof report>;
 
 /** What the server knows of what a message names. */
-export async function lookUp({ shop, card, refused }: Message, url?: string, key?: string) {
+export async function lookUp({ shop, card, refused }: PastedMessage, url?: string, key?: string) {
   if (!shop) {
     throw new PlainError(
       'This message names no shop. Its sender was signed out, has no shop yet or left out the device details, or only part of it was pasted.',

@@ -5,7 +5,7 @@ import { passInBrief } from '../../lib/support/passes';
 import { counted, timeAgo } from '../../lib/text/format';
 import { CAUSES, likelyCauses } from './causes';
 import type { Known } from './look-up';
-import type { Message } from './read-message';
+import type { PastedMessage } from './read-message';
 
 const EVENTS_SHOWN = 10;
 
@@ -19,11 +19,12 @@ const when = (time: string) => `${utcMinute(time)} (${timeAgo(time, Date.now())}
 const section = (title: string, ...lines: Part[]) =>
   [title, ...lines.flatMap((line) => (line ? `  ${line}` : []))].map(harmless).join('\n');
 
-const aboutMessage = ({ reference, app, pending, found, checked, crash }: Message) =>
+const aboutMessage = ({ reference, app, pending, found, checked, crash }: PastedMessage) =>
   section(
     `Message ${reference ?? 'with no reference'}`,
     list(app && `App ${app}`, pending && `${counted(pending, 'scan')} waiting`),
-    `The device found: ${list(...found) || 'nothing'}${checked ? '' : ', but did not run all its checks'}`,
+    (checked || found.length) && `The device found: ${list(...found) || 'nothing'}`,
+    !checked && "It does not hold all of the device's checks",
     crash && `Last crash: ${crash}`,
   );
 
@@ -72,16 +73,19 @@ function aboutCard({ card, shop }: Known, asked: string | undefined) {
   );
 }
 
-function aboutCauses(message: Message, known: Known | undefined) {
+function aboutCauses(message: PastedMessage, known: Known | undefined) {
   const causes = likelyCauses(message, known).map((cause) => CAUSES[cause]);
-  if (!causes.length) return [known && section('No fault found', 'Next: answer from their words.')];
+  const unchecked =
+    'If it may be the device, have them update the app and write again once Support has checked it.';
+  if (known && !causes.length)
+    return [section('No fault found', 'Next: Answer from their words.', !message.checked && unchecked)];
   return causes.map(([cause, next], i) =>
     section(`${i ? 'Also' : 'Likely cause'}: ${cause}`, `Next: ${next}`),
   );
 }
 
 /** Without `known`, only what the message itself tells. */
-export const reportOn = (message: Message, known?: Known) =>
+export const reportOn = (message: PastedMessage, known?: Known) =>
   [
     message.app && aboutMessage(message),
     ...(known

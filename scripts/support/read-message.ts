@@ -1,4 +1,5 @@
 /** Reads what lib/support/details.ts wrote, in this release or an earlier one, out of a pasted chat or e-mail. */
+import snakeCase from 'lodash/snakeCase';
 import { type Trouble, TROUBLES } from '../../lib/support/troubles';
 
 const SUBJECT = /Stampfinch: [^()]{1,40}\((SF-\w{6})\)/;
@@ -23,14 +24,9 @@ function detailsIn(message: string) {
 function readOne(message: string) {
   const details = detailsIn(message);
   const fact = (name: keyof typeof FACTS) => FACTS[name].exec(details)?.slice(1).find(Boolean);
-  const found: string[] =
-    details
-      .match(/Found: \w+(?:, \w+)*|FOUND-\S+/g)
-      ?.join()
-      .toLowerCase()
-      .replaceAll('found-', '')
-      .replaceAll('-', '_')
-      .match(/\w+/g) ?? [];
+  const found =
+    /Found: (\w+(?:, \w+)*)/.exec(details)?.[1]?.split(', ') ??
+    Array.from(details.matchAll(/FOUND-([A-Z-]+)/g), ([, trouble]) => snakeCase(trouble));
   return {
     reference: SUBJECT.exec(message)?.[1],
     app: fact('app'),
@@ -45,10 +41,10 @@ function readOne(message: string) {
     checked: found.length > 0 && !found.includes('still_checking'),
   };
 }
-export type Message = ReturnType<typeof readOne>;
+export type PastedMessage = ReturnType<typeof readOne>;
 
 /** Of several messages, the last that names a shop. */
-export function readMessage(pasted: string): Message {
+export function readMessage(pasted: string): PastedMessage {
   // Mail programs quote lines and wrap them anywhere, and chat apps add invisible marks.
   const flat = pasted
     .replace(/\p{Cf}/gu, '')

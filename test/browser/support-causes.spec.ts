@@ -113,8 +113,9 @@ test('storage full', async ({ app, owner }) => {
     }
   });
   await app.button('Support').click();
-  await words(app).fill('Nothing is stored');
   await expectCause(app, "This device's storage is full", 'Check again', /Likely cause: .*storage is full/);
+  await words(app).fill('Nothing is stored');
+  expect(await chatMessage(app)).toContain('Nothing is stored');
 
   await app.page.evaluate(() => localStorage.removeItem('photos'));
   await app.button('Check again').click();
@@ -154,7 +155,13 @@ test('a revoked device', async ({ app, owner }) => {
     /Front till: staff, revoked.*named in the message[^]*Likely cause: .*access was removed/,
   );
   for (const message of messages) expect(message).toContain('It keeps asking');
-  await app.button('Go to sign-in').click();
+
+  await app.page.reload();
+  await expect(words(app)).toHaveValue('');
+  expect(await chatMessage(app)).toMatch(/Till: Front till[^]*Found: revoked/);
+  await words(app).fill('One more thing');
+  await app.doubleTap(app.button('Go to sign-in'));
+  await app.button('Discard message').click();
   await expect(app.field('Password')).toBeVisible();
 });
 
@@ -201,12 +208,13 @@ test('a pass that is in no wallet', async ({ app, owner }) => {
   const messages = await expectCause(
     app,
     'This pass is in no wallet',
-    'Open this card',
+    'Show the counter code',
     /Likely cause: The pass is in no wallet/,
   );
   expect(messages[0]).toContain(`Card: ${card.code}\nPass: apple, in no wallet`);
   expect(messages.join()).not.toMatch(new RegExp(`Private|${card.serial}`));
 
+  await app.button('They have two cards').click();
   await app.button('Open this card').click();
   await expect(app.button('Move to another card')).toBeVisible();
 });

@@ -63,7 +63,7 @@ test('a refused Support link keeps the message, and gives the address and the ot
   const mail = new URL(openURL.mock.lastCall[0]);
   expect([mail.pathname, mail.searchParams.get('body')]).toEqual([
     'help@example.com',
-    shown.replaceAll('\n', '\r\n'),
+    expect.stringContaining(shown.replaceAll('\n', '\r\n')),
   ]);
 });
 
