@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const escapeRegExp = require('lodash/escapeRegExp');
 
@@ -34,11 +35,12 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return resolved;
 };
 
-// Metro's cache would otherwise keep the settings of an earlier build.
-config.cacheVersion = JSON.stringify(
+// Metro's cache would otherwise keep the app config and the settings of an earlier build.
+config.cacheVersion = JSON.stringify([
+  getConfig(__dirname, { isPublicConfig: true }).exp,
   Object.entries(process.env)
     .filter(([key]) => key.startsWith('EXPO_PUBLIC_'))
     .sort(),
-);
+]);
 
 module.exports = config;
