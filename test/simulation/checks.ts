@@ -146,11 +146,10 @@ export function createChecks({ violations, time }, { taps, truth, owner }) {
         all.filter((tap) => !outcomes[tap.root.id] && mayBeGone(tap)).map(({ root }) => root),
       );
       const lost = all.filter(({ confirmed, root }) => confirmed && !outcomes[root.id] && !excused.has(root));
-      for (const { counter, root, ...tap } of lost) violations.push(`Lost: ${JSON.stringify(tap)}`);
-      return {
-        lost: lost.length,
-        doubled: Object.values(outcomes).filter((count) => count > 1).length,
-      };
+      const doubled = all.filter(({ id }) => outcomes[id] > 1);
+      for (const { counter, root, ...tap } of [...lost, ...doubled])
+        violations.push(`Counted ${outcomes[root.id] ?? 0} times: ${JSON.stringify(tap)}`);
+      return { lost: lost.length, doubled: doubled.length };
     },
   };
 }

@@ -10,8 +10,13 @@ export function badNetwork(world, isCutOff, deliver) {
     new Promise((resolve, reject) => {
       const lag = () => dice.between(5, 600);
       const fail = (error, ms = lag()) => time.after(ms, () => reject(error));
+      // No request outlasts a restore, for which the server is down.
+      const { restores } = world.seen;
       const arrive = (ms, then = (_reply) => {}) =>
-        time.after(ms, async () => void then(await deliver(request)));
+        time.after(ms, async () => {
+          if (world.seen.restores === restores) then(await deliver(request));
+          else reject(unreachable());
+        });
       const answer = () => arrive(lag(), (reply) => time.after(lag(), () => resolve(reply)));
 
       const troubles = {
