@@ -18,7 +18,7 @@ language sql immutable as $$ select (revision % 10000)::int $$;
 create function private.tagged_revision(business uuid, cursor_tag text) returns bigint
 language plpgsql stable strict as $$
 declare
-  revision bigint := substring(cursor_tag from '^[0-9]{1,18}');
+  revision bigint := left(substring(cursor_tag from '^[0-9]+'), 18);
 begin
   perform from private.cursor_tags where business_id = business and slot = private.tag_slot(revision) and tag = cursor_tag;
   return case when found then revision end;
