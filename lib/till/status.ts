@@ -8,7 +8,6 @@ export interface TillStatus {
   /** False when the stored record was lost, so that `shop` may be months old. */
   shopKnown: boolean;
   connection: Connection;
-  online?: boolean;
   /** The server's time in its last answer. */
   heardAt?: number;
   /** Server time minus device time at that answer, in ms. */
@@ -28,7 +27,6 @@ export function tillStatus(memory: TillMemory, { connection, sent }: ServerLink)
     shop: lastSync.shop,
     shopKnown,
     connection,
-    online: connection === 'unknown' ? undefined : connection === 'online',
     heardAt: clock.heardAt,
     clockGap: clock.gap,
     rosterLoaded: roster.place?.loaded ?? false,

@@ -3,7 +3,7 @@ import { unreachable } from '../fault';
 import type { Subscription } from '../shop/membership';
 import { statusAt } from '../shop/subscription';
 import { createSignal } from '../signal';
-import { findCards } from '../text/search';
+import { bestMatches } from '../text/search';
 import { activityRows } from './activity';
 import type { RefusedItem } from './attention';
 import { type MemoryParts, TillMemory } from './memory';
@@ -75,7 +75,7 @@ export class Till {
 
   /** The best matches first. */
   search(typed: string, limit: number) {
-    return findCards(this.memory.liveCards(), typed, limit).cards.map(({ serial }) => this.card(serial));
+    return bestMatches(this.memory.liveCards(), typed, limit).map(({ serial }) => this.card(serial));
   }
 
   serialOf(code: string) {
