@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useAccount, useMembership } from '@/contexts/AccountContext';
+import type { Connection } from '@/lib/connection';
 import { Fault } from '@/lib/fault';
 import { useTask } from '../platform/useTask';
 
@@ -19,11 +20,27 @@ export function useTill() {
   return useMembership().till;
 }
 
+function notSent(connection: Connection) {
+  const safe = 'Your scans are safe here, and go out by themselves.';
+  switch (connection) {
+    case 'server_problem':
+      return new Fault('server_error', `The server still has a problem. ${safe}`);
+    case 'update_required':
+      return new Fault(connection, 'Update the app to send your scans. They are safe here until then.');
+    case 'online':
+      return new Fault(
+        'storage_failed',
+        "This device could not store the server's answer. Free some storage.",
+      );
+    default:
+      return new Fault('unreachable', `Still offline. ${safe}`);
+  }
+}
+
 export function useSendNow() {
   const till = useTillIfAny();
   return useTask(async () => {
-    if (await till?.sync()) return;
-    throw new Fault('unreachable', 'Still offline. Your scans are safe here, and go out by themselves.');
+    if (till && !(await till.sync())) throw notSent(till.status.connection);
   });
 }
 
