@@ -789,7 +789,7 @@ language sql immutable as $$ select (revision % 10000)::int $$;
 create or replace function private.tagged_revision(business uuid, cursor_tag text) returns bigint
 language plpgsql stable strict as $$
 declare
-  revision bigint := substring(cursor_tag from '^[0-9]{1,18}');
+  revision bigint := left(substring(cursor_tag from '^[0-9]+'), 18);
 begin
   perform from private.cursor_tags where business_id = business and slot = private.tag_slot(revision) and tag = cursor_tag;
   return case when found then revision end;
@@ -888,13 +888,14 @@ declare
   subscription public.subscriptions;
   action jsonb;
   results json[] := '{}';
-  named text[] := array[look_up];
+  named text[] := array_remove(array[look_up], null);
   tagged bigint := private.tagged_revision(member.business_id, cursor_tag);
   restarted boolean;
   since bigint;
   latest bigint;
   until bigint;
-  cards json;
+  card public.cards;
+  cards json[] := '{}';
   shop_now json;
   shop_tag_now text;
 begin
@@ -933,25 +934,29 @@ begin
     from private.roster_page(shop.id, case when not restarted then cursor end, latest) page;
   end if;
 
-  select json_agg(private.till_card_json(c, member.id) order by (c).revision) into cards
-  from (
-    select c from public.cards c where business_id = shop.id and revision > since and revision <= until
-    union all
-    select n.c from (select distinct unnest(named) wanted) w,
-      lateral (select c from public.cards c where serial = w.wanted limit 1) n
-    where (n.c).business_id = shop.id and not ((n.c).revision > since and (n.c).revision <= until)
-  ) changed_or_named;
+  for card in
+    select * from public.cards where business_id = shop.id and revision > since and revision <= until order by revision
+  loop
+    cards := cards || private.till_card_json(card, member.id);
+    named := array_remove(named, card.serial);
+  end loop;
+  -- A card that was just stamped is among the changes, so most requests skip this.
+  if named <> '{}' then
+    cards := cards || array(
+      select private.till_card_json(n.c, member.id)
+      from (select distinct unnest(named) wanted) w, lateral (select c from public.cards c where serial = w.wanted limit 1) n
+      where (n.c).business_id = shop.id order by (n.c).revision);
+  end if;
 
   shop_now := private.shop_json(shop, subscription);
   shop_tag_now := left(md5(shop_now::text), 12);
-  return (
-    select json_object_agg(key, value) from (values
-      ('results', to_json(results)), ('cards', coalesce(cards, '[]')), ('cursor', to_json(until)),
-      ('cursor_tag', to_json(case when tagged = latest then cursor_tag else private.issue_cursor_tag(shop.id, latest) end)),
-      ('more', to_json(until < latest)), ('restarted', to_json(restarted)),
-      ('shop', case when shop_tag is distinct from shop_tag_now then shop_now end), ('shop_tag', to_json(shop_tag_now)),
-      ('server_time', to_json(now()))
-    ) fields (key, value) where value is not null
+  if tagged is distinct from latest then
+    cursor_tag := private.issue_cursor_tag(shop.id, latest);
+  end if;
+  return json_build_object(
+    'results', results, 'cards', cards, 'cursor', until, 'cursor_tag', cursor_tag, 'more', until < latest,
+    'restarted', restarted, 'shop', case when shop_tag is distinct from shop_tag_now then shop_now end,
+    'shop_tag', shop_tag_now, 'server_time', now()
   );
 end $$;
 grant execute on function public.scan to authenticated;
