@@ -4,8 +4,8 @@ import { SupportButton } from '@/components/support/SupportButton';
 import { Card, Heading, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import { useTill } from '@/hooks/till/useTill';
-import { store } from '@/lib/platform/store';
 import { describeSubscription, statusAt } from '@/lib/shop/subscription';
+import { billingFor } from '@/services/billing';
 import { Plans } from './Plans';
 
 const MEANINGS = {
@@ -21,7 +21,8 @@ const MEANINGS = {
 export function Paywall() {
   const { isOwner } = useMembership();
   const till = useTill();
-  const { subscription } = till.status.shop;
+  const { id, subscription } = till.status.shop;
+  const billing = billingFor(id);
   const status = statusAt(subscription, till.now());
   const paying = status === 'active' || status === 'grace';
 
@@ -40,8 +41,8 @@ export function Paywall() {
           kind="info"
           text={status !== 'active' && 'Ask the owner to renew, under More → Subscription on their phone.'}
         />
-      ) : store ? (
-        <Plans store={store} current={paying ? subscription.plan : null} />
+      ) : billing ? (
+        <Plans billing={billing} current={paying ? subscription.plan : null} />
       ) : (
         <Notice
           kind="info"

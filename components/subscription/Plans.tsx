@@ -3,17 +3,17 @@ import type { Plan } from '@rules/plans';
 import { Button, Card, Group, Loaded, Meta, Notice, Row, Text } from '@/components/ui';
 import { useBilling } from '@/hooks/data/useBilling';
 import { useTask } from '@/hooks/platform/useTask';
-import { type Store, STORES } from '@/lib/billing/billing';
+import { type Billing, STORES } from '@/lib/billing/billing';
 import { openLink } from '@/lib/platform/open-link';
 import { settings } from '@/lib/platform/settings';
 import { PLAN_NAMES } from '@/lib/shop/subscription';
 
 const PERIODS = { monthly: 'a month', yearly: 'a year' };
 
-export function Plans({ store, current }: { store: Store; current: Plan | null }) {
-  const { plans, checkout } = useBilling(store);
+export function Plans({ billing, current }: { billing: Billing; current: Plan | null }) {
+  const { plans, checkout } = useBilling(billing);
   const visit = useTask(openLink);
-  const { name, manageUrl } = STORES[store.id];
+  const { name, manageUrl } = STORES[billing.store];
   const links = {
     'Manage subscription': manageUrl,
     'Terms of use': settings.termsUrl,

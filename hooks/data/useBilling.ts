@@ -2,15 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Plan } from '@rules/plans';
 import { useMembership } from '@/contexts/AccountContext';
-import type { Store } from '@/lib/billing/billing';
-import { store as deviceStore } from '@/lib/platform/store';
-import { createBilling } from '@/services/billing';
+import type { Billing } from '@/lib/billing/billing';
+import { billingFor } from '@/services/billing';
 import { useForeground } from '../platform/useForeground';
 import { useTask } from '../platform/useTask';
 
-export function useBilling(store: Store) {
+export function useBilling(billing: Billing) {
   const { till } = useMembership();
-  const billing = createBilling(store, till.status.shop.id);
   return {
     plans: useQuery({ queryKey: ['plans'], queryFn: billing.getPlans }),
     /** With no plan, it restores. */
@@ -28,10 +26,10 @@ export function usePurchaseCatchUp() {
 
   useEffect(() => {
     const { id, subscription } = till.status.shop;
-    if (!deviceStore || !isOwner || !foreground) return;
+    if (!isOwner || !foreground) return;
     // Quietly: the next return to the app tries again, and "Restore purchases" shows any error.
-    createBilling(deviceStore, id)
-      .status()
+    billingFor(id)
+      ?.status()
       .then(
         ({ status, plan }) => (status !== subscription.status || plan !== subscription.plan) && till.sync(),
       )

@@ -1,0 +1,51 @@
+/** A `Billing` with no store and no server behind it. */
+import { addDays } from 'date-fns/addDays';
+import type { Plan } from '@rules/plans';
+import type { Billing, StoreId } from '@/lib/billing/billing';
+import type { Subscription } from '@/lib/shop/membership';
+
+type Status = Subscription['status'];
+type Method = Exclude<keyof Billing, 'store'>;
+
+interface FakeBilling extends Billing {
+  /** What the store says from now on. */
+  set(status: Status, plan?: Plan): void;
+  /** Each method named here rejects with its error. */
+  failures: Partial<Record<Method, Error>>;
+}
+
+const inDays = (days: number) => addDays(Date.now(), days).toISOString();
+
+function subscriptionIn(status: Status, plan: Plan = 'monthly'): Subscription {
+  if (status === 'trial') return { status, trial_ends_at: inDays(30), period_ends_at: null, plan: null };
+  return { status, trial_ends_at: inDays(-60), period_ends_at: inDays(status === 'active' ? 30 : -5), plan };
+}
+
+/** `record` is handed each answer first, as the server would be. */
+export function fakeBilling(store: StoreId, record?: (answer: Subscription) => unknown) {
+  let subscription = subscriptionIn('trial');
+
+  async function answer(method: Method, next = subscription) {
+    if (fake.failures[method]) throw fake.failures[method];
+    subscription = next;
+    await record?.(next);
+    return next;
+  }
+
+  const fake: FakeBilling = {
+    store,
+    failures: {},
+    set: (status, plan) => void (subscription = subscriptionIn(status, plan)),
+    async getPlans() {
+      if (fake.failures.getPlans) throw fake.failures.getPlans;
+      return [
+        { plan: 'monthly', price: '€14.90' },
+        { plan: 'yearly', price: '€149.00' },
+      ];
+    },
+    purchase: (plan) => answer('purchase', subscriptionIn('active', plan)),
+    restore: () => answer('restore'),
+    status: () => answer('status'),
+  };
+  return fake;
+}
