@@ -3,6 +3,7 @@ import { Page } from '@/components/layout/Page';
 import { SupportButton } from '@/components/support/SupportButton';
 import { Card, Heading, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
+import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
 import { useTill } from '@/hooks/till/useTill';
 import { describeSubscription, statusAt } from '@/lib/shop/subscription';
 import { billingFor } from '@/services/billing';
@@ -26,6 +27,8 @@ export function Paywall() {
   const status = statusAt(subscription, till.now());
   const paying = status === 'active' || status === 'grace';
 
+  usePurchaseCatchUp();
+  // It may have been renewed on another device.
   useEffect(() => void till.sync(), [till]);
 
   return (

@@ -51,7 +51,7 @@ export function Plans({ billing, current }: { billing: Billing; current: Plan | 
       </Loaded>
       <Meta>A plan starts at once, and renews automatically until you cancel it in {name}.</Meta>
       <Group>
-        <Row label="Restore purchases" onPress={checkout.run} />
+        <Row label="Restore purchases" onPress={() => checkout.run('restore')} />
         {Object.entries(links).map(
           ([label, url]) => url && <Row key={label} label={label} leavesApp onPress={() => visit.run(url)} />,
         )}

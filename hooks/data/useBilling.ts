@@ -1,38 +1,47 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Plan } from '@rules/plans';
 import { useMembership } from '@/contexts/AccountContext';
 import type { Billing } from '@/lib/billing/billing';
+import type { Subscription } from '@/lib/shop/membership';
+import type { Till } from '@/lib/till/till';
 import { billingFor } from '@/services/billing';
 import { useForeground } from '../platform/useForeground';
 import { useTask } from '../platform/useTask';
+import { useWrite } from './queries';
+
+const billingKeys = { plans: ['billing', 'plans'], status: ['billing', 'status'] };
+
+async function tell(till: Till, subscription: Subscription) {
+  await till.takeSubscription(subscription);
+  return subscription;
+}
 
 export function useBilling(billing: Billing) {
   const { till } = useMembership();
+  const checkOut = useWrite(
+    async (wanted: Plan | 'restore') =>
+      tell(till, await (wanted === 'restore' ? billing.restore() : billing.purchase(wanted))),
+    { changesTill: true },
+  );
   return {
-    plans: useQuery({ queryKey: ['plans'], queryFn: billing.getPlans }),
-    /** With no plan, it restores. */
-    checkout: useTask(async (plan?: Plan) => {
-      await (plan ? billing.purchase(plan) : billing.restore());
-      await till.sync();
-    }),
+    plans: useQuery({ queryKey: billingKeys.plans, queryFn: billing.getPlans }),
+    checkout: useTask(checkOut),
   };
 }
 
-/** Tells the server of a purchase that finished while the app was closed or offline. */
+/**
+ * Looks for what was bought, paid or ended outside the app: when its caller opens, on each return to the app,
+ * and hourly, since a till can stay open for longer than the three days after which Google refunds a purchase.
+ */
 export function usePurchaseCatchUp() {
   const { till, isOwner } = useMembership();
-  const foreground = useForeground();
-
-  useEffect(() => {
-    const { id, subscription } = till.status.shop;
-    if (!isOwner || !foreground) return;
-    // Quietly: the next return to the app tries again, and "Restore purchases" shows any error.
-    billingFor(id)
-      ?.status()
-      .then(
-        ({ status, plan }) => (status !== subscription.status || plan !== subscription.plan) && till.sync(),
-      )
-      .catch(() => {});
-  }, [till, isOwner, foreground]);
+  const billing = isOwner && billingFor(till.status.shop.id);
+  useQuery({
+    queryKey: billingKeys.status,
+    queryFn: billing ? async () => tell(till, await billing.status()) : skipToken,
+    enabled: useForeground(),
+    refetchInterval: millisecondsInHour,
+    notifyOnChangeProps: [],
+  });
 }

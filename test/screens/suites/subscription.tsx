@@ -3,7 +3,7 @@ import { Fault } from '@/lib/fault';
 import * as services from '@/services/billing';
 import { fakeBilling } from '../../../dev/fakes/billing';
 import { newShop, sql } from '../../helpers/backend';
-import { openApp, see, tap } from '../app';
+import { openApp, see, switchApp, tap } from '../app';
 
 describe('the paywall', () => {
   let owner, billing, swapped;
@@ -22,6 +22,22 @@ describe('the paywall', () => {
     swapped = jest.spyOn(services, 'billingFor').mockReturnValue(billing);
   });
   afterEach(() => swapped.mockRestore());
+
+  test('shows each state that the store reports on a return to the app', async () => {
+    await openApp('/subscription', owner);
+    await see('30 trial days left');
+    await see('€14.90 a month');
+    for (const [status, words] of [
+      ['active', 'Monthly, paid until'],
+      ['grace', 'Payment overdue'],
+      ['expired', 'Subscription ended'],
+    ]) {
+      switchApp('background');
+      billing.set(status);
+      switchApp('active');
+      expect(await see(words)).toBeVisible();
+    }
+  });
 
   test('says why the plans or a purchase failed, and lets each be tried again', async () => {
     billing.failures.getPlans = new Fault('store_unreachable', 'No plans today.');
