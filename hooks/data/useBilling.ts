@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Plan } from '@rules/plans';
 import { useMembership } from '@/contexts/AccountContext';
 import type { Billing } from '@/lib/billing/billing';
+import { logError } from '@/lib/error-log';
 import type { Subscription } from '@/lib/shop/membership';
 import type { Till } from '@/lib/till/till';
 import { billingFor } from '@/services/billing';
@@ -11,6 +12,14 @@ import { useTask } from '../platform/useTask';
 import { useWrite } from './queries';
 
 const billingKeys = { plans: ['billing', 'plans'], status: ['billing', 'status'] };
+
+const logged =
+  <T>(load: () => Promise<T>) =>
+  () =>
+    load().catch((error: unknown) => {
+      logError(error, 'billing');
+      throw error;
+    });
 
 async function tell(till: Till, subscription: Subscription) {
   await till.takeSubscription(subscription);
@@ -25,7 +34,7 @@ export function useBilling(billing: Billing) {
     { changesTill: true },
   );
   return {
-    plans: useQuery({ queryKey: billingKeys.plans, queryFn: billing.getPlans }),
+    plans: useQuery({ queryKey: billingKeys.plans, queryFn: logged(billing.getPlans) }),
     checkout: useTask(checkOut),
   };
 }
@@ -39,7 +48,7 @@ export function usePurchaseCatchUp() {
   const billing = isOwner && billingFor(till.status.shop.id);
   useQuery({
     queryKey: billingKeys.status,
-    queryFn: billing ? async () => tell(till, await billing.status()) : skipToken,
+    queryFn: billing ? logged(async () => tell(till, await billing.status())) : skipToken,
     enabled: useForeground(),
     refetchInterval: millisecondsInHour,
     notifyOnChangeProps: [],

@@ -4,7 +4,8 @@ import { codeOf, Fault } from '@/lib/fault';
 import { membershipSchema, type Subscription, subscriptionSchema } from '@/lib/shop/membership';
 import type { ApiService } from './api';
 
-const storeFailed = (message: string) => () => Promise.reject(new Fault('store_unreachable', message));
+const storeFailed = (message: string) => (cause: unknown) =>
+  Promise.reject(new Fault('store_unreachable', message, cause));
 
 export function createBilling(
   { callFunction, callSql }: ApiService,
@@ -27,13 +28,12 @@ export function createBilling(
     store: id,
 
     async getPlans() {
-      const products = await store.products(Object.values(PRODUCTS)).catch(() => []);
+      const unlisted = storeFailed('The store did not list the plans. Check the connection and retry.');
+      const products = await store.products(Object.values(PRODUCTS)).catch(unlisted);
       const plans = (Object.keys(PRODUCTS) as Plan[]).flatMap((plan) =>
         products.filter((product) => product.id === PRODUCTS[plan]).map(({ price }) => ({ plan, price })),
       );
-      return plans.length
-        ? plans
-        : storeFailed('The store did not list the plans. Check the connection and retry.')();
+      return plans.length ? plans : unlisted('The store has none of our products.');
     },
 
     async purchase(plan) {
@@ -52,6 +52,7 @@ export function createBilling(
         throw new Fault(
           codeOf(error),
           'You have paid, but we could not confirm it yet. Tap "Restore purchases" in a moment.',
+          error,
         );
       });
     },

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { recentErrors } from '@/lib/error-log';
 import { Fault } from '@/lib/fault';
 import * as services from '@/services/billing';
 import { fakeBilling } from '../../../dev/fakes/billing';
@@ -46,6 +47,9 @@ describe('the paywall', () => {
     await see('No plans today.');
     delete billing.failures.getPlans;
     await tap('Retry');
+    expect(recentErrors()).toContainEqual(
+      expect.objectContaining({ code: 'store_unreachable', where: 'billing' }),
+    );
 
     await tap('Subscribe yearly');
     await see('Nothing has changed.');
