@@ -5,6 +5,7 @@ import { Card, Heading, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
 import { useTill } from '@/hooks/till/useTill';
+import { deviceStoreName } from '@/lib/platform/store-name';
 import { describeSubscription, statusAt } from '@/lib/shop/subscription';
 import { billingFor } from '@/services/billing';
 import { Plans } from './Plans';
@@ -49,7 +50,7 @@ export function Paywall() {
       ) : (
         <Notice
           kind="info"
-          text="To subscribe or manage your plan, open the Stampfinch app from the App Store or Google Play, and go to More → Subscription."
+          text={`To subscribe or manage your plan, open the Stampfinch app from ${deviceStoreName}, and go to More → Subscription.`}
         />
       )}
       <SupportButton topic="subscription" />

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import type { Plan } from '@rules/plans';
+import { LegalLinks } from '@/components/account/LegalLinks';
 import { Button, Card, Group, Loaded, Meta, Notice, Row, Text } from '@/components/ui';
 import { useBilling } from '@/hooks/data/useBilling';
 import { useTask } from '@/hooks/platform/useTask';
 import { type Billing, STORES } from '@/lib/billing/billing';
 import { openLink } from '@/lib/platform/open-link';
-import { settings } from '@/lib/platform/settings';
+import { deviceStoreName } from '@/lib/platform/store-name';
 import { PLAN_NAMES } from '@/lib/shop/subscription';
 
 const PERIODS = { monthly: 'a month', yearly: 'a year' };
@@ -13,12 +14,6 @@ const PERIODS = { monthly: 'a month', yearly: 'a year' };
 export function Plans({ billing, current }: { billing: Billing; current: Plan | null }) {
   const { plans, checkout } = useBilling(billing);
   const visit = useTask(openLink);
-  const { name, manageUrl } = STORES[billing.store];
-  const links = {
-    'Manage subscription': manageUrl,
-    'Terms of use': settings.termsUrl,
-    'Privacy policy': settings.privacyUrl,
-  };
 
   return (
     <>
@@ -49,13 +44,16 @@ export function Plans({ billing, current }: { billing: Billing; current: Plan | 
           ))
         }
       </Loaded>
-      <Meta>A plan starts at once, and renews automatically until you cancel it in {name}.</Meta>
+      <Meta>A plan starts at once, and renews automatically until you cancel it in {deviceStoreName}.</Meta>
       <Group>
         <Row label="Restore purchases" onPress={() => checkout.run('restore')} />
-        {Object.entries(links).map(
-          ([label, url]) => url && <Row key={label} label={label} leavesApp onPress={() => visit.run(url)} />,
-        )}
+        <Row
+          label="Manage subscription"
+          leavesApp
+          onPress={() => visit.run(STORES[billing.store].manageUrl)}
+        />
       </Group>
+      <LegalLinks />
     </>
   );
 }

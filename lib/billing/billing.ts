@@ -3,8 +3,8 @@ import type { StoreBilling } from '@/modules/store-billing';
 import type { Subscription } from '../shop/membership';
 
 export const STORES = {
-  apple: { name: 'the App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' },
-  google: { name: 'Google Play', manageUrl: 'https://play.google.com/store/account/subscriptions' },
+  apple: { manageUrl: 'https://apps.apple.com/account/subscriptions' },
+  google: { manageUrl: 'https://play.google.com/store/account/subscriptions' },
 };
 export type StoreId = keyof typeof STORES;
 
