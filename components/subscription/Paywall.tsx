@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Page } from '@/components/layout/Page';
 import { SupportButton } from '@/components/support/SupportButton';
+import { KeptStamps } from '@/components/till/KeptStamps';
 import { Card, Heading, Notice, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
 import { usePurchaseCatchUp } from '@/hooks/data/useBilling';
@@ -34,6 +35,7 @@ export function Paywall() {
 
   return (
     <Page title="Subscription">
+      <KeptStamps />
       <Card style={{ gap: 4 }}>
         <Heading variant="bar" aria-live="polite">
           {describeSubscription(subscription, till.now())}
