@@ -1,4 +1,4 @@
-/** Takes the place of lib/platform/store.ts in development and browser tests. It buys from ./stores.ts. */
+/** Takes the place of lib/platform/store.ts in development and browser tests. It buys from ./store-counter.ts. */
 import type { Store } from '@/lib/billing/billing';
 import { platform } from '@/lib/platform/device';
 import { settings } from '@/lib/platform/settings';
@@ -13,12 +13,14 @@ async function counter<T>(path: string, body?: object) {
   return answer as T;
 }
 
+const storeId = platform === 'android' ? 'google' : 'apple';
+
 export const store: Store = {
-  id: platform === 'android' ? 'google' : 'apple',
+  id: storeId,
   open: (businessId) => ({
     products: async (ids) => ids.map((id) => ({ id, price: id.endsWith('yearly') ? '€149.00' : '€14.90' })),
     buy: (productId, account, replaces) =>
-      counter('buy', { productId, account, replaces: replaces ?? undefined }),
-    currentKeys: () => counter(`owned/${businessId}`),
+      counter('buy', { store: storeId, productId, account, replaces: replaces ?? undefined }),
+    currentKeys: () => counter(`owned/${businessId}/${storeId}`),
   }),
 };

@@ -1,61 +1,24 @@
-/** Both app stores: their server APIs, and a counter where the app's fake buys and tests set states. */
-import { createPrivateKey, createPublicKey, randomInt } from 'node:crypto';
+/** Both app stores' server APIs, after Apple's server library and Google's androidpublisher reference. */
+import { createPrivateKey, createPublicKey } from 'node:crypto';
 import { Hono } from 'hono';
 import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import type { Keys } from '../keys';
 import { needsScope } from './google-auth';
+import { type Purchase, STATES, storeCounter } from './store-counter';
 
 const DAY = 86_400_000;
 
-/** A shop with no purchase is in its trial. */
-const STATES = {
-  active: { apple: 1, google: 'ACTIVE', days: 30 },
-  cancelled: { apple: 1, google: 'CANCELED', days: 5 },
-  grace: { apple: 4, google: 'IN_GRACE_PERIOD', days: -5 },
-  expired: { apple: 2, google: 'EXPIRED', days: -20 },
-  pending: { apple: 2, google: 'PENDING', days: 0 },
-};
-
-interface Purchase {
-  account: string;
-  productId: string;
-  state: keyof typeof STATES;
-  sandbox?: boolean;
-  acknowledged?: boolean;
-  replaces?: string;
-}
+const expiry = ({ since, state, productId }: Purchase) =>
+  since + DAY * (state === 'active' && productId.endsWith('yearly') ? 365 : STATES[state].days);
+const graceEnd = ({ since, state }: Purchase) => (state === 'grace' ? since + 11 * DAY : undefined);
+const refundedAt = ({ since, state }: Purchase) => (state === 'refunded' ? since - DAY / 2 : undefined);
+const accountIds = (purchase?: Purchase) =>
+  purchase?.account ? { obfuscatedExternalAccountId: purchase.account } : undefined;
+const googleError = (code: number, message: string) =>
+  Response.json({ error: { code, message } }, { status: code });
 
 export function appStores(keys: Keys) {
   const purchases = new Map<string, Purchase>();
-  const nextOutcome = new Map<string, string>();
-  const expiry = ({ state, productId }: Purchase) =>
-    Date.now() + DAY * (state === 'active' && productId.endsWith('yearly') ? 365 : STATES[state].days);
-  const graceEnd = ({ state }: Purchase) => (state === 'grace' ? Date.now() + 11 * DAY : undefined);
-
-  const counter = new Hono()
-    .post('/buy', async (c) => {
-      const wanted = await c.req.json<Omit<Purchase, 'state'>>();
-      const outcome = nextOutcome.get(wanted.account);
-      if (nextOutcome.delete(wanted.account)) return c.json({ outcome });
-      const key = String(randomInt(2 ** 47));
-      purchases.set(key, { state: 'active', ...wanted });
-      return c.json({ outcome: 'purchased', key });
-    })
-    .get('/owned/:account', (c) =>
-      c.json(
-        [...purchases]
-          .filter(([, { account, state }]) => account === c.req.param('account') && state !== 'expired')
-          .map(([key]) => key),
-      ),
-    )
-    .put('/next/:account/:outcome{cancelled|pending|failed}', (c) =>
-      c.json(nextOutcome.set(c.req.param('account'), c.req.param('outcome')).size),
-    )
-    .put('/purchases/:account', async (c) => {
-      const change = await c.req.json<Partial<Purchase>>();
-      const owned = [...purchases.values()].filter(({ account }) => account === c.req.param('account'));
-      return c.json(owned.map((purchase) => Object.assign(purchase, change)));
-    });
 
   const sign = (claims: JWTPayload) =>
     new SignJWT(claims).setProtectedHeader({ alg: 'ES256' }).sign(createPrivateKey(keys.APP_STORE_KEY));
@@ -83,9 +46,14 @@ export function appStores(keys: Keys) {
       signedTransactionInfo: await sign({
         productId: purchase.productId,
         expiresDate: expiry(purchase),
+        revocationDate: refundedAt(purchase),
         appAccountToken: purchase.account,
       }),
-      signedRenewalInfo: await sign({ gracePeriodExpiresDate: graceEnd(purchase) }),
+      signedRenewalInfo: await sign({
+        autoRenewStatus: Number(STATES[purchase.state].renews),
+        autoRenewProductId: purchase.nextProductId ?? purchase.productId,
+        gracePeriodExpiresDate: graceEnd(purchase),
+      }),
     };
     return c.json({
       bundleId: keys.STORE_APP_ID,
@@ -98,22 +66,43 @@ export function appStores(keys: Keys) {
     .use(needsScope('androidpublisher'))
     .get('/subscriptionsv2/tokens/:token', (c) => {
       const purchase = purchases.get(c.req.param('token'));
-      if (!purchase) return c.json({ error: { code: 400, message: 'Invalid Value' } }, 400);
+      if (!purchase) return googleError(400, 'Invalid Value');
+      const { state, productId, acknowledged, resubscribes } = purchase;
+      if (state === 'forgotten') return googleError(410, 'It has been expired for too long.');
       return c.json({
-        subscriptionState: `SUBSCRIPTION_STATE_${STATES[purchase.state].google}`,
-        acknowledgementState: `ACKNOWLEDGEMENT_STATE_${purchase.acknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
+        subscriptionState: `SUBSCRIPTION_STATE_${STATES[state].google}`,
+        acknowledgementState: `ACKNOWLEDGEMENT_STATE_${acknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
         linkedPurchaseToken: purchase.replaces,
-        externalAccountIdentifiers: { obfuscatedExternalAccountId: purchase.account },
+        externalAccountIdentifiers: accountIds(purchase),
+        outOfAppPurchaseContext:
+          resubscribes && !acknowledged
+            ? {
+                expiredPurchaseToken: resubscribes,
+                expiredExternalAccountIdentifiers: accountIds(purchases.get(resubscribes)),
+              }
+            : undefined,
         lineItems: [
-          { productId: purchase.productId, expiryTime: new Date(graceEnd(purchase) ?? expiry(purchase)) },
+          {
+            productId,
+            expiryTime: new Date(refundedAt(purchase) ?? graceEnd(purchase) ?? expiry(purchase)),
+            autoRenewingPlan: { autoRenewEnabled: STATES[state].renews || undefined },
+          },
         ],
       });
     })
-    .post('/subscriptions/:product/tokens/:call', (c) => {
+    .post('/subscriptions/:product/tokens/:call', async (c) => {
       const purchase = purchases.get(c.req.param('call').replace(/:acknowledge$/, ''));
-      if (purchase) purchase.acknowledged = true;
-      return c.body(null, purchase ? 204 : 400);
+      const { externalAccountIds: ids } = await c.req.json<{
+        externalAccountIds?: { obfuscatedAccountId: string };
+      }>();
+      if (!purchase || (ids && !purchase.resubscribes)) return googleError(400, 'Invalid Value');
+      purchase.acknowledged = true;
+      purchase.account ??= ids?.obfuscatedAccountId;
+      return c.body(null, 204);
     });
 
-  return new Hono().route('/counter', counter).route('/apple', apple).route('/google', google);
+  return new Hono()
+    .route('/counter', storeCounter(purchases))
+    .route('/apple', apple)
+    .route('/google', google);
 }

@@ -10,7 +10,10 @@ create table public.subscriptions (
   trial_ends_at timestamptz not null default now() + interval '720 hours',
   period_ends_at timestamptz,
   grace_ends_at timestamptz,
-  plan public.subscription_plan
+  plan public.subscription_plan,
+  store text,
+  -- The plan that the store bills next. Null once it will bill no more.
+  renews_as public.subscription_plan
 );
 
 alter table public.subscriptions enable row level security;
@@ -38,7 +41,10 @@ language sql stable as $$
     'status', case when private.service_ends_at(s) <= now() then 'expired' else s.status end,
     'trial_ends_at', s.trial_ends_at,
     'period_ends_at', s.period_ends_at,
-    'plan', s.plan
+    'plan', s.plan,
+    'grace_ends_at', s.grace_ends_at,
+    'store', s.store,
+    'renews_as', s.renews_as
   )
 $$;
 

@@ -6,69 +6,84 @@ import { planOf } from '../_shared/rules/plans.ts';
 import { ownCallsOnly } from '../_shared/worker.ts';
 import { askAppStore } from './app-store.ts';
 import { askGooglePlay } from './google-play.ts';
-import type { StoreAnswer } from './purchase.ts';
+import type { NoAnswer, StoreAnswer } from './purchase.ts';
 
 const BATCHES_PER_RUN = 15;
 
 const claim = z.object({ store: z.enum(['apple', 'google']), key: z.string().regex(/^\w[\w.-]{0,999}$/) });
-const shopClaim = claim.extend({ business_id: z.string() });
+const shopClaim = claim.extend({ business: z.string() });
 type Claim = z.infer<typeof shopClaim>;
 
-const isFor = ({ business_id }: Claim, answer: StoreAnswer) => answer.account?.toLowerCase() === business_id;
+const subscription = z.looseObject({});
 
-async function ask({ store, key }: Claim) {
-  const answer = await { apple: askAppStore, google: askGooglePlay }[store](key).catch((error: unknown) => {
+const REFUSALS: Record<NoAnswer | 'foreign', ConstructorParameters<typeof Refusal>> = {
+  pending: [409, 'pending', 'The store is still waiting for the payment.'],
+  unknown: [404, 'unknown_purchase', 'The store does not know this purchase.'],
+  gone: [404, 'unknown_purchase', 'The store no longer knows this purchase.'],
+  foreign: [
+    409,
+    'other_business',
+    'This store account pays for another shop. Each shop needs a store account of its own.',
+  ],
+};
+
+const ask = ({ store, key }: Claim) =>
+  ({ apple: askAppStore, google: askGooglePlay })[store](key).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
     console.error(error);
-    throw new Refusal(
-      502,
-      'store_unreachable',
-      'The store did not answer. Try "Restore purchases" in a moment.',
-    );
+    throw new Refusal(502, 'store_unreachable', 'The store did not answer. Try again in a moment.');
   });
-  if (!answer || !planOf(answer.productId))
-    throw new Refusal(404, 'unknown_purchase', 'The store does not know this purchase.');
-  if (answer.status === 'pending')
-    throw new Refusal(409, 'pending', 'The store is still waiting for the payment.');
-  return answer;
+
+/** Answers the shop's subscription, or why the purchase was not recorded. */
+async function verify(claimed: Claim) {
+  const answer = await ask(claimed);
+  if (typeof answer === 'string') return answer;
+  const plan = planOf(answer.productId);
+  if (!plan) return 'unknown';
+
+  const { business, store } = claimed;
+  const recorded = await callAsService('record_purchase', subscription.nullable(), {
+    business,
+    purchase: {
+      store,
+      plan,
+      key: answer.key,
+      status: answer.status,
+      renews_as: planOf(answer.renewsAs),
+      period_ends_at: answer.periodEnd.toISOString(),
+      grace_ends_at: answer.graceEnd.toISOString(),
+      unacknowledged: Boolean(answer.acknowledge),
+    },
+    replaces: answer.replaces,
+    named: z.guid().safeParse(answer.account).data,
+  });
+  if (!recorded) return 'foreign';
+  // The next scheduled check tries again.
+  await answer.acknowledge?.(business).catch(console.error);
+  return recorded;
 }
 
-async function record({ business_id, store }: Claim, answer: StoreAnswer) {
-  const { key, status, productId, periodEnd, graceEnd, replaces } = answer;
-  const purchase = {
-    store,
-    key,
-    status,
-    plan: planOf(productId),
-    period_ends_at: periodEnd.toISOString(),
-    grace_ends_at: graceEnd.toISOString(),
-  };
-  const subscription = await callAsService('record_purchase', z.looseObject({}), {
-    business: business_id,
-    purchase,
-    replaces,
-  });
-  // The daily check tries again.
-  await answer.acknowledge?.().catch(console.error);
-  return subscription;
-}
-
-async function recheck(due: Claim) {
-  const answer = await ask(due);
-  // Bought again for another business, it no longer serves this one.
-  await record(due, isFor(due, answer) ? answer : { ...answer, status: 'expired' });
+async function recheck(held: Claim) {
+  const outcome = await verify(held);
+  if (outcome === 'gone' || outcome === 'foreign') await callAsService('end_purchase', z.unknown(), held);
+  if (outcome === 'unknown') throw new Refusal(...REFUSALS.unknown);
 }
 
 const app = createRouter('billing')
   .post('/', async (c) => {
-    const mine = {
+    const outcome = await verify({
       ...(await readJson(c, claim)),
-      business_id: await callAsUser(c, 'owned_business', z.string()),
-    };
-    const answer = await ask(mine);
-    if (!isFor(mine, answer))
-      throw new Refusal(409, 'other_business', 'This subscription was bought for another shop.');
-    return c.json(await record(mine, answer));
+      business: await callAsUser(c, 'owned_business', z.string()),
+    });
+    if (typeof outcome === 'string') throw new Refusal(...REFUSALS[outcome]);
+    return c.json(outcome);
+  })
+  .post('/refresh', async (c) => {
+    const business = await callAsUser(c, 'owned_business', z.string());
+    const held = await callAsService('followed_purchases', z.array(shopClaim), { business });
+    await Promise.all(held.map(recheck));
+    const { shop } = await callAsUser(c, 'my_membership', z.object({ shop: z.object({ subscription }) }));
+    return c.json(shop.subscription);
   })
   .post('/recheck', ownCallsOnly, async (c) => {
     let checked = 0;

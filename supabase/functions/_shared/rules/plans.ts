@@ -2,5 +2,5 @@
 export const PRODUCTS = { monthly: 'stampfinch_monthly', yearly: 'stampfinch_yearly' };
 export type Plan = keyof typeof PRODUCTS;
 
-export const planOf = (productId: string) =>
+export const planOf = (productId?: string) =>
   (Object.keys(PRODUCTS) as Plan[]).find((plan) => PRODUCTS[plan] === productId);
