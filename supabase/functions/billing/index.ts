@@ -6,7 +6,7 @@ import { planOf } from '../_shared/rules/plans.ts';
 import { ownCallsOnly } from '../_shared/worker.ts';
 import { askAppStore } from './app-store.ts';
 import { askGooglePlay } from './google-play.ts';
-import type { NoAnswer, StoreAnswer } from './purchase.ts';
+import type { NoAnswer } from './purchase.ts';
 
 const BATCHES_PER_RUN = 15;
 

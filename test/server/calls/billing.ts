@@ -1,4 +1,4 @@
-import { closed, json, MEMBERS, NOBODY, OWNER } from './who';
+import { ANY_OWNER, closed, json, MEMBERS, NOBODY, OWNER } from './who';
 
 export const tables = { 'public.subscriptions': [MEMBERS], ...closed('private.purchases') };
 
@@ -8,7 +8,7 @@ export const sqlFunctions = {
 
 export const edgeFunctions = [
   ['billing', OWNER, ({ purchase }) => json({ store: 'apple', key: purchase })],
-  ['billing/refresh', OWNER, () => json({})],
+  ['billing/refresh', ANY_OWNER, () => json({})],
   ['billing/recheck', NOBODY, () => json({})],
 ];
 
