@@ -2,7 +2,6 @@ import { store } from '@/lib/platform/store';
 import { deviceApi } from './api';
 import { createBilling } from './factories/billing';
 
-/** Null where there is no store to buy from. */
 export function billingFor(businessId: string) {
   return store && createBilling(deviceApi, store, businessId);
 }

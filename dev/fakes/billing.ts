@@ -1,5 +1,5 @@
 /** A `Billing` with no store and no server behind it. */
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Plan } from '@rules/plans';
 import type { Billing, StoreId } from '@/lib/billing/billing';
 import type { Subscription } from '@/lib/shop/membership';
@@ -9,20 +9,28 @@ type Method = Exclude<keyof Billing, 'store'>;
 
 interface FakeBilling extends Billing {
   /** What the store says from now on. */
-  set(status: Status, plan?: Plan): void;
+  set(status: Status, details?: Partial<Subscription>): void;
   /** Each method named here rejects with its error. */
   failures: Partial<Record<Method, Error>>;
 }
 
-const inDays = (days: number) => addDays(Date.now(), days).toISOString();
-
-function subscriptionIn(status: Status, plan: Plan = 'monthly'): Subscription {
-  if (status === 'trial') return { status, trial_ends_at: inDays(30), period_ends_at: null, plan: null };
-  return { status, trial_ends_at: inDays(-60), period_ends_at: inDays(status === 'active' ? 30 : -5), plan };
-}
+const inDays = (days: number) => new Date(Date.now() + days * millisecondsInDay).toISOString();
 
 /** `record` is handed each answer first, as the server would be. */
 export function fakeBilling(store: StoreId, record?: (answer: Subscription) => unknown) {
+  function subscriptionIn(status: Status, plan: Plan = 'monthly'): Subscription {
+    if (status === 'trial') return { status, trial_ends_at: inDays(30), period_ends_at: null, plan: null };
+    return {
+      status,
+      plan,
+      store,
+      trial_ends_at: inDays(-60),
+      period_ends_at: inDays(status === 'active' ? 30 : -5),
+      grace_ends_at: status === 'grace' ? inDays(11) : null,
+      renews_as: status === 'expired' ? null : plan,
+    };
+  }
+
   let subscription = subscriptionIn('trial');
 
   async function answer(method: Method, next = subscription) {
@@ -35,7 +43,7 @@ export function fakeBilling(store: StoreId, record?: (answer: Subscription) => u
   const fake: FakeBilling = {
     store,
     failures: {},
-    set: (status, plan) => void (subscription = subscriptionIn(status, plan)),
+    set: (status, details) => void (subscription = { ...subscriptionIn(status), ...details }),
     async getPlans() {
       if (fake.failures.getPlans) throw fake.failures.getPlans;
       return [

@@ -2,9 +2,19 @@ import type { Plan } from '@rules/plans';
 import type { StoreBilling } from '@/modules/store-billing';
 import type { Subscription } from '../shop/membership';
 
+const PLAY_SUBSCRIPTIONS = 'https://play.google.com/store/account/subscriptions';
+
 export const STORES = {
-  apple: { manageUrl: 'https://apps.apple.com/account/subscriptions' },
-  google: { manageUrl: 'https://play.google.com/store/account/subscriptions' },
+  apple: {
+    manageUrl: 'https://apps.apple.com/account/subscriptions',
+    paymentUrl: 'https://apps.apple.com/account/billing',
+    switching: 'A switch takes effect at the next renewal.',
+  },
+  google: {
+    manageUrl: PLAY_SUBSCRIPTIONS,
+    paymentUrl: PLAY_SUBSCRIPTIONS,
+    switching: 'A switch takes effect at once, and the time that you have paid for counts towards it.',
+  },
 };
 export type StoreId = keyof typeof STORES;
 

@@ -10,18 +10,31 @@ export const statusAt = ({ status, trial_ends_at }: Subscription, now: number) =
 const trialDaysLeft = ({ trial_ends_at }: Subscription, now: number) =>
   Math.max(1, Math.ceil((Date.parse(trial_ends_at) - now - millisecondsInMinute) / millisecondsInDay));
 
+export const isPaying = ({ status }: Subscription) => status === 'active' || status === 'grace';
+
+/** The store has stopped the plan, and would start it again with a payment. */
+export const isOnHold = (subscription: Subscription) =>
+  !isPaying(subscription) && Boolean(subscription.renews_as);
+
+/** The server keeps a shop active for a while after its paid period, until the store answers. */
+export const isUnconfirmed = ({ status, period_ends_at }: Subscription, now: number) =>
+  status === 'active' && period_ends_at !== null && Date.parse(period_ends_at) <= now;
+
 export const PLAN_NAMES = { monthly: 'Monthly', yearly: 'Yearly' };
 
 export function describeSubscription(subscription: Subscription, now: number) {
-  const { plan, period_ends_at } = subscription;
+  const { plan, period_ends_at, renews_as } = subscription;
   switch (statusAt(subscription, now)) {
     case 'trial':
       return `${counted(trialDaysLeft(subscription, now), 'trial day')} left`;
     case 'active':
-      return plan && period_ends_at ? `${PLAN_NAMES[plan]}, paid until ${day(period_ends_at)}` : 'Active';
+      if (isUnconfirmed(subscription, now)) return 'Renewal not confirmed';
+      if (!plan || !period_ends_at) return 'Active';
+      return `${PLAN_NAMES[plan]}, ${renews_as === null ? 'ends' : 'paid until'} ${day(period_ends_at)}`;
     case 'grace':
       return 'Payment overdue';
     case 'expired':
+      if (isOnHold(subscription)) return 'Subscription on hold';
       return plan ? 'Subscription ended' : 'Trial ended';
   }
 }

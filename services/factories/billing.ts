@@ -1,7 +1,9 @@
 import { type Plan, PRODUCTS } from '@rules/plans';
 import type { Billing, Store } from '@/lib/billing/billing';
+import { serverProblem } from '@/lib/connection';
 import { codeOf, Fault } from '@/lib/fault';
 import { membershipSchema, type Subscription, subscriptionSchema } from '@/lib/shop/membership';
+import { isPaying } from '@/lib/shop/subscription';
 import type { ApiService } from './api';
 
 const storeFailed = (message: string) => (cause: unknown) =>
@@ -13,15 +15,35 @@ export function createBilling(
   businessId: string,
 ): Billing {
   const store = open(businessId);
-  const currentKeys = (refresh: boolean) =>
-    store.currentKeys(refresh).catch(storeFailed('The store did not answer. Try again.'));
-  const verify = async (key: string) =>
-    subscriptionSchema.parse(await callFunction('billing', { store: id, key }));
 
-  async function verifyAll(refresh: boolean) {
-    let standing: Subscription | undefined;
-    for (const key of await currentKeys(refresh)) standing = await verify(key);
-    return standing;
+  async function askServer(path: string, body = {}) {
+    const { data, error } = subscriptionSchema.safeParse(await callFunction(path, body));
+    return data ?? Promise.reject(serverProblem(error));
+  }
+  const verify = (key: string) => askServer('billing', { store: id, key });
+  const recorded = async () => (await callSql('my_membership', membershipSchema)).shop.subscription;
+
+  /** Shows the server all that this store account has. An `obstacle` is unpaid, or another shop's. */
+  async function verifyAll(refresh = false) {
+    const found: { key?: string; subscription?: Subscription; obstacle?: unknown } = {};
+    for (const key of await store
+      .currentKeys(refresh)
+      .catch(storeFailed('The store did not answer. Try again.'))) {
+      try {
+        found.subscription = await verify(key);
+        found.key = key;
+      } catch (error) {
+        if (['other_business', 'pending'].includes(codeOf(error))) found.obstacle = error;
+        else if (codeOf(error) !== 'unknown_purchase') throw error;
+      }
+    }
+    return found;
+  }
+
+  /** A phone lists neither a plan that has ended nor one that was bought elsewhere. */
+  async function refreshed() {
+    const subscription = await recorded();
+    return subscription.store ? askServer('billing/refresh') : subscription;
   }
 
   return {
@@ -37,33 +59,42 @@ export function createBilling(
     },
 
     async purchase(plan) {
-      const [current = null] = await currentKeys(false);
+      // The screen may be out of date, and a wrong purchase cannot be taken back.
+      const { key = null, subscription = await recorded(), obstacle } = await verifyAll();
+      if (obstacle) throw obstacle;
+      if (isPaying(subscription) && subscription.store) {
+        if (!key || subscription.store !== id)
+          throw new Fault(
+            'managed_elsewhere',
+            'Another store account pays for this shop. Change the plan there, so that you are not billed twice.',
+          );
+        if (subscription.renews_as === plan) return subscription;
+      }
+
       const result = await store
-        .buy(PRODUCTS[plan], businessId, current)
+        .buy(PRODUCTS[plan], businessId, key)
         .catch(storeFailed('The purchase failed. Nothing has changed.'));
       if (result.outcome === 'cancelled')
         throw new Fault('cancelled', 'The purchase was cancelled. Nothing has changed.');
       if (result.outcome !== 'purchased')
         throw new Fault(
           'pending',
-          'The store is waiting for the payment. Your plan starts once it is through.',
+          'The store is waiting for the payment. Open this app within three days of paying, and your plan starts.',
         );
       return verify(result.key).catch((error: unknown) => {
         throw new Fault(
           codeOf(error),
-          'You have paid, but we could not confirm it yet. Tap "Restore purchases" in a moment.',
+          'The store has your order, but we could not confirm it yet. Tap "Restore purchases" in a moment.',
           error,
         );
       });
     },
 
     async restore() {
-      const standing = await verifyAll(true);
-      if (!standing) throw new Fault('nothing_to_restore', 'This store account has no current subscription.');
-      return standing;
+      const { subscription, obstacle } = await verifyAll(true);
+      return subscription ?? (obstacle ? Promise.reject(obstacle) : refreshed());
     },
 
-    status: async () =>
-      (await verifyAll(false)) ?? (await callSql('my_membership', membershipSchema)).shop.subscription,
+    status: async () => (await verifyAll()).subscription ?? refreshed(),
   };
 }
