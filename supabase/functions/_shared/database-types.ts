@@ -387,7 +387,9 @@ export type Database = {
           grace_ends_at: string | null
           period_ends_at: string | null
           plan: Database["public"]["Enums"]["subscription_plan"] | null
+          renews_as: Database["public"]["Enums"]["subscription_plan"] | null
           status: Database["public"]["Enums"]["subscription_status"]
+          store: string | null
           trial_ends_at: string
         }
         Insert: {
@@ -395,7 +397,9 @@ export type Database = {
           grace_ends_at?: string | null
           period_ends_at?: string | null
           plan?: Database["public"]["Enums"]["subscription_plan"] | null
+          renews_as?: Database["public"]["Enums"]["subscription_plan"] | null
           status?: Database["public"]["Enums"]["subscription_status"]
+          store?: string | null
           trial_ends_at?: string
         }
         Update: {
@@ -403,7 +407,9 @@ export type Database = {
           grace_ends_at?: string | null
           period_ends_at?: string | null
           plan?: Database["public"]["Enums"]["subscription_plan"] | null
+          renews_as?: Database["public"]["Enums"]["subscription_plan"] | null
           status?: Database["public"]["Enums"]["subscription_status"]
+          store?: string | null
           trial_ends_at?: string
         }
         Relationships: [
@@ -470,6 +476,14 @@ export type Database = {
       customer_counts: { Args: never; Returns: Json }
       delete_account: { Args: never; Returns: undefined }
       design_reach: { Args: { goal: number }; Returns: Json }
+      end_purchase: {
+        Args: {
+          business: string
+          key: string
+          store: Database["public"]["Enums"]["card_platform"]
+        }
+        Returns: undefined
+      }
       enrol_card: {
         Args: {
           business: string
@@ -491,6 +505,7 @@ export type Database = {
         Args: { business: string; outcomes: Json }
         Returns: undefined
       }
+      followed_purchases: { Args: { business: string }; Returns: Json }
       give_up_shop: { Args: never; Returns: undefined }
       join_business: {
         Args: { code: string; device_name: string }
@@ -535,7 +550,12 @@ export type Database = {
       pause_google_calls: { Args: { seconds: number }; Returns: undefined }
       queue_reminders: { Args: { from_shop?: string }; Returns: string }
       record_purchase: {
-        Args: { business: string; purchase: Json; replaces?: string }
+        Args: {
+          business: string
+          named?: string
+          purchase: Json
+          replaces?: string
+        }
         Returns: Json
       }
       register_device: {
