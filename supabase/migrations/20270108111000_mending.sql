@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- Corrections, moves and removals, and what the owner's Activity needs to know of each event.
 
 alter type public.event_kind add value 'use_offer';

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 alter table public.members
   add column last_contact_at timestamptz,
   add column app_version text check (char_length(app_version) <= 40);

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- Passes: `visitor` also stood for "is in Google Wallet", which gets a column of its own.
 
 alter table private.passes add column in_google boolean default false;

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- Limits on new cards and uploads, and a place for the wallets' own badges.
 
 create table private.allowances (

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- The triggers on cards and their events.
 
 create trigger fill_event_shop before insert on public.stamp_events

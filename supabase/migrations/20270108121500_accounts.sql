@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- The same rules again: a policy remembers the columns that `members` had when it was written.
 alter policy "members read their shop" on public.businesses
   using (id = (select business_id from private.caller()));

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- A visit takes a reminder off the pass.
 drop trigger card_changed on public.cards;
 create trigger card_changed after update of stamps, rewards_open, last_visit_at, deleted on public.cards
