@@ -48,6 +48,8 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
     expect((await owner.call('my_membership')).shop.subscription).toMatchObject({
       status: 'active',
       plan: 'monthly',
+      store: 'apple',
+      renews_as: 'monthly',
     });
   });
 

@@ -50,7 +50,6 @@ export const FAULT_CODES = [
   // Purchases
   'cancelled',
   'managed_elsewhere',
-  'nothing_to_restore',
   'other_business',
   'pending',
   'store_unreachable',
