@@ -57,7 +57,3 @@ export function bestMatches<T extends Named>(cards: Iterable<T>, typed: string, 
   }
   return found.partial.concat(found.wordStarts, found.exact).reverse().slice(0, limit);
 }
-
-export const findCards = <T extends Named>(cards: Iterable<T>, typed: string, limit: number) => ({
-  cards: bestMatches(cards, typed, limit),
-});
