@@ -22,7 +22,7 @@ const OWNER = {
   'customer/[id]': 'Nothing yet',
   'correct-card': 'Afterwards',
   'move-card': 'No other card yet',
-  'scan-options': 'Stamp on scan',
+  'scan-options': 'Keyboard scanners',
   'counter-code': 'Show this to a customer',
   guide: 'Make the card yours',
   reminder: 'Days of absence',
