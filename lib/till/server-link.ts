@@ -142,8 +142,8 @@ export class ServerLink {
     if (!entry.predicted) return bounds;
     const needed = neededBy(this.memory.outbox, entry);
     // One refusal is cause enough, which keeps the request small.
-    const refused = needed.find(({ reason }) => reason);
-    const needs = (refused ? [refused] : needed.filter(isUnanswered)).map(({ action }) => action.client_id);
+    const refused = needed.filter(({ reason }) => reason).slice(0, 1);
+    const needs = [...refused, ...needed.filter(isUnanswered)].map(({ action }) => action.client_id);
     return { ...bounds, needs, goal: entry.predicted.goal };
   }
 
