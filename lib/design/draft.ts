@@ -35,7 +35,7 @@ export interface DesignDraft {
 }
 export const NO_EDITS: DesignDraft = { edits: {}, replaces: {} };
 
-export function replacing({ edits, replaces }: DesignDraft, values: Partial<Design>, parts: DesignPart[]) {
+export function mayReplace({ edits, replaces }: DesignDraft, values: Partial<Design>, parts: DesignPart[]) {
   const more = { ...replaces };
   for (const field of fieldsOf(parts).filter((field) => field in values))
     more[field] = [...new Set(replaces[field]).add(values[field])];
@@ -44,7 +44,7 @@ export function replacing({ edits, replaces }: DesignDraft, values: Partial<Desi
 
 export function withEdits(draft: DesignDraft, saved: Design, change: Edits): DesignDraft {
   const begun = partsIn(change).filter((part) => !partsIn(draft.edits).includes(part));
-  return replacing({ ...draft, edits: { ...draft.edits, ...change } }, saved, begun);
+  return mayReplace({ ...draft, edits: { ...draft.edits, ...change } }, saved, begun);
 }
 
 export const withoutParts = ({ edits, replaces }: DesignDraft, parts: DesignPart[]): DesignDraft => ({

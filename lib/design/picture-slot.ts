@@ -7,7 +7,7 @@ import { SyncLoop } from '../till/sync-loop';
 import type { DesignMemory } from './memory';
 import type { PictureTrouble } from './state';
 
-export const PICTURE_FIELDS = { logo: 'logo_url', stamp: 'stamp_image_url' } as const;
+const PICTURE_FIELDS = { logo: 'logo_url', stamp: 'stamp_image_url' } as const;
 
 /** A picture is saved as its path in the bucket, which survives a change of domain. On the device it has a URI. */
 export const isLocalPicture = (picture: string) => picture.includes(':');

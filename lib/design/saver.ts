@@ -12,7 +12,7 @@ import {
   fieldsOf,
   NO_EDITS,
   partsIn,
-  replacing,
+  mayReplace,
   withEdits,
   withoutParts,
   withoutSent,
@@ -26,7 +26,7 @@ import type { DesignState } from './state';
 const IDLE_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 
-export interface DesignSaverParts extends DesignMemoryParts, PictureSlotParts {
+interface DesignSaverParts extends DesignMemoryParts, PictureSlotParts {
   shop: Shop;
   newId(): string;
   load(): Promise<Design>;
@@ -101,7 +101,7 @@ export class DesignSaver {
 
   /** Lets this device's edit replace what another one saved. */
   insist(part: DesignPart) {
-    void this.update(replacing(this.draft, this.saved, [part]));
+    void this.update(mayReplace(this.draft, this.saved, [part]));
     void this.loop.request();
   }
 
@@ -162,7 +162,7 @@ export class DesignSaver {
     const { changes, ready } = this.review();
     const fields = fieldsOf(ready);
     const [sent, expected] = [pick(this.draft.edits, fields), pick(this.saved, fields)];
-    await this.update(replacing(this.draft, changes, ready));
+    await this.update(mayReplace(this.draft, changes, ready));
     try {
       const saved = await this.parts.save(pick(changes, fields), expected);
       await this.update(withoutSent(this.draft, sent, saved), saved);

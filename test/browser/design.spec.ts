@@ -76,6 +76,7 @@ test('offline, Design and the counter display work, say what is unsent, and send
   await expect(app.field('Longitude')).toHaveValue('2');
   await app.field('Business name').fill('Brezel Bar');
   await app.field('Reward').fill('A pretzel');
+  await app.choice('Berry').click();
   await expect(app.tab('Design')).toHaveAccessibleName(/not saved/);
 
   const [poster] = await printCounterDisplay(app);
@@ -92,14 +93,15 @@ test('offline, Design and the counter display work, say what is unsent, and send
   await expect(app.text('Unsaved design edits')).toBeVisible();
 
   await app.page.goto('/metadata.json');
-  await saveElsewhere(owner, { reward_text: 'A newer bun' });
+  await saveElsewhere(owner, { reward_text: 'A newer bun', color_bg: '#112233' });
   app.setNetwork('online');
   await app.page.goto('/scan');
   await savedBy(owner).toMatchObject({ name: 'Brezel Bar', reward_text: 'A newer bun' });
   await app.tab('Design').click();
-  await expect(app.row('Keep the saved one')).toContainText('A newer bun');
+  await expect(app.row('Keep the saved one').first()).toContainText('A newer bun');
+  await app.doubleTap(app.row('Keep the saved one').first());
   await app.doubleTap(app.row("Use this device's"));
-  await savedBy(owner).toMatchObject({ reward_text: 'A pretzel' });
+  await savedBy(owner).toMatchObject({ reward_text: 'A newer bun', color_bg: '#8A1C4A' });
   await expect(app.tab('Design')).toHaveAccessibleName('Design');
 });
 
@@ -126,6 +128,7 @@ test('a change of reward or goal says whom it touches, and a double tap does one
   await app.row('Choose a stamp symbol').click();
   await app.choice('pretzel').hover();
   const { y } = await app.choice('pretzel').boundingBox();
+  // The form is scrolled so that "Remove logo" lies right behind the symbol.
   const under = await app.page.getByText('Remove logo').evaluate((label, y) => {
     let scroller = label;
     while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
@@ -184,11 +187,16 @@ test('a logo whose upload fails holds up no other edit, outlives a restart, and 
   await app.page.route('**/functions/v1/pictures/*', (route) => route.abort());
   await app.tab('Design').click();
   const before = await stored();
+  await choosePicture(app, 'your own stamp image', makePng(99));
+  await app.doubleTap(app.button('Use as stamp'));
+  await app.doubleTap(app.button('Discard new stamp'));
+  await expect(app.text(/^Saved$/)).toBeVisible();
+
   await choosePicture(app, 'Add a logo', makePng(660, 660, true));
   await app.button('Use as logo').click();
   await expect(app.text('The new logo has not been sent')).toBeVisible();
   await app.field('Reward').fill('A bun');
-  await savedBy(owner).toMatchObject({ reward_text: 'A bun', logo_url: null });
+  await savedBy(owner).toMatchObject({ reward_text: 'A bun', logo_url: null, color_bg: '#0D2E2A' });
   expect((await stored()) - before).toBeLessThan(1000);
 
   await app.page.reload();
