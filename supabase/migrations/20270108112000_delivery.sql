@@ -47,8 +47,8 @@ where c.id = m.card_id and m.kind = 'offer' and m.created_at <= now() - interval
         where n.business_id = m.business_id and n.card_id is null and n.created_at > m.created_at)
   end;
 
-update public.messages m set told = 0, trying = case when m.card_id is not null then 1
-  else (select count(*) from public.cards c where c.business_id = m.business_id and not c.deleted) end
+update public.messages m set told = case when m.card_id is not null then 0 end,
+  trying = (select count(*) from private.pass_jobs where message_ids <> '{}' and message_ids @> array[m.id])
 where status <> 'sent';
 
 drop index public.messages_by_time, public.messages_unsent;

@@ -558,7 +558,7 @@ create or replace function private.delivery_of(m public.messages) returns text
 language sql immutable as $$
   select case
     when m.trying > 0 then case m.status when 'failed' then 'retrying' else 'sending' end
-    when m.given_up > 0 then case when m.told > 0 then 'partly_sent' else 'failed' end
+    when m.given_up > 0 then case when m.told = 0 then 'failed' else 'partly_sent' end
     when m.told = 0 then 'not_in_wallet'
     else 'sent'
   end
@@ -585,7 +585,8 @@ begin
   where business_id = last.business_id and kind = 'reminder' and created_at >= midnight at time zone zone
   order by created_at, id limit 1;
 
-  select count(*), sum(told), sum(not_in_wallet), sum(trying), sum(given_up), coalesce(last.text, min(text)),
+  select count(*), case when count(told) = count(*) then sum(told) end,
+    sum(not_in_wallet), sum(trying), sum(given_up), coalesce(last.text, min(text)),
     case when bool_or(status = 'failed') then 'failed' when bool_or(status = 'queued') then 'queued' else 'sent' end,
     case when count(*) = 1 then last.card_id end
   into reminders, day.told, day.not_in_wallet, day.trying, day.given_up, day.text, day.status, day.card_id
@@ -1038,12 +1039,15 @@ begin
 end $$;
 grant execute on function public.note_google_pass to service_role;
 
+create or replace function private.reminder_stands(c public.cards, sent_at timestamptz) returns boolean
+language sql stable as $$ select (sent_at > c.last_visit_at + interval '7 days') is true $$;
+
 create or replace function private.own_messages(c public.cards) returns setof public.messages
 language sql stable as $$
   select * from public.messages where card_id = c.id and kind = 'offer' and closed_as is null
   union all
   (select * from public.messages
-   where card_id = c.id and kind = 'reminder' and created_at > c.last_visit_at and text is not null
+   where card_id = c.id and kind = 'reminder' and private.reminder_stands(c, created_at) and text is not null
    order by created_at desc limit 1)
 $$;
 
@@ -1183,7 +1187,8 @@ begin
 
   return to_json(array(
     select o.name from storage.objects o, public.businesses b
-    where b.id = business and o.bucket_id = 'pictures' and o.name like business || '/%' and o.name ~ '/(logo|stamp)-'
+    where b.id = business and o.bucket_id = 'pictures' and o.name in (select private.pictures_of(business))
+      and o.name ~ '/(logo|stamp)-'
       and o.updated_at < now() - interval '1 day'
       and o.name not in (path, coalesce(b.logo_url, ''), coalesce(b.stamp_image_url, ''))
     limit 100
@@ -1229,7 +1234,7 @@ $$;
 create or replace function private.mark_class_due(business uuid, message uuid default null, due timestamptz default now())
 returns void language plpgsql as $$
 begin
-  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
+  perform private.mark_due(business::text, business, 'google', urgent => message is not null, message => message, due => due)
   where private.uses_google(business);
 end $$;
 
@@ -1247,8 +1252,8 @@ end $$;
 create or replace function private.card_changed() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
-  was_reminded boolean := (old.reminder_sent_at > old.last_visit_at) is true;
-  is_reminded boolean := (new.reminder_sent_at > new.last_visit_at) is true;
+  was_reminded boolean := private.reminder_stands(old, old.reminder_sent_at);
+  is_reminded boolean := private.reminder_stands(new, new.reminder_sent_at);
 begin
   -- Undoing a visit puts its reminder back on the pass.
   if is_reminded and not was_reminded then
@@ -1418,7 +1423,9 @@ begin
         select due.target from private.shops_with_jobs(for_wallet, wanted) shop, lateral (
           select target, row_number() over (order by due_at rows current row) turn from private.pass_jobs
           where wallet = for_wallet and urgent = wanted and business_id = shop
-            and due_at <= now() and leased_until < now() and (refusals = 0 or due_at < retry_before)
+            and due_at <= now() and leased_until < now()
+            -- During a long update no new run gets a batch, so the running ones retry too.
+            and (refusals = 0 or due_at < greatest(retry_before, now() - interval '1 minute'))
           order by due_at limit size
         ) due
         order by due.turn, random() limit size))
@@ -1610,6 +1617,13 @@ begin
   return business is not null;
 end $$;
 grant execute on function public.clear_closed_shop to service_role;
+
+create or replace function private.pictures_of(business uuid) returns setof text
+language sql stable as $$
+  select name from storage.objects
+  -- A range, since a pattern that is not a constant cannot use storage's index. '0' follows '/'.
+  where bucket_id = 'pictures' and name collate "C" > business || '/' and name collate "C" < business || '0'
+$$;
 
 create or replace function public.tidy_closed_shops() returns json
 language plpgsql security definer set search_path = '' as $$

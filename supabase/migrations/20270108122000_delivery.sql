@@ -13,6 +13,7 @@ begin
   -- Tills learn of the offers that are open.
   perform private.offers_changed(card_id)
   from (select distinct card_id from public.messages where kind = 'offer' and closed_as is null) offered;
+  update private.pass_jobs set urgent = false where urgent and due_at = now();
   -- Every pass gets its new face.
   perform private.mark_shop_due(id, null, now(), google_cards_too => true) from public.businesses;
   -- So do those of deleted shops, whose clearing takes over from any sweep that was still voiding them.

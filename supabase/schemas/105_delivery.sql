@@ -62,7 +62,7 @@ create function private.delivery_of(m public.messages) returns text
 language sql immutable as $$
   select case
     when m.trying > 0 then case m.status when 'failed' then 'retrying' else 'sending' end
-    when m.given_up > 0 then case when m.told > 0 then 'partly_sent' else 'failed' end
+    when m.given_up > 0 then case when m.told = 0 then 'failed' else 'partly_sent' end
     when m.told = 0 then 'not_in_wallet'
     else 'sent'
   end

@@ -23,7 +23,8 @@ begin
   where business_id = last.business_id and kind = 'reminder' and created_at >= midnight at time zone zone
   order by created_at, id limit 1;
 
-  select count(*), sum(told), sum(not_in_wallet), sum(trying), sum(given_up), coalesce(last.text, min(text)),
+  select count(*), case when count(told) = count(*) then sum(told) end,
+    sum(not_in_wallet), sum(trying), sum(given_up), coalesce(last.text, min(text)),
     case when bool_or(status = 'failed') then 'failed' when bool_or(status = 'queued') then 'queued' else 'sent' end,
     case when count(*) = 1 then last.card_id end
   into reminders, day.told, day.not_in_wallet, day.trying, day.given_up, day.text, day.status, day.card_id

@@ -1,12 +1,17 @@
 -- Which messages a pass shows.
 
+-- A reminder comes at least 7 days after the visit that it was for. A later visit, even one that an offline till
+-- reports after the reminder, ends it.
+create function private.reminder_stands(c public.cards, sent_at timestamptz) returns boolean
+language sql stable as $$ select (sent_at > c.last_visit_at + interval '7 days') is true $$;
+
 -- A card's open offers, and its reminder until the next visit.
 create function private.own_messages(c public.cards) returns setof public.messages
 language sql stable as $$
   select * from public.messages where card_id = c.id and kind = 'offer' and closed_as is null
   union all
   (select * from public.messages
-   where card_id = c.id and kind = 'reminder' and created_at > c.last_visit_at and text is not null
+   where card_id = c.id and kind = 'reminder' and private.reminder_stands(c, created_at) and text is not null
    order by created_at desc limit 1)
 $$;
 

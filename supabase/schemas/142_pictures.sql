@@ -13,7 +13,8 @@ begin
 
   return to_json(array(
     select o.name from storage.objects o, public.businesses b
-    where b.id = business and o.bucket_id = 'pictures' and o.name like business || '/%' and o.name ~ '/(logo|stamp)-'
+    where b.id = business and o.bucket_id = 'pictures' and o.name in (select private.pictures_of(business))
+      and o.name ~ '/(logo|stamp)-'
       and o.updated_at < now() - interval '1 day'
       and o.name not in (path, coalesce(b.logo_url, ''), coalesce(b.stamp_image_url, ''))
     limit 100

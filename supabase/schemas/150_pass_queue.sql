@@ -82,7 +82,7 @@ $$;
 create function private.mark_class_due(business uuid, message uuid default null, due timestamptz default now())
 returns void language plpgsql as $$
 begin
-  perform private.mark_due(business::text, business, 'google', urgent => false, message => message, due => due)
+  perform private.mark_due(business::text, business, 'google', urgent => message is not null, message => message, due => due)
   where private.uses_google(business);
 end $$;
 
@@ -100,8 +100,8 @@ end $$;
 create function private.card_changed() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
-  was_reminded boolean := (old.reminder_sent_at > old.last_visit_at) is true;
-  is_reminded boolean := (new.reminder_sent_at > new.last_visit_at) is true;
+  was_reminded boolean := private.reminder_stands(old, old.reminder_sent_at);
+  is_reminded boolean := private.reminder_stands(new, new.reminder_sent_at);
 begin
   -- Undoing a visit puts its reminder back on the pass.
   if is_reminded and not was_reminded then

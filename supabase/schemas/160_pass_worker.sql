@@ -105,7 +105,9 @@ begin
         select due.target from private.shops_with_jobs(for_wallet, wanted) shop, lateral (
           select target, row_number() over (order by due_at rows current row) turn from private.pass_jobs
           where wallet = for_wallet and urgent = wanted and business_id = shop
-            and due_at <= now() and leased_until < now() and (refusals = 0 or due_at < retry_before)
+            and due_at <= now() and leased_until < now()
+            -- During a long update no new run gets a batch, so the running ones retry too.
+            and (refusals = 0 or due_at < greatest(retry_before, now() - interval '1 minute'))
           order by due_at limit size
         ) due
         order by due.turn, random() limit size))

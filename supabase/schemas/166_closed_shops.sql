@@ -100,7 +100,9 @@ grant execute on function public.clear_closed_shop to service_role;
 
 create function private.pictures_of(business uuid) returns setof text
 language sql stable as $$
-  select name from storage.objects where bucket_id = 'pictures' and name like business || '/%'
+  select name from storage.objects
+  -- A range, since a pattern that is not a constant cannot use storage's index. '0' follows '/'.
+  where bucket_id = 'pictures' and name collate "C" > business || '/' and name collate "C" < business || '0'
 $$;
 
 -- Forgets the phones of passes voided a month ago, and lists the pictures of closed shops that no

@@ -23,7 +23,7 @@ const sweep = (id) => ({ id, business_id: id, google_too: true, after_serial: ''
 const deleted = { business_id: randomUUID(), serial: '0'.repeat(21) };
 const messages = [
   message('apple', 90, 'Replaced long ago'),
-  message(undefined, 80, 'News'),
+  { ...message(undefined, 80, 'News'), status: 'failed' },
   message('apple', 70, 'Old, and still on the pass'),
   ...Array.from({ length: 11 }, (_, i) => message('google', 60 - i, `Google ${i}`)),
 ];
@@ -36,7 +36,9 @@ beforeAll(async () => {
     tables: {
       ...tables,
       'public.messages': messages,
-      'private.pass_jobs': [],
+      'private.pass_jobs': [
+        { ...tables['private.pass_jobs'][0], target: apple.serial, message_ids: [messages[1].id] },
+      ],
       'private.sweeps': [sweep(shop.id), sweep(deleted.business_id)],
       'private.passes': [
         ...tables['private.passes'],
@@ -68,6 +70,12 @@ test("a pass's Last-Modified goes on from where its messages had brought it", as
     serial,
   );
   expect(modified - Date.parse('2020-01-01')).toBeGreaterThan(1000 * (revision + shared_version + 11));
+});
+
+test('a broadcast that one pass had refused is still being tried for that one alone', async () => {
+  expect(await stack.owner.call('list_messages')).toContainEqual(
+    expect.objectContaining({ text: 'News', told: null, trying: 1 }),
+  );
 });
 
 test("waiting sweeps go out, a deleted shop's too", async () => {

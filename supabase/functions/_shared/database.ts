@@ -32,6 +32,7 @@ const STATUSES: Partial<Record<FaultCode, Refusal['status']>> = {
   already_sent: 409,
   too_many_offers: 409,
   card_removed: 410,
+  card_replaced: 410,
   broadcast_limit: 429,
   too_many_cards: 429,
   too_many_pictures: 429,
