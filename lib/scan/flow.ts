@@ -20,6 +20,8 @@ const KEPT_AT_PAYWALL = {
 };
 /** Fewer keys than the shortest barcode are a hand on the keyboard. */
 const FEWEST_KEYS = 6;
+/** Starting a request takes long enough on a slow phone to delay the sheet. */
+const FIRST_PAINT_MS = 100;
 
 /** A card that staff have before them. `typed` when they found it by name or code. */
 export interface Presented {
@@ -112,7 +114,7 @@ export class ScanFlow {
     this.board.makeWayFor(card.serial);
     const visit = { serial: card.serial, typed: card.typed, id: ++this.cardsServed, open: true };
     this.update({ visit, waiting: undefined });
-    void this.till.refresh(card.serial);
+    this.clock.after(FIRST_PAINT_MS, () => void this.till.refresh(card.serial));
   }
 
   close() {
