@@ -35,9 +35,9 @@ export function createChecks({ violations, time }, { taps, truth, owner }) {
       case 'subscription_expired':
         return tap.declined || !tap.answer.paying;
       case 'stamp_refused':
-        return tap.answer.needs.some((id) => taps.get(id).answer.reason === 'subscription_expired');
+        return tap.answer.needs.some((id) => taps.get(id).answer?.reason === 'subscription_expired');
       case 'undo_refused':
-        return tap.answer.needs.some((id) => taps.get(id).answer.reason === 'cannot_undo');
+        return tap.answer.needs.some((id) => taps.get(id).answer?.reason === 'cannot_undo');
       case 'goal_raised':
         return tap.answer.goal > tap.root.goal;
       case 'no_reward':

@@ -20,7 +20,8 @@ export function simulatedCounter(world, member, taps, { deliver, onAlarm }) {
 
   function onOpen(till) {
     let { heardAt } = till.status;
-    till.refusedByServer.subscribe(onAlarm);
+    // Outside the engine, which would take a check that throws for a failed sync and carry on.
+    till.refusedByServer.subscribe((item) => time.after(0, () => onAlarm(item)));
     till.changed.subscribe(() => {
       if (till.status.heardAt !== heardAt) [heardAt, breaksWhenHeard] = [till.status.heardAt, device.breaks];
     });
