@@ -10,6 +10,7 @@ export class SyncLoop {
   private running = false;
   private stopped = false;
   private failures = 0;
+  private endedAt?: number;
   private cancelRetry?: () => void;
 
   /** `exchange` answers whether there is more to do. */
@@ -27,14 +28,15 @@ export class SyncLoop {
     });
   }
 
-  /** Polls until the result is called. After a failure the retries take its place. */
+  /** Polls until the result is called, at once if one is overdue. After a failure the retries take its place. */
   poll() {
-    const next = () =>
-      this.clock.after(POLL_MS, () => {
+    const next = (ms = POLL_MS) =>
+      this.clock.after(ms, () => {
         if (!this.failures && !this.running) void this.request();
         cancel = next();
       });
-    let cancel = next();
+    const idle = this.endedAt === undefined ? 0 : this.clock.elapsed() - this.endedAt;
+    let cancel = next(Math.max(POLL_MS - idle, 0));
     return () => cancel();
   }
 
@@ -61,6 +63,7 @@ export class SyncLoop {
     }
     for (const resolve of this.waiting.splice(0)) resolve(false);
     this.running = false;
+    this.endedAt = this.clock.elapsed();
   }
 
   private retryLater() {

@@ -93,6 +93,15 @@ test('an idle till calls the function once, then polls SQL every 20 s with the t
   expect(rig.requests.at(-1)).toMatchObject({ cursor: 1, cursor_tag: '1.a', shop_tag: 'b' });
 });
 
+test('a till that comes back into view polls at once if it is overdue', async () => {
+  const { till, hear, time, requests } = await openRig();
+  await hear();
+  await time.pass(HOUR);
+  till.watch();
+  await time.pass(0);
+  expect(requests).toHaveLength(2);
+});
+
 test('when only the function fails, a check finds it and no poll hides it', async () => {
   const rig = await openRig();
   await rig.hear();
