@@ -1,5 +1,5 @@
 /** Which refusals staff must deal with, and which of them belong together. */
-import { type Entry, isUnanswered, mayBringReward } from './entry';
+import { type Entry, isUnanswered, maySupply } from './entry';
 import type { Outbox } from './outbox';
 import type { ScanAction } from './protocol';
 import { describeRefusal } from './refusals';
@@ -21,14 +21,14 @@ export interface RefusedItem {
 /** Causes that name another refusal. */
 const KNOCK_ON = ['stamp_refused', 'undo_refused'];
 
-const restsOn = ({ predicted, order }: Entry, earlier: Entry) =>
-  mayBringReward(earlier) && earlier.order >= (predicted?.from ?? order) && earlier.order < order;
+export const restsOn = ({ action, predicted, order }: Entry, earlier: Entry) =>
+  maySupply(earlier, action) && earlier.order >= (predicted?.from ?? order) && earlier.order < order;
 
-/** The entries from which a redeem's reward was predicted. */
-export const neededBy = (outbox: Outbox, redeem: Entry) =>
+/** The entries from which a reward or an offer was predicted. */
+export const neededBy = (outbox: Outbox, handOver: Entry) =>
   outbox
-    .on(redeem.action.serial)
-    .filter((entry) => restsOn(redeem, entry) && !outbox.undoOf(entry) && entry.cause !== 'taken_back');
+    .on(handOver.action.serial)
+    .filter((entry) => restsOn(handOver, entry) && !outbox.undoOf(entry) && entry.cause !== 'taken_back');
 
 /** Refused actions that staff had taken back, each before its undo, once the server has answered both. */
 export function cancelledOut(outbox: Outbox) {

@@ -1,7 +1,7 @@
 /** One action in the outbox, as it is stored. */
 import { z } from 'zod';
 import { parseStored } from '../storage';
-import { scanAction } from './protocol';
+import { type ScanAction, scanAction } from './protocol';
 
 const storedEntry = z.object({
   order: z.int(),
@@ -10,10 +10,10 @@ const storedEntry = z.object({
   /** The server's time at the tap: as the till believed it, and the earliest that it can have been. */
   time: z.number().optional(),
   earliest: z.number().optional(),
-  /** On a redeem whose reward was only predicted: from the entries since this `order`, with this goal. */
+  /** When a reward or an offer was only predicted: from the entries since this `order`, with this goal. */
   predicted: z.object({ from: z.int(), goal: z.int().optional() }).optional(),
-  /** On the undo of a redeem. */
-  restoresReward: z.boolean().optional(),
+  /** On an undo: `reward`, or an offer's id. */
+  bringsBack: z.string().optional(),
   /** Once accepted: the card revision that includes this action. */
   revision: z.int().optional(),
   /** Once refused: why. The entry stays until staff deal with it. */
@@ -28,8 +28,11 @@ export type Answer = Pick<Entry, 'revision' | 'reason' | 'cause'>;
 
 export const isUnanswered = ({ revision, reason }: Entry) => revision === undefined && !reason;
 
-export const mayBringReward = ({ action, restoresReward = false }: Entry) =>
-  action.kind === 'stamp' || restoresReward;
+/** Whether an entry can put on the card what this action hands over. */
+export const maySupply = ({ action, bringsBack }: Entry, handOver: ScanAction) =>
+  handOver.kind === 'use_offer'
+    ? bringsBack === handOver.offer
+    : handOver.kind === 'redeem' && (action.kind === 'stamp' || bringsBack === 'reward');
 
 export const asPair = ({ key, elapsed, ...stored }: Entry): [string, unknown] => [key, stored];
 

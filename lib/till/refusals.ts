@@ -18,8 +18,8 @@ export const REFUSALS = {
     advice: 'Its stamps were moved to another card. Ask for their new one.',
   },
   offer_used: {
-    title: 'This offer was already used',
-    advice: 'Another till used it first. If you handed it over, tell the owner.',
+    title: 'This offer is no longer open',
+    advice: 'It was used at another till, or withdrawn. If you handed it over, tell the owner.',
   },
   unknown_offer: {
     title: 'This card has no such offer',
@@ -67,7 +67,7 @@ const CAUSES = new Map([
     'undo_refused',
     {
       title: 'Too late to undo',
-      advice: 'The first redeem still counts, and stands for the second. One reward has come off the card.',
+      advice: 'The first tap still counts, and stands for the second. It has come off the card once.',
     },
   ],
   [

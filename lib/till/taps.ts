@@ -1,6 +1,6 @@
 /** Turns what staff mean into outbox entries. Call these in the memory's turn. */
-import type { RefusedItem } from './attention';
-import { type Answer, type Entry, isUnanswered, mayBringReward } from './entry';
+import { type RefusedItem, restsOn } from './attention';
+import { type Answer, type Entry, isUnanswered, maySupply } from './entry';
 import type { TillMemory } from './memory';
 import { OUTBOX_LIMIT } from './outbox';
 import type { Card, ScanAction } from './protocol';
@@ -18,7 +18,7 @@ export interface Tap {
   after: Card;
 }
 
-type Draft = Pick<Entry, 'action' | 'predicted' | 'restoresReward'> & Answer;
+type Draft = Pick<Entry, 'action' | 'predicted' | 'bringsBack'> & Answer;
 
 async function store(memory: TillMemory, drafts: Draft[], replacing: Entry[]): Promise<Tap> {
   if (memory.outbox.pending.size >= OUTBOX_LIMIT) throw refusal('outbox_full');
@@ -34,23 +34,29 @@ async function store(memory: TillMemory, drafts: Draft[], replacing: Entry[]): P
 
 function keptAtPaywall({ outbox, clock }: TillMemory, { kind, serial }: ScanAction) {
   if (kind !== 'stamp') return [];
-  return outbox
-    .on(serial)
-    .filter((entry) => entry.cause === 'paywall' && !outbox.undoOf(entry))
+  const entries = outbox.on(serial);
+  // A stamp whose reward was handed over is a finished sale, and stays with its redeem.
+  const wasRedeemed = (stamp: Entry) => entries.some((later) => restsOn(later, stamp));
+  return entries
+    .filter((entry) => entry.cause === 'paywall' && !outbox.undoOf(entry) && !wasRedeemed(entry))
     .filter((entry) => Math.abs(clock.now() - clock.timeOf(entry)) < SAME_SALE_MS)
     .slice(-1);
 }
 
-/** Notes when a redeem has its reward only if actions that are still waiting count, and which those can be. */
+/** Notes when a reward or an offer is there only if actions that are still waiting count, and which those can be. */
 function draftOf(memory: TillMemory, action: ScanAction): Draft {
   const { kind, serial } = action;
   const { undo, rewards_open } = memory.card(serial);
-  if (kind === 'undo' && undo && undo.rewards_open > rewards_open) return { action, restoresReward: true };
+  if (kind === 'undo' && undo)
+    return { action, bringsBack: undo.rewards_open > rewards_open ? 'reward' : undo.offer?.id };
 
-  const isUnsure = (entry: Entry) => mayBringReward(entry) && isUnanswered(entry);
-  const first = kind === 'redeem' && memory.outbox.on(serial).find(isUnsure);
-  if (!first || memory.card(serial, (entry) => !isUnsure(entry)).rewards_open > 0) return { action };
-  return { action, predicted: { from: first.order, goal: memory.lastSync.shop.stamp_goal } };
+  const isUnsure = (entry: Entry) => maySupply(entry, action) && isUnanswered(entry);
+  const first = memory.outbox.on(serial).find(isUnsure);
+  if (!first) return { action };
+  const hasItAnyway = kind === 'redeem' && memory.card(serial, (entry) => !isUnsure(entry)).rewards_open > 0;
+  return hasItAnyway
+    ? { action }
+    : { action, predicted: { from: first.order, goal: memory.lastSync.shop.stamp_goal } };
 }
 
 export const storeTap = (memory: TillMemory, action: ScanAction) =>

@@ -110,6 +110,7 @@ export class Till {
   /** A tap as it is known now, since another till may have got to the card first. */
   corrected(tap: Tap): Tap {
     const after = this.card(tap.action.serial);
+    if (after.replaced_by) return { ...tap, after };
     if (after.undo?.client_id !== tap.action.client_id) return tap;
     return { ...tap, before: withoutLastAction(after), after };
   }

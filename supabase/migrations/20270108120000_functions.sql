@@ -735,10 +735,10 @@ begin
     where r.business_id = refused.business_id and r.client_id = action->>'undoes' and r.reason is not null
       and r.member_id = refused.member_id and refused.at <= r.at + interval '5 minutes';
     return case when found then 'taken_back' end;
-  elsif refused.reason = 'offer_used' then
-    return (select 'withdrawn' from public.messages m where m.id = refused.offer_id and m.closed_as <> 'used');
-  elsif refused.reason <> 'no_reward' then
+  elsif refused.reason not in ('no_reward', 'offer_used') then
     return null;
+  elsif exists (select from public.messages m where m.id = refused.offer_id and m.closed_as <> 'used') then
+    return 'withdrawn';
   end if;
 
   return coalesce((
@@ -746,7 +746,7 @@ begin
     where r.business_id = refused.business_id and r.reason in ('subscription_expired', 'cannot_undo') and r.cause is null
       and r.client_id = any (array(select jsonb_array_elements_text(context->'needs')))
     order by 1 limit 1
-  ), case when goal > (context->>'goal')::int then 'goal_raised' end);
+  ), case when refused.reason = 'no_reward' and goal > (context->>'goal')::int then 'goal_raised' end);
 end $$;
 
 create or replace function private.answer_action(
@@ -777,7 +777,8 @@ begin
     receipt.at := private.time_of_action((action->>'at')::timestamptz, sent_at, context);
     outcome := private.apply_action(member, card, action, receipt.at, goal, service_ends);
     receipt := (member.business_id, action->>'client_id', hash, member.id, card.id, coalesce(receipt.at, now()),
-      outcome.new_revision, outcome.reason, null, clock_timestamp(), action->>'offer',
+      outcome.new_revision, outcome.reason, null, clock_timestamp(),
+      case when action->>'kind' = 'use_offer' then action->>'offer' end,
       action @> '{"typed": true}')::private.scan_receipts;
     if receipt.reason is not null then
       receipt.cause := private.cause_of_refusal(receipt, action, context, goal);

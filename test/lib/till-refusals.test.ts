@@ -73,6 +73,19 @@ describe('a stamp that meets the paywall', () => {
     expect((await till.giveAgain(till.attention().refused[1])).after.stamps).toBe(7);
   });
 
+  test('stays with its redeem once the reward was handed over', async () => {
+    const rig = await openRig();
+    await rig.hear({ cards: [wireCard(1, { stamps: 9 })] });
+    const fields = { reason: ({ kind }) => REFUSALS[kind], shop: ENDED };
+    rig.answer = (request) =>
+      new Promise((resolve) => rig.time.after(2000, () => resolve(replyTo(request, fields))));
+    await rig.till.stamp(CARD, 1);
+    await rig.till.redeem(CARD);
+    await rig.time.pass(5000);
+    await meetPaywall(rig.till, 2);
+    expect(rig.till.attention().refused.map(({ actions }) => actions.length)).toEqual([2, 1]);
+  });
+
   test('is the same when the server says so at once, but a stamp confirmed offline is never replaced', async () => {
     const rig = await openRig();
     await rig.till.stamp(CARD, 1);

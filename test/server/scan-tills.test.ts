@@ -152,7 +152,7 @@ describe('the true outcome', () => {
     await reconnect();
     expect(alarms.map(({ title }) => title)).toEqual([
       'No reward left on this card',
-      'This offer was already used',
+      'This offer is no longer open',
       'This offer had been withdrawn',
     ]);
     expect(await doubles()).toHaveLength(2);
@@ -182,17 +182,23 @@ describe('the true outcome', () => {
     expect([till.status.needAttention, await doubles()]).toEqual([0, []]);
   });
 
-  test('a second redeem after an undo that came too late is one item, and no double', async () => {
-    const { till, card, serial, reconnect, alarms } = await tillWith({ rewards_open: 1 });
-    const first = await till.redeem(serial);
-    await reconnect();
-    await till.undo(first.action);
-    await till.redeem(serial);
-    await scan(other, [action('stamp', card)]);
-    await reconnect();
-    expect(alarms).toMatchObject([{ advice: expect.stringContaining('stands for the second') }]);
-    expect(await doubles()).toEqual([]);
-  });
+  test.each(['redeem', 'useOffer'])(
+    'a second %s after an undo that came too late is one item, and no double',
+    async (kind) => {
+      const { till, card, serial, reconnect, alarms } = await tillWith({ rewards_open: 1 });
+      const offer = await sendOffer(card);
+      const handOver = () => (kind === 'redeem' ? till.redeem(serial) : till.useOffer(serial, offer));
+      await reconnect();
+      const first = await handOver();
+      await reconnect();
+      await till.undo(first.action);
+      await handOver();
+      await scan(other, [action('stamp', card)]);
+      await reconnect();
+      expect(alarms).toMatchObject([{ advice: expect.stringContaining('stands for the second') }]);
+      expect(await doubles()).toEqual([]);
+    },
+  );
 
   test('a redeem that a raised goal left without its reward says so', async () => {
     const { till, serial, reconnect, alarms } = await tillWith({ stamps: 9 });
@@ -234,7 +240,7 @@ describe('the true outcome', () => {
     const [second, third, offer] = [await addCard(owner), await addCard(owner), await sendOffer(card)];
     await reconnect();
     await till.undo((await till.stamp(serial, 5)).action);
-    await till.stamp(serial, 2);
+    const tap = await till.stamp(serial, 2);
     await till.redeem(serial);
     await till.useOffer(serial, offer);
     await owner.call('move_card', { from_card: card.id, to_card: second.id });
@@ -242,6 +248,7 @@ describe('the true outcome', () => {
     await reconnect();
     expect(till.card(third.serial)).toMatchObject({ stamps: 6, rewards_open: 0, offers: [] });
     expect([alarms, till.problemWith(serial)]).toEqual([[], 'card_replaced']);
+    expect(till.corrected(tap).after.replaced_by).toBe(second.id);
   });
 
   test('a till notices a restored backup whose revisions have passed its cursor', async () => {

@@ -43,7 +43,7 @@ export function createChecks({ violations, time }, { taps, truth, owner }) {
       case 'no_reward':
         return byOthers(since, ({ kind }) => kind !== 'stamp' && kind !== 'use_offer');
       case 'offer_used':
-        return changes.some(({ offer }) => offer === tap.offer);
+        return changes.some(({ offer, counter }) => offer === tap.offer && counter !== tap.counter);
       case 'withdrawn':
         return !heir.offers.includes(tap.offer);
       case 'unknown_card':

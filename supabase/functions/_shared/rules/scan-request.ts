@@ -35,7 +35,7 @@ const actionContext = z
     not_before: deviceTime,
     believed_at: deviceTime,
     min_age_ms: z.int().min(0).max(1e12),
-    /** For a redeem whose reward the till only predicted: from which actions, and with which goal. */
+    /** For a reward or an offer that the till only predicted: from which actions, and with which goal. */
     needs: z.array(clientId).max(MAX_BATCH),
     goal: z.int32(),
   })
