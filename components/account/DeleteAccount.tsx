@@ -30,6 +30,7 @@ export function DeleteAccount({ email, onClose }: { email: string; onClose(): vo
       text={WHAT_GOES[role] + (pending ? ` ${counted(pending, 'unsent scan')} will not count.` : '')}
       action="Delete for good"
       onConfirm={role === 'owner' ? deleteAccount : accountActions.deleteAccount}
+      step={byCode}
       onClose={onClose}
     >
       {role === 'owner' && (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardCode } from '@rules/codes';
-import { Confirm, Disc, Icon, type IconName, Text, Touch } from '@/components/ui';
+import { Confirm, Disc, Icon, type IconName, Loaded, Text, Touch } from '@/components/ui';
 import { type Customer, useCustomer, useRemoveCard } from '@/hooks/data/useCustomers';
 import { useOpenIfSubscribed } from '@/hooks/till/useTill';
 import { whatIsOn } from '@/lib/customers/mending';
@@ -10,7 +10,8 @@ import { RADIUS } from '@/theme/metrics';
 
 function RemoveCard({ customer, onClose }: { customer: Customer; onClose(): void }) {
   // Asked again, since a till may have served the card while its page lay open.
-  const card = useCustomer(customer.id).data ?? customer;
+  const query = useCustomer(customer.id);
+  const card = query.data ?? customer;
   const whose = card.display_name ? `${card.display_name} has` : 'It has';
   return (
     <Confirm
@@ -18,8 +19,11 @@ function RemoveCard({ customer, onClose }: { customer: Customer; onClose(): void
       text={`${whose} ${whatIsOn(card)}. The pass stops working, and the name and messages are erased. This cannot be undone.`}
       action="Remove for good"
       onConfirm={useRemoveCard(card.id)}
+      disabled={query.isFetching || query.isError}
       onClose={onClose}
-    />
+    >
+      <Loaded query={query} />
+    </Confirm>
   );
 }
 

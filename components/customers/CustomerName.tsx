@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { cardCode } from '@rules/codes';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
@@ -22,6 +23,14 @@ function NameForm({
   const saved = { name: customer.display_name ?? '' };
   const form = useForm({ name: FIELDS.customerName }, ({ name }) => rename(name).then(onSaved), saved);
   const field = form.field('name');
+
+  // A move replaces this page without leaving it, so nothing would ask about a name that was typed.
+  const focused = useIsFocused();
+  const saveTyped = useEffectEvent(() => void (form.edited && form.submit()));
+  useEffect(() => {
+    if (!focused) saveTyped();
+  }, [focused]);
+
   return (
     <>
       <Field

@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
 import { Button, Notice } from '@/components/ui';
+import { useMembership } from '@/contexts/AccountContext';
+import { useInView } from '@/hooks/platform/useInView';
 import { type Connection, isCutOff } from '@/lib/connection';
 import { dayAndTime } from '@/lib/text/format';
 
@@ -9,8 +12,15 @@ interface Props {
   query: { isFetching: boolean; refetch(): unknown };
 }
 
-/** Marks cards as this till's copy, shown because the server's cannot be had. */
+/** Marks cards as this till's copy, shown because the server's cannot be had. Asks again once the till is online. */
 export function FromTill({ trouble, heardAt, query }: Props) {
+  const { till } = useMembership();
+  const waiting = useInView() && !query.isFetching;
+  const { refetch } = query;
+  useEffect(() => {
+    if (waiting) return till.changed.subscribe(() => void (till.status.connection === 'online' && refetch()));
+  }, [till, waiting, refetch]);
+
   return (
     <Notice
       kind="warning"

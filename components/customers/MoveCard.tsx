@@ -41,7 +41,7 @@ function ConfirmMove({ from, to, onClose }: { from: string; to: string; onClose(
       text="Stamps, rewards and open offers go across, and the old pass stops working. This cannot be undone."
       action="Move"
       kind="primary"
-      disabled={!source.data || !target.data}
+      disabled={[source, target].some(({ isSuccess, isFetching }) => !isSuccess || isFetching)}
       onConfirm={() => move().then(() => router.dismissTo(`/customer/${to}`))}
       onClose={onClose}
     >

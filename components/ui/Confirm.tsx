@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Animated } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useTask } from '@/hooks/platform/useTask';
@@ -22,6 +22,8 @@ interface Props {
   disabled?: boolean;
   /** Between the text and the buttons. */
   children?: ReactNode;
+  /** What the children ask for now. An earlier step's error is not shown. */
+  step?: unknown;
   onConfirm(): Promise<unknown>;
   onClose(): void;
 }
@@ -35,13 +37,18 @@ export function Confirm({
   cancel = 'Cancel',
   disabled,
   children,
+  step,
   onConfirm,
   onClose,
 }: Props) {
   const { sheet } = usePalette();
   const opacity = useTween(1);
   const keyboard = useKeyboardState(({ height }) => height);
-  const task = useTask(() => onConfirm().then(onClose));
+  const [triedStep, setTriedStep] = useState(step);
+  const task = useTask(() => {
+    setTriedStep(step);
+    return onConfirm().then(onClose);
+  });
   const box = {
     maxWidth: WIDTH.dialog,
     maxHeight: '85%',
@@ -69,7 +76,7 @@ export function Confirm({
           <Heading variant="bar">{title}</Heading>
           <Text tone="secondary">{text}</Text>
           {children}
-          <Notice kind="error" text={task.error} />
+          <Notice kind="error" text={triedStep === step && task.error} />
           <Button kind={kind} label={action} disabled={disabled} busy={task.busy} onPress={task.run} />
           <Button kind="secondary" label={cancel} disabled={task.busy} onPress={onClose} />
         </RevealingScroll>

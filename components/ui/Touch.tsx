@@ -23,7 +23,7 @@ export function Touch({ onPress, children, repeats, ...rest }: Props) {
       borderless
       rippleColor={pressed}
       underlayColor={pressed}
-      onPress={() => void (guard.allows() && onPress())}
+      onPress={(event) => void (guard.allows(event) && onPress())}
       {...guard.watch}
       {...rest}
     >

@@ -6,7 +6,6 @@ import { matcherFor } from '@/lib/text/search';
 import { tidy } from '@/lib/text/tidy';
 import { customers } from '@/services/customers';
 import { PAGE_SIZE } from '@/services/pages';
-import { useInView } from '../platform/useInView';
 import { useShop } from '../till/useTill';
 import { type PageRow, type Pages, usePages } from './queries';
 import { customerKeys } from './useCustomers';
@@ -61,7 +60,6 @@ export type CustomerSearch = ReturnType<typeof useCustomerList>;
 /** The till's cards, for as long as the server's list cannot be had. A row's `id` is its serial. */
 export function useTillsCards({ search, pages: server }: CustomerSearch) {
   const { till } = useMembership();
-  const inView = useInView();
   const [shown, setShown] = useState(PAGE_SIZE);
   // Read and not subscribed to: this list lies behind Scan, and must not be sorted again at every stamp.
   const { status } = till;
@@ -72,14 +70,6 @@ export function useTillsCards({ search, pages: server }: CustomerSearch) {
   );
   const found = server.isLoadingError || server.isRefetchError ? connectionAfter(server.error) : undefined;
   if (server.isFetched && !server.isFetching && found !== trouble) setTrouble(found);
-
-  const { refetch } = server;
-  useEffect(() => {
-    if (!trouble || !inView) return;
-    return till.changed.subscribe(
-      () => void (till.status.connection === 'online' && refetch({ cancelRefetch: false })),
-    );
-  }, [till, trouble, inView, refetch]);
 
   const { cards, heardAt } = useMemo(() => {
     const matching = trouble ? till.cards().filter(matcherFor(search)).reverse() : [];
@@ -95,7 +85,7 @@ export function useTillsCards({ search, pages: server }: CustomerSearch) {
     hasNextPage: shown < cards.length,
     isFetchingNextPage: false,
     fetchNextPage: () => setShown(shown + PAGE_SIZE),
-    refetch,
+    refetch: server.refetch,
   };
-  return { pages, loading: false, trouble, heardAt };
+  return { pages, loading: false, trouble, heardAt, goal: status.shop.stamp_goal };
 }

@@ -16,10 +16,11 @@ export function useTapGuard(repeats = false) {
         return false;
       },
     },
-    allows() {
+    allows(event?: { nativeEvent: object }) {
       const down = finger.current;
       finger.current = undefined;
-      if (!down) return true;
+      // A browser clicks whatever lies under a finger as it lifts, even if it was not there when the finger landed.
+      if (!down) return (event?.nativeEvent as Partial<PointerEvent> | undefined)?.pointerType !== 'touch';
       return isMeant({
         ...down,
         upAt: down.downAt + performance.now() - down.seenAt,

@@ -26,7 +26,7 @@ export const historyRow = z.object({
   arrived_at: z.string(),
   kind: z.string(),
   delta: z.int(),
-  by: z.string(),
+  by: z.string().optional(),
   /** Put on or taken off outright, by a correction or a move. */
   rewards: z.int().default(0),
   /** Rewards that its stamps earned. */

@@ -168,10 +168,15 @@ export function createAccount({ session, api, storage, openTill, timeZone }: Acc
     },
 
     async joinShop(invite: { code: string; device_name: string }) {
-      if (
-        !(await admit(api.callSql('join_business', membershipSchema.nullable(), invite).catch(orAlreadyIn)))
-      )
+      const joined = await admit(
+        api.callSql('join_business', membershipSchema.nullable(), invite).catch(orAlreadyIn),
+      );
+      if (!joined)
         throw new Fault('bad_invite', 'That code is wrong, used or expired. Ask the owner for a new one.');
+      if (joined.member.role === 'owner' && account.phase === 'member') {
+        const notice = `You have not joined: this account already owns ${joined.shop.name}. See More → Join another shop.`;
+        become({ ...account, notice });
+      }
     },
 
     dismissNotice() {

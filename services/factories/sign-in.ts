@@ -96,11 +96,26 @@ export function createSignIn(session: SessionService) {
     /** Makes the function that takes the code. A code works once, so it remembers the one that was accepted. */
     codeEntry({ email, purpose, password }: CodeRequest) {
       let accepted: string | undefined;
+      let unanswered: string | undefined;
+
+      /** A code whose reply was lost is spent, and only a new one gets a session. */
+      const orNewCode = (token: string) => async (error: unknown) => {
+        const refused = codeOf(error) === 'sign_in_refused';
+        const spent = refused && token === unanswered;
+        unanswered = refused ? undefined : token;
+        if (!spent) throw error;
+        await sendCode({ email, purpose });
+        throw new Fault(
+          'sign_in_refused',
+          'The line dropped, and that code no longer works. We have sent a new one.',
+        );
+      };
+
       return async (token: string, newPassword = password) => {
         if (token !== accepted)
-          await attempt((auth) => auth.verifyOtp({ email, token, type: purpose })).catch(
-            when('otp_expired', orSignIn(email, password)),
-          );
+          await attempt((auth) => auth.verifyOtp({ email, token, type: purpose }))
+            .catch(when('otp_expired', orSignIn(email, password)))
+            .catch(orNewCode(token));
         accepted = token;
         // Also after a sign-up, since Auth keeps the password of an address's first one.
         if (newPassword)

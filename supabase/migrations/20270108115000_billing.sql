@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- Where a plan is managed, and what the store bills next.
 
 alter table private.purchases add column renews_as public.subscription_plan;

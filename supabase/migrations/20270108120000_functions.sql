@@ -174,6 +174,8 @@ create or replace function private.fill_event_shop() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   select business_id into new.business_id from public.cards where id = new.card_id;
+  -- The check of its foreign key locks the card.
+  perform private.lock_ledger(new.business_id);
   return new;
 end $$;
 
@@ -1850,6 +1852,7 @@ language sql stable as $$
     union
     select e.other_card_id from held, lateral (
       select other_card_id from public.stamp_events where card_id = held.id and kind = 'move_in') e
+    where (select replaced_by from public.cards where id = e.other_card_id) = held.id
   )
   select array_agg(id) from held
 $$;

@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- One purchase serves one shop.
 
 -- A purchase that was bought again for a second shop was held by both. It stays with the one that paid last.

@@ -59,6 +59,8 @@ create function private.fill_event_shop() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   select business_id into new.business_id from public.cards where id = new.card_id;
+  -- The check of its foreign key locks the card.
+  perform private.lock_ledger(new.business_id);
   return new;
 end $$;
 

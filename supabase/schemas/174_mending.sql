@@ -109,6 +109,7 @@ language sql stable as $$
     union
     select e.other_card_id from held, lateral (
       select other_card_id from public.stamp_events where card_id = held.id and kind = 'move_in') e
+    where (select replaced_by from public.cards where id = e.other_card_id) = held.id
   )
   select array_agg(id) from held
 $$;

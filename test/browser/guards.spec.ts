@@ -77,3 +77,27 @@ test('a dialog survives the double tap that opens it, and cannot be cancelled wh
   await app.page.mouse.click(195, 40);
   await expect(app.page.getByRole('dialog')).toBeHidden();
 });
+
+test('a button that slides under a finger that is already down is not pressed', async ({
+  newDevice,
+  owner,
+}) => {
+  const app = await newDevice({ hasTouch: true, isMobile: true });
+  for (let i = 0; i < 3; i++) await owner.call('create_invite');
+  await app.openTill(owner);
+  await app.page.goto('/staff');
+  const box = await app.button('Cancel').first().boundingBox();
+  const finger = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const input = await app.context.newCDPSession(app.page);
+  const touch = (type, ...touchPoints) => input.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  const newList = new Promise((resolve) => app.page.route('**/rpc/list_invites', resolve, { times: 1 }));
+  await touch('touchStart', finger).then(() => touch('touchEnd'));
+  await expect.poll(() => owner.call('list_invites')).toHaveLength(2);
+  const held = await newList;
+  await touch('touchStart', finger).then(() => held.continue());
+  await expect(app.button('Cancel')).toHaveCount(2);
+  await touch('touchEnd');
+  await app.page.waitForTimeout(1000);
+  expect(await owner.call('list_invites')).toHaveLength(2);
+});

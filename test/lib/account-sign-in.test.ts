@@ -92,6 +92,17 @@ describe('an owner with a second device', () => {
     },
   );
 
+  test('a code that was spent with its reply lost is replaced', async () => {
+    const takeCode = phone.signIn.codeEntry(await phone.signIn.begin('recovery', email, ''));
+    const code = project.auth.codeSentTo(email);
+    project.losing.add('verify');
+    await expect(takeCode(code, SECOND)).rejects.toThrow("Can't reach sign-in, retry");
+    project.auth.wait(61);
+    await expect(takeCode(code, SECOND)).rejects.toThrow('We have sent a new one');
+    await takeCode(project.auth.codeSentTo(email), SECOND);
+    expect(project.auth.users.get(email).password).toBe(SECOND);
+  });
+
   test('signing out the others works with a token that has expired unnoticed', async () => {
     await phone.enter();
     project.auth.wait(3601);

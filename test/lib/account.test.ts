@@ -133,6 +133,12 @@ describe('when the reply to Join is lost', () => {
     expect(device.account().member).toEqual(project.membership.member);
   });
 
+  test('an account that turns out to own a shop is told that it has not joined', async () => {
+    project.membership = newMembership('owner');
+    await device.joinShop(INVITE);
+    expect(device.account().notice).toContain('You have not joined');
+  });
+
   test('a restart carries on', async () => {
     const restarted = await project.device(device);
     expect((await restarted.reaches('member')).member).toEqual(project.membership.member);

@@ -54,6 +54,11 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
   });
 
   test("stored names are found by today's search", async () => {
+    expect(
+      await stack.sql(
+        "select from cards where search_name is distinct from replace(private.fold(display_name), ' ', '')",
+      ),
+    ).toEqual([]);
     expect(await owner.call('list_customers', { search: 'ZOE' })).toMatchObject([{ display_name: 'Zoë 🍰' }]);
   });
 
