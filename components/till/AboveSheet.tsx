@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, layout, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
+import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useFlowState, useOutcomes } from '@/hooks/till/useScanFlow';
 import type { ScanFlow } from '@/lib/scan/flow';
@@ -14,11 +15,12 @@ export function AboveSheet({ flow }: { flow: ScanFlow }) {
   const { warningTint, warning } = usePalette();
   const { waiting } = useFlowState(flow);
   const note = useOutcomes(flow).notes.at(-1);
+  const roomForBoth = !useShortWindow();
   if (!waiting && !note) return null;
 
   return (
     <View style={[layout.column, styles.stack]}>
-      {note && <OutcomeNote key={note.id} outcome={note.outcome} />}
+      {note && (roomForBoth || !waiting) && <OutcomeNote key={note.id} outcome={note.outcome} />}
       {waiting && (
         <Card
           key={waiting.serial}

@@ -44,7 +44,7 @@ const UNTOUCHED = { count: 1, asked: false };
 export function CardSheet({ flow }: { flow: ScanFlow }) {
   const till = useTill();
   const { isOwner } = useMembership();
-  const { visit, busy } = useFlowState(flow);
+  const { visit, busy, settling } = useFlowState(flow);
   const focused = useIsFocused();
   const [choice, setChoice] = useState({ ...UNTOUCHED, visit: 0 });
   if (!visit) return null;
@@ -66,6 +66,7 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
     <Still when={busy === 'stamp'}>
       <Sheet
         inWindow
+        inert={settling}
         // The visit outlasts a look at Customer detail.
         open={visit.open && focused}
         title={customerName(card)}

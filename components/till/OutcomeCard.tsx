@@ -40,9 +40,9 @@ export function OutcomeNote({ outcome }: { outcome: Outcome }) {
       <Icon name={icon} size={30} tone={tone} />
       <View role="alert" style={layout.fill}>
         <Text variant="bar" tone={tone}>
-          {title}
+          {name ? `${name}: ${title}` : title}
         </Text>
-        <Text tone={ink}>{[name, count, detail, warning].filter(Boolean).join(' · ')}</Text>
+        <Text tone={ink}>{[count, detail, warning].filter(Boolean).join(' · ')}</Text>
       </View>
     </Card>
   );

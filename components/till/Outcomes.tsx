@@ -10,7 +10,7 @@ import { OutcomeCard, OutcomeNote } from './OutcomeCard';
 /** A button that no longer applies is disabled, and a new one goes on top, so that none moves. */
 function NextSteps({ confirmation, flow }: { confirmation: Confirmation; flow: ScanFlow }) {
   const till = useTill();
-  const { busy } = useFlowState(flow);
+  const { busy, settling } = useFlowState(flow);
   const { tap, stamp, next } = confirmation;
   const { action } = tap;
   const steps = {
@@ -25,7 +25,7 @@ function NextSteps({ confirmation, flow }: { confirmation: Confirmation; flow: S
   } as const;
 
   return (
-    <View style={styles.steps}>
+    <View style={[styles.steps, settling && layout.inert]}>
       {next.map((step) => <Button key={step} kind="secondary" {...steps[step]} />).reverse()}
       <View style={[layout.row, styles.steps]}>
         {action.kind !== 'undo' && (

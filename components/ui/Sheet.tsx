@@ -40,10 +40,11 @@ interface Props extends PropsWithChildren<HeadProps> {
   /** Floats over the scrim, above the sheet. */
   above?: ReactNode;
   inWindow?: boolean;
+  inert?: boolean;
 }
 
 /** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
-export function Sheet({ open, footer, above, inWindow, children, ...head }: Props) {
+export function Sheet({ open, footer, above, inWindow, inert, children, ...head }: Props) {
   const { sheet } = usePalette();
   const insets = useSafeAreaInsets();
   // There is then room for the footer only beside the body.
@@ -88,6 +89,7 @@ export function Sheet({ open, footer, above, inWindow, children, ...head }: Prop
             transform: [{ translateY }],
           },
           wide && styles.wide,
+          inert && layout.inert,
           !open && styles.leaving,
         ]}
       >

@@ -10,5 +10,7 @@ export const layout = StyleSheet.create({
   stack: { gap: 12 },
   form: { gap: 16 },
   fieldEnd: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
+  /** Takes touches, and passes none to what is inside. */
+  inert: { pointerEvents: 'box-only' },
   column: { width: '100%', alignSelf: 'center' },
 });

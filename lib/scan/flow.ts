@@ -18,10 +18,13 @@ const KEPT_AT_PAYWALL = {
   title: 'Stamp not added',
   advice: 'The subscription has ended. The stamp is kept in Activity, to give again.',
 };
+const PASSED_OVER = { title: 'Not served', advice: 'Scan it again.' };
 /** Fewer keys than the shortest barcode are a hand on the keyboard. */
 const FEWEST_KEYS = 6;
 /** Starting a request takes long enough on a slow phone to delay the sheet. */
 const FIRST_PAINT_MS = 100;
+/** How long a finger that is on its way takes to stop. */
+export const REACTION_MS = 350;
 
 /** A card that staff have before them. `typed` when they found it by name or code. */
 export interface Presented {
@@ -39,6 +42,8 @@ export interface FlowState {
   /** The kind of tap that is being stored. */
   busy?: Tap['action']['kind'];
   lookingUp?: boolean;
+  /** A card has just taken a confirmation's place, so a tap now was aimed at that one, and must reach no button. */
+  settling?: boolean;
 }
 
 /** The Scan screen's flow: a reading opens a card, a tap closes it, and an outcome says what happened. */
@@ -54,6 +59,7 @@ export class ScanFlow {
   private stampOnScan = false;
   private cardsServed = 0;
   private cancelLeaving = () => {};
+  private cancelSettling = () => {};
 
   constructor(
     private readonly till: Till,
@@ -61,7 +67,7 @@ export class ScanFlow {
   ) {
     this.board = new OutcomeBoard(till, clock);
     this.board.told.subscribe((outcome) => this.announced.emit(announcementOf(outcome)));
-    this.sightings = new Sightings(() => clock.now());
+    this.sightings = new Sightings(() => clock.elapsed());
     this.readKeys = createScannerReader(till, () => this.update({ lookingUp: true }));
   }
 
@@ -87,9 +93,10 @@ export class ScanFlow {
   /** Every reading of the camera, many a second. */
   fromCamera(text: string) {
     const reading = readScan(this.till, text);
-    // It is not noted as seen, so it is served in its turn if it is still in view.
-    if ('serial' in reading && this.mustWait(reading.serial) && !this.sightings.isInView(text))
+    if ('serial' in reading && this.mustWait(reading.serial) && !this.sightings.isInView(text)) {
+      if (this.onSheet) this.sightings.putOff(text);
       return this.keepWaiting(reading.serial, 'camera');
+    }
     const sighting = this.sightings.note(text);
     if (sighting !== 'still') this.serve(reading, sighting === 'new');
   }
@@ -160,6 +167,7 @@ export class ScanFlow {
   private serve(reading: Reading, justArrived: boolean) {
     if (!('serial' in reading)) return this.board.note(refusalOutcome(reading));
     if (reading.serial === this.onSheet) return;
+    if (this.board.shown.confirmation) this.settle();
     if (this.stampOnScan && justArrived && isOrdinaryVisit(this.till, reading.serial)) {
       this.cardsServed++;
       return void this.stamp(reading, 1, true);
@@ -169,10 +177,18 @@ export class ScanFlow {
     this.announced.emit({ words, cue: this.stampOnScan ? 'look' : undefined });
   }
 
+  private settle() {
+    this.cancelSettling();
+    this.update({ settling: true });
+    this.cancelSettling = this.clock.after(REACTION_MS, () => this.update({ settling: false }));
+  }
+
   private keepWaiting(serial: string, from: 'camera' | 'scanner') {
     const { waiting } = this.state;
     // Of two cards before the camera, the first stays on offer.
     if (from === 'camera' && waiting?.inView && waiting.serial !== serial) return;
+    if (waiting?.from === 'scanner' && waiting.serial !== serial)
+      this.board.note(refusalOutcome(PASSED_OVER, this.till.card(waiting.serial)));
     const next = { serial, from, inView: from === 'camera' };
     if (from === 'scanner' || !waiting?.inView) this.update({ waiting: next });
     if (this.onSheet && waiting?.serial !== serial)

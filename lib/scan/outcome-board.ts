@@ -8,6 +8,7 @@ import { type Outcome, tapOutcome } from './outcome';
 const STAYS_MS = { stamped: 6000, undone: 4000, earned: 12_000, handedOver: 12_000, refused: 9000 };
 /** After this the customer has left, and a correction would only puzzle. */
 const CORRECTS_FOR_MS = 60_000;
+const READING_MS = 1000;
 const MOST_NOTES = 2;
 
 export interface Note {
@@ -71,7 +72,14 @@ export class OutcomeBoard {
 
   /** Says again whatever the server's answers have made untrue. */
   correct() {
-    this.recent = this.recent.filter(({ tap }) => this.till.now() - tap.at < CORRECTS_FOR_MS);
+    // As from Activity.
+    const undone = ({ action, at }: Tap) =>
+      action.kind !== 'undo' &&
+      (this.till.card(action.serial).undone_at ?? 0) > at &&
+      !this.till.canUndo(action);
+    if (this.shown.confirmation && undone(this.shown.confirmation.tap))
+      this.show(undefined, this.shown.notes);
+    this.recent = this.recent.filter(({ tap }) => this.till.now() - tap.at < CORRECTS_FOR_MS && !undone(tap));
     for (const told of this.recent) {
       const said = told.outcome;
       told.tap = this.till.corrected(told.tap);
@@ -90,11 +98,12 @@ export class OutcomeBoard {
   /** What stays readable while the next card is served. */
   private keptFor(serial: string) {
     const { confirmation, notes } = this.shown;
+    const unread = confirmation && this.till.now() - confirmation.tap.at < READING_MS && confirmation.outcome;
     return [...notes, ...(confirmation ? [confirmation] : [])].filter(
       ({ outcome }) =>
         outcome.serial &&
         outcome.serial !== serial &&
-        (outcome.warning || outcome.kind === 'earned' || outcome.kind === 'refused'),
+        (outcome === unread || outcome.warning || outcome.kind === 'earned' || outcome.kind === 'refused'),
     );
   }
 

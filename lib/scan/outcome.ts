@@ -24,9 +24,11 @@ export const rewardsWaiting = (count: number) =>
 /** `asTapped` is the same tap as the till saw it then, before the server's answer. */
 export function tapOutcome({ action, at, before, after }: Tap, asTapped: Tap, shop: Shop): Outcome {
   const card = { serial: after.serial, name: customerName(after) };
-  const progress = isNew(after)
-    ? { detail: 'New card' }
-    : { count: progressText(after.stamps, shop.stamp_goal) };
+  const progress = after.replaced_by
+    ? { warning: 'This card was replaced. It counts on their new one.' }
+    : isNew(after)
+      ? { detail: 'New card' }
+      : { count: progressText(after.stamps, shop.stamp_goal) };
 
   switch (action.kind) {
     case 'undo':
@@ -40,7 +42,10 @@ export function tapOutcome({ action, at, before, after }: Tap, asTapped: Tap, sh
     case 'stamp': {
       const unasked = inCooldown(before, at) && !inCooldown(asTapped.before, asTapped.at);
       const stamp = { ...card, ...(unasked && { warning: 'Another till stamped it within a minute.' }) };
-      if (after.rewards_open > before.rewards_open) {
+      // Another till's stamps may have made an earlier stamp of this visit the one that filled the card.
+      const rolledOver =
+        after.stamps < asTapped.after.stamps && after.rewards_open > asTapped.after.rewards_open;
+      if (after.rewards_open > before.rewards_open || rolledOver) {
         const title = `Card full! ${rewardsWaiting(after.rewards_open)}`;
         return { ...stamp, kind: 'earned', title, detail: shop.reward_text };
       }

@@ -9,7 +9,7 @@ import { type Reading, readScan } from './reading';
 const LAYOUTS = [
   { name: 'QWERTY', shows: '', means: '' },
   { name: 'QWERTZ', shows: 'ZY', means: 'YZ' },
-  { name: 'AZERTY', shows: `QAZW?,&É"'(-È_ÇÀ`, means: 'AQWZMM1234567890' },
+  { name: 'AZERTY', shows: `QAZW?,&É"'(-È_ÇÀ§!`, means: 'AQWZMM123456789068' },
 ];
 type Layout = (typeof LAYOUTS)[number];
 

@@ -30,7 +30,12 @@ export class Sightings {
     return seenLately || this.since(this.startedAt) < WARM_UP_MS ? 'back' : 'new';
   }
 
+  /** Seen, but not served yet: it is `back` at its next reading. */
+  putOff(text: string) {
+    this.lastSeen.set(text, this.now() - OUT_OF_VIEW_MS - 1);
+  }
+
   private since(moment = -Infinity) {
-    return Math.abs(this.now() - moment);
+    return this.now() - moment;
   }
 }

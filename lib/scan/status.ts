@@ -1,5 +1,5 @@
 /** What Scan says about the till itself. */
-import { millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import type { Connection } from '../connection';
 import { describeSubscription, statusAt } from '../shop/subscription';
 import { counted, timeAgo } from '../text/format';
@@ -22,6 +22,9 @@ const STORAGE = {
   failing: 'This device cannot store scans',
 };
 
+/** A line that has stalled looks healthy until its first request times out. */
+const isStale = (heardAt: number | undefined, now: number) => now - (heardAt ?? 0) > 2 * millisecondsInMinute;
+
 /** `slow` when scans have been on their way long enough to mention. */
 export function describeQueue(status: TillStatus, now: number, slow: boolean) {
   const { connection, pending, needAttention, rosterLoaded, heardAt } = status;
@@ -40,15 +43,13 @@ export function describeQueue(status: TillStatus, now: number, slow: boolean) {
     alarmed: Boolean(alarm),
   });
 
-  if (trouble) {
-    const age = rosterLoaded && heardAt ? `Cards as of ${timeAgo(heardAt, now)}` : 'Not every card is loaded';
-    return lines(trouble.state, `${trouble.name} – ${pending} pending`, trouble.cause ?? age);
-  }
+  const age = rosterLoaded && heardAt ? `Cards as of ${timeAgo(heardAt, now)}` : 'Not every card is loaded';
+  if (trouble) return lines(trouble.state, `${trouble.name} – ${pending} pending`, trouble.cause ?? age);
   if (slow) return lines('sending', `Sending – ${pending} pending`, 'You can keep scanning');
   if (!rosterLoaded) return lines('loading', 'Loading your cards…', 'You can scan meanwhile');
   if (attention) return lines('attention', attention, '', storage ?? 'Tap to see why');
   return connection === 'online'
-    ? lines('online', 'Online', 'Cards are up to date')
+    ? lines('online', 'Online', isStale(heardAt, now) ? age : 'Cards are up to date')
     : lines('loading', 'Connecting…', 'You can scan meanwhile');
 }
 
@@ -56,7 +57,7 @@ export function describeQueue(status: TillStatus, now: number, slow: boolean) {
 export function describeKnowledge(card: Card, { connection, heardAt, shop }: TillStatus, now: number) {
   const cutOff = Boolean(TROUBLES[connection]);
   if (isNew(card)) return { doubtful: cutOff, text: 'Redeeming waits until this card is loaded' };
-  if (cutOff)
+  if (cutOff || isStale(heardAt, now))
     return { doubtful: true, text: `Last checked ${heardAt ? timeAgo(heardAt, now) : 'some time ago'}` };
   const missing = Math.max(1, shop.stamp_goal - card.stamps);
   return { doubtful: false, text: `${counted(missing, 'stamp')} to the next reward` };

@@ -101,3 +101,22 @@ test('a button that slides under a finger that is already down is not pressed', 
   await app.page.waitForTimeout(1000);
   expect(await owner.call('list_invites')).toHaveLength(2);
 });
+
+test("a tap aimed at one customer's confirmation does not reach the next one's sheet", async ({
+  app,
+  owner,
+}) => {
+  const [anna, ben] = [await addCard(owner), await addCard(owner, { rewards_open: 1 })];
+  await app.openTill(owner);
+  await app.stamp(anna);
+  // Looked at in the page, in the very frame in which the sheet appears.
+  const reachedAtOnce = app.page.waitForFunction(() => {
+    const redeem = document.querySelector('[aria-label="Redeem reward"]');
+    const { x, y, width, height } = redeem?.getBoundingClientRect() ?? {};
+    return redeem && [redeem.contains(document.elementFromPoint(x + width / 2, y + height / 2))];
+  });
+  await app.scan(ben);
+  expect(await (await reachedAtOnce).jsonValue()).toEqual([false]);
+  await app.tapAndClose('Redeem reward');
+  await expect.poll(async () => (await cardRow(ben)).rewards_open).toBe(0);
+});

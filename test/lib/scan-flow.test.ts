@@ -1,4 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
+import { describeKnowledge } from '@/lib/scan/status';
 import { openFlow } from '../helpers/scan-flow';
 import { serialOf, SHOP, wireCard } from '../helpers/till';
 
@@ -43,6 +44,30 @@ describe('the sheet', () => {
     expect(onSheet()).toBe(A);
     await flow.stamp(flow.state.visit, 1);
     expect(onSheet()).toBe(B);
+  });
+
+  test('of three cards from a scanner, the stamped one and the one passed over are both named', async () => {
+    const { flow, onSheet, notes } = await openFlow(threeCards());
+    for (const keys of [A, B, C]) await flow.fromScanner(keys);
+    await flow.stamp(flow.state.visit, 1);
+    expect([onSheet(), notes()]).toEqual([C, ['Not served', 'Stamp added']]);
+  });
+
+  test('a confirmation goes when its stamp is undone from Activity', async () => {
+    const { flow, film, confirmed, till, time } = await openFlow(threeCards({ stamps: 9 }));
+    await film(A);
+    await flow.stamp(flow.state.visit, 1);
+    await time.pass(2000);
+    await till.undo(confirmed().tap.action);
+    expect(confirmed()).toBeUndefined();
+  });
+
+  test('on a line that has only stalled, it says how old its knowledge is', async () => {
+    const { till } = await openFlow(threeCards());
+    expect(till.status.connection).toBe('online');
+    expect(describeKnowledge(till.card(A), till.status, till.now() + 61 * MINUTE).text).toBe(
+      'Last checked 1 hour ago',
+    );
   });
 
   test('a card found by typing marks every action of its visit as typed', async () => {
@@ -101,7 +126,10 @@ describe('stamp on scan', () => {
     await film(A);
     expect([onSheet(), stamped(till)]).toEqual([A, [A]]);
     flow.close();
-    jest.spyOn(time, 'now').mockReturnValue(time.now() + 24 * 60 * MINUTE);
+    for (const clock of ['now', 'elapsed']) {
+      const tomorrow = time[clock]() + 24 * 60 * MINUTE;
+      jest.spyOn(time, clock).mockReturnValue(tomorrow);
+    }
     await film(A);
     expect(stamped(till)).toEqual([A, A]);
   });
@@ -117,6 +145,18 @@ describe('stamp on scan', () => {
     flow.cameraStarted();
     await film(A);
     expect([onSheet(), stamped(till)]).toEqual([A, [A, B]]);
+  });
+
+  test('nor is it stamped again after a sheet that was left open, or when the clock jumps', async () => {
+    const { flow, film, time, till } = await unattended(threeCards({ rewards_open: 1 }));
+    await film(B, 2000);
+    jest.spyOn(time, 'now').mockReturnValueOnce(time.now() + 24 * 60 * MINUTE);
+    await film(B, 2000);
+    await film(A, 3000);
+    await film(B, 11 * MINUTE);
+    await flow.stamp(flow.state.visit, 1);
+    await film(B, 2000);
+    expect(stamped(till)).toEqual([B, A]);
   });
 
   test('two cards in one frame get one stamp each', async () => {

@@ -3,6 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { AppState, Linking, Modal } from 'react-native';
+import { REACTION_MS } from '@/lib/scan/flow';
 import { accountActions, signIn } from '@/services/account';
 import { camera } from './native/camera';
 
@@ -44,6 +45,7 @@ export async function holdUp(data) {
     'barcodeScanned',
     { data },
   );
+  await act(() => new Promise((resolve) => setTimeout(resolve, REACTION_MS + 20)));
 }
 
 export function switchApp(state) {
