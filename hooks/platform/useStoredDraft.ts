@@ -2,8 +2,15 @@ import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useAccount } from '@/contexts/AccountContext';
 import { userKey } from '@/lib/account/records';
+import { logError } from '@/lib/error-log';
+import { Fault } from '@/lib/fault';
 import { storage } from '@/lib/platform/storage';
 import { parseStored } from '@/lib/storage';
+
+function logFailure(cause: unknown) {
+  logError(new Fault('storage_failed', 'The draft could not be read or stored.', cause), 'draft');
+  return null;
+}
 
 /**
  * State that survives leaving and a restart, and that only this account sees. It is undefined until read.
@@ -18,14 +25,14 @@ export function useStoredDraft<T>(name: string, schema: z.ZodType<T>, start: (st
     let wanted = true;
     void storage
       .getItem(key)
-      .catch(() => null)
+      .catch(logFailure)
       .then((text) => wanted && setHeld({ key, draft: start(parseStored(schema, text)) }));
     return () => void (wanted = false);
   }, [key, schema, start]);
 
   useEffect(() => {
-    // Support is most needed when storage is failing, so the draft goes on in memory.
-    if (held) storage.setItem(held.key, JSON.stringify(held.draft)).catch(() => {});
+    // When storage fails, the draft goes on in memory.
+    if (held) storage.setItem(held.key, JSON.stringify(held.draft)).catch(logFailure);
   }, [held]);
 
   const set = (next: T | ((before: T) => T)) =>

@@ -1,7 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import sortBy from 'lodash/sortBy';
 import { cardCode } from '@rules/codes';
-import { describeSubscription, statusAt } from '../shop/subscription';
+import { describeSubscription, isOnHold, statusAt } from '../shop/subscription';
 import { counted, timeAgo } from '../text/format';
 import type { Till } from '../till/till';
 import { troubleWithPasses } from './passes';
@@ -28,9 +28,23 @@ const NEEDS_SERVER: Finding = { state: 'unknown', title: 'Cannot be checked with
 
 const isUnserved = ({ connection }: Situation) => connection !== 'online' && connection !== 'unknown';
 
-function server({ connection, till, hasRoom, storeName }: Situation) {
+/** These are about requests of their own, which may fail while the till's go through. */
+const OWN_REQUESTS: (Topic | undefined)[] = ['sign_in', 'setup', 'design', 'subscription', 'customer'];
+
+// A failure that goes on is logged again every minute.
+const justFailed = ({ topic, errors }: Situation) =>
+  OWN_REQUESTS.includes(topic) &&
+  errors.some(
+    ({ code, where, at }) =>
+      Date.now() - at < 2 * MINUTE &&
+      (code === 'server_error' || (code === 'unreachable' && where === 'sign-in')),
+  );
+
+function server(situation: Situation) {
+  const { connection, till, hasRoom, storeName } = situation;
   if (connection === 'unknown') return CHECKING;
-  if (connection === 'online') return good('Our server answers');
+  if (connection === 'online')
+    return justFailed(situation) ? fault('request_failed') : good('Our server answers');
   const pending = till?.status.pending;
   const advice = [
     TROUBLES[connection].advice.replace('{store}', storeName),
@@ -50,7 +64,13 @@ function scans(situation: Situation, till: Till): Finding {
     return fault('refused', { title: refused.title, advice });
   }
   if (till.attention().damaged) return fault('unreadable');
-  const { pending } = till.status;
+  const { pending, needAttention } = till.status;
+  if (needAttention)
+    return {
+      state: 'unknown',
+      title: `${counted(needAttention, 'scan')} refused on other cards`,
+      place: 'activity',
+    };
   if (!pending) return good('All sent');
   // Whatever holds them up is a finding of its own.
   return {
@@ -76,6 +96,7 @@ function subscription(till: Till) {
   if (!till.status.shopKnown) return NEEDS_SERVER;
   const current = till.status.shop.subscription;
   const status = statusAt(current, till.now());
+  if (status === 'expired' && isOnHold(current)) return fault('subscription_on_hold');
   if (status === 'expired')
     return fault('subscription_ended', current.plan ? {} : { title: 'The trial has ended' });
   return status === 'grace' ? fault('payment_overdue') : good(describeSubscription(current, till.now()));

@@ -1,3 +1,4 @@
+import { cardCode } from '@rules/codes';
 import type { Connection } from '../connection';
 import type { LoggedError } from '../error-log';
 import type { Member, Shop } from '../shop/membership';
@@ -29,9 +30,11 @@ export interface Situation extends SupportEntry {
   errors: LoggedError[];
 }
 
-/** The refusal that the user came from, or else the latest. */
-export function refusalIn({ till, action }: Pick<Situation, 'till' | 'action'>) {
-  const refused = till?.attention().refused ?? [];
+/** The refusal that the user came from, or else the latest. Asked about one card, it looks at no other. */
+export function refusalIn({ till, action, card }: Pick<Situation, 'till' | 'action' | 'card'>) {
+  const refused = (till?.attention().refused ?? []).filter(
+    (item) => !card || cardCode(item.action.serial) === card,
+  );
   return refused.find((item) => item.action.client_id === action) ?? refused.at(-1);
 }
 

@@ -47,9 +47,19 @@ export const TROUBLES = {
     title: 'Our server has a problem',
     advice: 'Your connection is fine. Please tell us if it lasts.',
   },
+  request_failed: {
+    title: 'A request failed a moment ago',
+    advice: 'Our server answers now. Try again, and tell us if it lasts.',
+  },
   subscription_ended: {
     title: 'The subscription has ended',
     advice: 'Stamps and messages wait until it is renewed. Rewards can still be redeemed.',
+    place: 'subscription',
+  },
+  subscription_on_hold: {
+    title: 'The subscription is on hold',
+    advice:
+      'Stamps and messages wait until the store confirms a payment. Update the payment method, or resume the plan if it is paused.',
     place: 'subscription',
   },
   camera_denied: {

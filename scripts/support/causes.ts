@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { isOnHold } from '../../lib/shop/subscription';
 import { troubleWithPasses } from '../../lib/support/passes';
 import type { Trouble } from '../../lib/support/troubles';
 import type { Known } from './look-up';
@@ -40,9 +41,17 @@ export const CAUSES: Record<Cause, [cause: string, next: string]> = {
     'The server was failing for this device.',
     'Read the logs of the `scan` function and the database. Tell them to keep stamping: no scan is lost.',
   ],
+  request_failed: [
+    'A request failed while the device was online.',
+    'Read the logs of Auth, the database and the functions at the time of the message.',
+  ],
   subscription_ended: [
     'The subscription has ended.',
     'The owner subscribes, or taps "Restore purchases", under More → Subscription. Then "Give again" in Activity gives the refused stamps.',
+  ],
+  subscription_on_hold: [
+    'The store has the plan on hold, or has not confirmed its renewal.',
+    'The owner taps "Update payment method" under More → Subscription, or resumes a paused plan. A second plan could be billed as well.',
   ],
   refused_then_renewed: [
     'The subscription had ended, and has been renewed since.',
@@ -66,7 +75,7 @@ export const CAUSES: Record<Cause, [cause: string, next: string]> = {
   ],
   refused: [
     'A scan was refused.',
-    'Activity on that till says why. If the customer is owed something, the owner taps Correct on their card.',
+    'Activity on that till says why. They tap "Give again" if it is offered. Otherwise, if the customer is owed something, the owner taps Correct on their card.',
   ],
   unreadable: [
     "Scans were damaged in the device's storage.",
@@ -98,6 +107,7 @@ export const CAUSES: Record<Cause, [cause: string, next: string]> = {
 /** The server knows these better, and as they are now. */
 const SERVER_DECIDES: Trouble[] = [
   'subscription_ended',
+  'subscription_on_hold',
   'payment_overdue',
   'card_void',
   'not_in_wallet',
@@ -105,12 +115,16 @@ const SERVER_DECIDES: Trouble[] = [
   'passes_stuck',
 ];
 
-const isDouble = (reason: string | undefined) => reason === 'no_reward' || reason === 'offer_used';
+const isDouble = (reason?: string, cause?: string | null) =>
+  !cause && (reason === 'no_reward' || reason === 'offer_used');
+
+const whyLocked = (subscription: Known['subscription']): Cause =>
+  isOnHold(subscription) ? 'subscription_on_hold' : 'subscription_ended';
 
 function whyRefused({ refusal, subscription }: Known): Cause {
   if (refusal?.reason === 'subscription_expired')
-    return subscription.status === 'expired' ? 'subscription_ended' : 'refused_then_renewed';
-  return isDouble(refusal?.reason) && !refusal?.cause ? 'handed_over_twice' : 'refused';
+    return subscription.status === 'expired' ? whyLocked(subscription) : 'refused_then_renewed';
+  return isDouble(refusal?.reason, refusal?.cause) ? 'handed_over_twice' : 'refused';
 }
 
 function seenByServer(message: PastedMessage, known: Known) {
@@ -121,10 +135,10 @@ function seenByServer(message: PastedMessage, known: Known) {
     known.refusal && whyRefused(known),
     // The pass of a card that only a refusal names is not what was asked about.
     troubleWithPasses({ stuck: known.stuck, card: message.card ? known.card : null }),
-    isDouble(known.card?.events[0]?.kind) && 'handed_over_twice',
+    isDouble(known.card?.events[0]?.kind, known.card?.events[0]?.cause) && 'handed_over_twice',
     status === 'expired'
-      ? 'subscription_ended'
-      : message.found.includes('subscription_ended') && 'refused_then_renewed',
+      ? whyLocked(known.subscription)
+      : message.found.some((trouble) => trouble.startsWith('subscription_')) && 'refused_then_renewed',
     status === 'grace' && 'payment_overdue',
   ];
   return causes.filter((cause) => typeof cause === 'string');

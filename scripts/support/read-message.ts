@@ -17,7 +17,9 @@ const FACTS = {
 
 /** Leaves out the user's words, which may look like anything. */
 function detailsIn(message: string) {
+  const compact = /\bAPP-\S+ SHOP-\S+(?: [A-Z]+-\S+)*/.exec(message);
   const long = [...message.matchAll(/App: [\d.]+ \(/g)].at(-1);
+  if (compact && !/Shop: /.test(message.slice(long?.index))) return compact[0];
   return long ? message.slice(long.index) : (/\b(?:APP|SHOP)-\S+(?: [A-Z]+-\S+)*/.exec(message)?.[0] ?? '');
 }
 
@@ -49,6 +51,7 @@ export function readMessage(pasted: string): PastedMessage {
   const flat = pasted
     .replace(/\p{Cf}/gu, '')
     .replace(/^[> \t]+/gm, '')
+    .replace(/(?<=\w-)\r?\n/g, '')
     .replace(/\s+/g, ' ');
   const messages = flat
     .split(/(?=Stampfinch: [^()]{1,40}\(SF-)/)
