@@ -17,7 +17,11 @@ const AMBIGUOUS: [RegExp, string][] = [
   [/[\d°'"] ?O\b|\bO ?\d/, 'O is east in some languages and west in others. Write E or W.'],
   [
     /^[-+]?\d+( \d+){1,2}([.,]\d+)?$/,
-    'This could be one coordinate or two. Put ° after the degrees, or a comma between the two.',
+    'This could be one coordinate or two. Put ° after the degrees, or a semicolon between the two.',
+  ],
+  [
+    /^[-+]?\d+(?: , ?|, )\d+$/,
+    'This could be one coordinate or two. Take out the space, or put a semicolon between the two.',
   ],
   [/^[^, ]+,\d+,\d+$/, 'These commas can be read in two ways. Put a semicolon between the two numbers.'],
 ];

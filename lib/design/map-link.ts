@@ -2,14 +2,15 @@ const NUMBER = '(-?\\d{1,3}\\.\\d+)';
 const PAIR = `${NUMBER},\\+?${NUMBER}`;
 
 // Other maps use the same parameters with the longitude first.
-const KNOWN_MAP = /geo:|(?:^|[/.])(?:google|apple|openstreetmap|osm)\.|goo\.gl/i;
+const KNOWN_MAP = /geo:|(?:^|[/.])(?:google|apple|openstreetmap|osm)\.|goo\.gl|maps\.apple\//i;
 
 // A link's pin comes before the centre of its view, which may be streets away.
 const PLACES = [
   `.*!3d${NUMBER}!4d${NUMBER}`,
   `mlat=${NUMBER}&mlon=${NUMBER}`,
   `(?:[?&](?:q|query|coordinate|destination|daddr)=|/(?:place|search)/)${PAIR}`,
-  `(?:geo:|@|[?&](?:ll|center)=)${PAIR}`,
+  // The middle of a route is no place, and a search by name has zeros here.
+  `^(?!.*/dir/).*?(?:geo:(?!0\\.0+,0\\.0+\\b)|@|[?&](?:ll|center)=)${PAIR}`,
   `#map=[\\d.]+/${NUMBER}/${NUMBER}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 

@@ -68,6 +68,10 @@ test.each([
 test.each([
   ['52,52000° N, 13,40500° O', 'O is east in some languages'],
   ['48 51.396', 'one coordinate or two'],
+  ['52, 53', 'one coordinate or two'],
+  ['https://maps.apple/p/AbC123', 'holds no coordinates'],
+  ['https://www.google.com/maps/dir/48.1,2.1/48.9,2.9/@48.5,2.5,10z', 'holds no coordinates'],
+  ['geo:0.0,0.0?q=Cafe', 'holds no coordinates'],
   ['48,8,2', 'two ways'],
   ['48.8,2,3', 'two ways'],
   ['https://maps.app.goo.gl/x7Yq', 'holds no coordinates'],
