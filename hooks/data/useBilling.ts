@@ -6,6 +6,7 @@ import { useMembership } from '@/contexts/AccountContext';
 import type { Billing } from '@/lib/billing/billing';
 import { logError } from '@/lib/error-log';
 import type { Subscription } from '@/lib/shop/membership';
+import { onReconnect } from '@/lib/platform/network';
 import { billingFor } from '@/services/billing';
 import { useForeground } from '../platform/useForeground';
 import { useTask } from '../platform/useTask';
@@ -69,7 +70,8 @@ export function useCheckout(billing: Billing) {
  */
 export function usePurchaseCatchUp() {
   const [billing, write, foreground] = [useBilling(), useBillingWrite(), useForeground()];
-  useQuery({
+  const enabled = foreground && billing !== null;
+  const { refetch } = useQuery({
     queryKey: billingKeys.status(foreground),
     async queryFn({ signal }) {
       await write(async () => {
@@ -78,8 +80,9 @@ export function usePurchaseCatchUp() {
       }).catch(log);
       return null;
     },
-    enabled: foreground && billing !== null,
+    enabled,
     refetchInterval: millisecondsInHour,
     notifyOnChangeProps: [],
   });
+  useEffect(() => (enabled ? onReconnect(() => void refetch()) : undefined), [enabled, refetch]);
 }
