@@ -8,7 +8,7 @@ const status = (fields) => ({
   shop: SHOP,
   shopKnown: true,
   connection: 'online',
-  heardAt: NOW - 300_000,
+  heardAt: (fields?.connection ?? 'online') === 'online' ? NOW : NOW - 300_000,
   rosterLoaded: true,
   storage: 'ok',
   pending: 2,
