@@ -49,3 +49,15 @@ describe('copying functions into a migration', () => {
     expect(changesFor()).toEqual(['drop function public.b;']);
   });
 });
+
+test('every migration that may meet running tills locks all tables first, unless it only defines functions', () => {
+  const unlocked = readdirSync('supabase/migrations')
+    .filter((file) => file > '20270108110500_upgrade_lock.sql')
+    .filter(
+      (file) =>
+        !/^-- Written by|^set statement_timeout = 0;\nselect private.lock_all_tables/m.test(
+          readFileSync(`supabase/migrations/${file}`, 'utf8'),
+        ),
+    );
+  expect(unlocked).toEqual([]);
+});
