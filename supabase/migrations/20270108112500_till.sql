@@ -1,3 +1,6 @@
+set statement_timeout = 0;
+select private.lock_all_tables();
+
 -- Why a refusal happened and when it arrived, and the tags by which a till notices a restored backup.
 
 alter table private.scan_receipts

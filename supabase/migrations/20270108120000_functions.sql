@@ -160,6 +160,11 @@ begin
     new.undoable_client_id := null;
   end if;
 
+  -- A card that is brought back is its own again.
+  if not new.deleted then
+    new.replaced_by := null;
+  end if;
+
   -- Draws again while the last six characters, the card code, are taken in this business.
   while new.serial is null and new.revision is not null loop
     select b.serial_prefix || tail into new.serial
