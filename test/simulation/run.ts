@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { startTestBackend } from '../../scripts/test-backend';
 import { PORTS } from '../../dev/ports';
+import { exitWith } from '../../dev/plain-error';
 
 const text = { type: 'string' };
 const { actions, seed, without } = z
@@ -29,4 +30,4 @@ async function main() {
   process.exit(result.lost + result.doubled + result.violations.length ? 1 : 0);
 }
 
-void main();
+main().catch(exitWith);
