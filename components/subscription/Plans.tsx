@@ -40,7 +40,7 @@ export function Plans({ billing, subscription, now }: Props) {
         title="Managed where it was bought"
         text={
           elsewhere &&
-          `This plan is billed by ${subscription.store === 'apple' ? "Apple's App Store" : 'the store on the phone that bought it'}, not by ${deviceStoreName}. Change it, cancel it or update its payment there.`
+          `This plan is billed by the store on the phone that bought it, not by ${deviceStoreName}. Change it, cancel it or update its payment there.`
         }
       />
       <Notice

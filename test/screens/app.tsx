@@ -2,9 +2,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
-import { AppState, Linking, Modal } from 'react-native';
-import { REACTION_MS } from '@/lib/scan/flow';
+import { AppState, Linking, Modal, StyleSheet } from 'react-native';
 import { accountActions, signIn } from '@/services/account';
+import { abandonRequests } from '@/services/network';
 import { camera } from './native/camera';
 
 export const ROUTE_FILES = readdirSync('app', { recursive: true })
@@ -34,8 +34,21 @@ export async function closeApp() {
 
 export const soon = (check) => waitFor(check, patiently);
 export const see = async (text) => (await screen.findAllByText(text, { exact: false }, patiently))[0];
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }, patiently));
+
+const isInert = (view) =>
+  Boolean(view) &&
+  (StyleSheet.flatten(view.props.style)?.pointerEvents === 'box-only' || isInert(view.parent));
+
+/** Waits until the control takes taps. */
+export async function tap(name, role = 'button') {
+  const control = await soon(() => {
+    const found = screen.getByRole(role, { name, disabled: false });
+    expect(isInert(found)).toBe(false);
+    return found;
+  });
+  fireEvent.press(control);
+}
+
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text);
 
@@ -45,7 +58,6 @@ export async function holdUp(data) {
     'barcodeScanned',
     { data },
   );
-  await act(() => new Promise((resolve) => setTimeout(resolve, REACTION_MS + 20)));
 }
 
 export function switchApp(state) {
@@ -63,3 +75,6 @@ afterEach(async () => {
   camera.status = 'granted';
   await accountActions.signOut();
 });
+
+// The last sign-out's request would outlive the tests.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 500)).then(abandonRequests));

@@ -13,6 +13,7 @@ import {
   StyleSheet,
   TextInput,
 } from 'react-native';
+import { deviceClock } from '@/lib/platform/clock';
 import { addCard, eventsOf, newShop } from '../../helpers/backend';
 import { holdUp, openApp, see, soon, switchApp, tap } from '../app';
 import { speaker } from '../native/audio';
@@ -66,8 +67,9 @@ test('a stamp, a reward and a refusal each have their own haptic, and are heard 
 test('a code that fires 30 times a second opens one sheet, which the back button closes for good', async () => {
   const [card] = await openTill({});
   // The clock moves with the readings, so that a busy machine cannot look like a gap between two.
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  const readAfter = (ms) => clock.mockReturnValue(Date.now() + ms) && holdUp(card.serial);
+  const clock = jest.spyOn(deviceClock, 'elapsed');
+  clock.mockReturnValue(deviceClock.elapsed());
+  const readAfter = (ms) => clock.mockReturnValue(deviceClock.elapsed() + ms) && holdUp(card.serial);
   const back = jest.spyOn(BackHandler, 'addEventListener');
   await scan(card);
   act(() => expect(back.mock.lastCall[1]()).toBe(true));
@@ -198,8 +200,8 @@ test('a change of network gives up the hanging request', async () => {
   const [, { signal }] = hanging.mock.lastCall;
   hanging.mockRestore();
 
-  const [listener] = NetInfo.addEventListener.mock.lastCall;
-  for (const type of ['wifi', 'cellular']) listener({ isConnected: true, type });
+  for (const [listener] of NetInfo.addEventListener.mock.calls)
+    for (const type of ['wifi', 'cellular']) listener({ isConnected: true, type });
   expect(signal.aborted).toBe(true);
   await soon(async () => expect(await eventsOf(card)).toHaveLength(1));
 });
