@@ -15,7 +15,8 @@ export function useTween(target: number, duration = MOTION_MS, easing = settle) 
     const motion = Animated.timing(value, {
       toValue: target,
       duration,
-      easing,
+      // In a browser the share comes from the date, and goes below 0 if the clock is set back.
+      easing: (share) => (share < 0 ? 1 : easing(share)),
       useNativeDriver: Platform.OS !== 'web',
     });
     motion.start();
