@@ -70,7 +70,8 @@ export function simulatedOwner(world, server, truth, changed) {
     goal_changes: 0.01,
     lapses: 0.004,
     renewals: truth.shop.paying ? 0 : 0.03,
-    backups: backup ? 0 : 0.0007,
+    // Each copies the whole history, so they thin out as it grows.
+    backups: backup ? 0 : 0.0007 * Math.min(1, 0.6 ** (owner.restores.length - 5)),
     restores: backup ? 0.03 : 0,
   });
 
