@@ -11,15 +11,17 @@ type Functions = Database['public']['Functions'];
 const keysByName = z.record(z.string(), z.string());
 
 /** Supabase sets the legacy key even once it is turned off, so that one comes last. */
-function connect(keysVariable: string, legacyVariable: string) {
+function connect(keysVariable: string, legacyVariable: string, accessToken?: () => Promise<null>) {
   const keys = keysByName.parse(JSON.parse(Deno.env.get(keysVariable) || '{}'));
   const key = keys.default ?? Object.values(keys)[0] ?? Deno.env.get(legacyVariable) ?? '';
   return createClient<Database>(projectUrl, key, {
+    accessToken,
     auth: { persistSession: false, autoRefreshToken: false },
   });
 }
 
-const publicClient = connect('SUPABASE_PUBLISHABLE_KEYS', 'SUPABASE_ANON_KEY');
+// Each call brings its own token, so the SDK need not look for a session.
+const publicClient = connect('SUPABASE_PUBLISHABLE_KEYS', 'SUPABASE_ANON_KEY', async () => null);
 export const serviceClient = connect('SUPABASE_SECRET_KEYS', 'SUPABASE_SERVICE_ROLE_KEY');
 
 const STATUSES: Partial<Record<FaultCode, Refusal['status']>> = {

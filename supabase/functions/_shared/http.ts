@@ -1,4 +1,4 @@
-import { type Context, Hono } from 'hono';
+import { type Context, Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
@@ -19,11 +19,18 @@ export class Refusal extends Error {
 const refuseInJson = (c: Context, { status, reason, message }: Refusal): Response | Promise<Response> =>
   c.json({ reason, message: message || undefined }, status);
 
+/** Hono's own `cors` would turn every answer into a stream, which is slower to send. */
+const allowAnyOrigin: MiddlewareHandler = (c, next) => {
+  c.header('Access-Control-Allow-Origin', '*');
+  return next();
+};
+
 /** A function's router, with the CORS, size limit and error answers that they all share. */
 export function createRouter(name: string, { maxBodyKb = 256, refuse = refuseInJson } = {}) {
   return new Hono()
     .basePath(`/${name}`)
-    .use(cors({ origin: '*', maxAge: 7200 }))
+    .options('*', cors({ origin: '*', maxAge: 7200 }))
+    .use(allowAnyOrigin)
     .use(
       bodyLimit({
         maxSize: maxBodyKb * 1024,
