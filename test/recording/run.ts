@@ -13,7 +13,8 @@ import { recordWaitingPasses } from './waiting-passes';
 async function main() {
   await prepareBrowser(backend);
   serveWebBuild();
-  const { owner, staff, card: anna, purchase } = await busyShop();
+  const { owner, staff, card: anna, purchase, spareCards } = await busyShop();
+  for (const { id } of spareCards) await owner.call('remove_card', { card_id: id });
   const [zoe, gone] = [await addCard(owner, { display_name: 'Zoë 🍰' }), await addCard(owner)];
   await owner.call('rename_customer', { card_id: anna.id, display_name: 'Anna' });
   await owner.call('save_design', {
