@@ -1,5 +1,7 @@
+import { runChecks } from '../../lib/support/checks';
 import { likelyCauses } from '../../scripts/support/causes';
 import { readMessage } from '../../scripts/support/read-message';
+import { openRig, serialOf } from '../helpers/till';
 
 const read = (rest) =>
   readMessage(
@@ -25,4 +27,21 @@ test('a line broken at a dash, or words that look like details, lose no fact', (
     shop: 'b6f74436-43eb',
     found: ['no_network'],
   });
+});
+
+const troublesIn = (facts) =>
+  runChecks({ connection: 'online', errors: [], ...facts }).flatMap(({ trouble }) => trouble ?? []);
+
+test("help with one card does not blame another's refusal", async () => {
+  const { till, hear } = await openRig();
+  await till.stamp(serialOf(1), 1);
+  await hear({ reason: 'card_removed' });
+  expect(troublesIn({ till, card: 'AAAAA1' })).toEqual(['refused']);
+  expect(troublesIn({ till, card: 'AAAAA2' })).toEqual([]);
+});
+
+test('a save that has just failed is named, though the server answers now', () => {
+  const failed = (ago) => [{ code: 'server_error', where: 'request', at: Date.now() - ago }];
+  expect(troublesIn({ topic: 'design', errors: failed(5000) })).toEqual(['request_failed']);
+  expect(troublesIn({ topic: 'design', errors: failed(600_000) })).toEqual([]);
 });
