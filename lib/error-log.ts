@@ -53,6 +53,9 @@ export async function logCrash(error: unknown, route: string) {
   await stored;
 }
 
+export const logStorageFailure = (cause: unknown, where: string, message: string) =>
+  logError(new Fault('storage_failed', message, cause), where);
+
 /** Takes up what earlier runs kept, and keeps later errors there too. */
 export async function keepErrorsIn(storage: DeviceStorage) {
   const [earlier] = await storage.multiGet([KEY]).catch(() => []);

@@ -2,13 +2,12 @@ import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useAccount } from '@/contexts/AccountContext';
 import { userKey } from '@/lib/account/records';
-import { logError } from '@/lib/error-log';
-import { Fault } from '@/lib/fault';
+import { logStorageFailure } from '@/lib/error-log';
 import { storage } from '@/lib/platform/storage';
 import { parseStored } from '@/lib/storage';
 
 function logFailure(cause: unknown) {
-  logError(new Fault('storage_failed', 'The draft could not be read or stored.', cause), 'draft');
+  logStorageFailure(cause, 'draft', 'The draft could not be read or stored.');
   return null;
 }
 

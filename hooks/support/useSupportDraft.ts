@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import { userKey } from '@/lib/account/records';
-import { logError } from '@/lib/error-log';
-import { Fault } from '@/lib/fault';
+import { logStorageFailure } from '@/lib/error-log';
 import { randomCode } from '@/lib/platform/random';
 import { storage } from '@/lib/platform/storage';
 import { parseStored } from '@/lib/storage';
@@ -13,8 +12,7 @@ const blank = () => ({ words: '', reference: `SF-${randomCode(6)}` });
 const keyOf = (userId: string) => userKey(userId, 'support');
 
 // Support is most needed when storage is failing, so the draft goes on in memory.
-const carryOn = (cause: unknown) =>
-  void logError(new Fault('storage_failed', 'The draft is not stored.', cause), 'support');
+const carryOn = (cause: unknown) => void logStorageFailure(cause, 'support', 'The draft is not stored.');
 
 /**
  * The message being written, which is undefined until read. It stays on the page when its author is signed out.

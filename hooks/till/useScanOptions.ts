@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
-import { logError } from '@/lib/error-log';
-import { Fault } from '@/lib/fault';
+import { logStorageFailure } from '@/lib/error-log';
 import { storage } from '@/lib/platform/storage';
 import { parseStored } from '@/lib/storage';
 
@@ -15,7 +14,7 @@ const schema = z.object({
 type Options = z.infer<typeof schema>;
 
 const logFailure = (cause: unknown) =>
-  void logError(new Fault('storage_failed', 'The scan options last until the app closes.', cause), 'scan');
+  void logStorageFailure(cause, 'scan', 'The scan options last until the app closes.');
 
 const read = async () =>
   parseStored(schema, await storage.getItem(KEY).catch(logFailure)) ?? schema.parse({});

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { type Design, designSchema } from '@rules/pass-face';
 import { userKey } from '../account/records';
-import { logError } from '../error-log';
-import { Fault } from '../fault';
+import { logStorageFailure } from '../error-log';
 import { createMutex } from '../mutex';
 import { type DeviceStorage, parseStored } from '../storage';
 import { CACHE } from '../till/keys';
@@ -95,7 +94,7 @@ export class DesignMemory {
   private attempt<T>(job: () => Promise<T>) {
     return this.inTurn(job).catch((cause: unknown) => {
       this.failing = true;
-      logError(new Fault('storage_failed', 'The design could not be stored.', cause), 'design');
+      logStorageFailure(cause, 'design', 'The design could not be stored.');
       return undefined;
     });
   }

@@ -1,5 +1,4 @@
-import { logError } from '../error-log';
-import { Fault } from '../fault';
+import { logStorageFailure } from '../error-log';
 import type { DeviceStorage } from '../storage';
 import { CACHE } from '../till/keys';
 
@@ -13,7 +12,7 @@ export async function hasRoom(storage: DeviceStorage) {
     await storage.multiRemove([KEY]);
     return true;
   } catch (cause) {
-    logError(new Fault('storage_failed', 'There is no room.', cause), 'support');
+    logStorageFailure(cause, 'support', 'There is no room.');
     return false;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createRecords, type EndedSignIn, type SignedIn } from '@/lib/account/records';
 import { readUnsentLists, removeUnder, type UnsentList } from '@/lib/account/unsent-lists';
-import { forgetErrors, keepErrorsIn, logError } from '@/lib/error-log';
+import { forgetErrors, keepErrorsIn, logError, logStorageFailure } from '@/lib/error-log';
 import { codeOf, Fault } from '@/lib/fault';
 import { createMutex } from '@/lib/mutex';
 import type { BusinessType } from '@/lib/shop/business-types';
@@ -109,7 +109,7 @@ export function createAccount({ session, api, storage, openTill, timeZone }: Acc
     if (why && why !== 'deleted') logError(new Fault(why, ENDINGS[why]), 'account');
     // The till is closed, so failing storage must not keep its screens open.
     const logFailure = (cause: unknown) =>
-      logError(new Fault('storage_failed', 'The sign-out could not be stored.', cause), 'account');
+      logStorageFailure(cause, 'account', 'The sign-out could not be stored.');
     await records.forget({ user, membership }, ended).catch(logFailure);
     await session.end().catch(logFailure);
     await becomeSignedOut(ended);
@@ -152,7 +152,7 @@ export function createAccount({ session, api, storage, openTill, timeZone }: Acc
         // The reply to starting or joining a shop may have been lost before the restart.
         if (!signedIn.membership) admit(myMembership()).catch((error: unknown) => logError(error, 'start'));
       }).catch((cause: unknown) => {
-        logError(new Fault('storage_failed', 'The stored account could not be read.', cause), 'start');
+        logStorageFailure(cause, 'start', 'The stored account could not be read.');
         become({ phase: 'unreadable' });
       }),
 
