@@ -5,14 +5,16 @@ create table private.ledgers (
   business_id uuid primary key references public.businesses on delete cascade,
   revision bigint not null default 0,
   -- Counts the changes that touch all of a shop's passes, so that no card's row is rewritten for them.
-  shared_version bigint not null default 0
+  shared_version bigint not null default 0,
+  -- The cursor tags of the latest revisions, newest first.
+  tags text[] not null
 ) with (fillfactor = 50);
 alter table private.ledgers enable row level security;
 
 create function private.open_ledger() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  insert into private.ledgers (business_id) values (new.id);
+  insert into private.ledgers (business_id, tags) values (new.id, array[private.new_tag(0)]);
   return null;
 end $$;
 
@@ -20,7 +22,7 @@ create trigger open_ledger after insert on public.businesses
   for each row execute function private.open_ledger();
 
 create function private.lock_ledger(business uuid) returns void
-language plpgsql set search_path = '' as $$
+language plpgsql as $$
 begin
   perform from private.ledgers where business_id = business for no key update;
 end $$;
@@ -28,8 +30,12 @@ end $$;
 create function private.number_card_change() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  update private.ledgers set revision = revision + 1 where business_id = new.business_id
+  update private.ledgers set revision = revision + 1, tags = private.new_tag(revision + 1) || tags[:9]
+  where business_id = new.business_id
   returning revision into new.revision;
+  if new.revision % 10 = 9 then
+    perform private.file_tags(new.business_id);
+  end if;
 
   -- An undo restores the counts from before its action, which would wipe out any other change to them.
   if new.undoable_client_id = old.undoable_client_id

@@ -74,7 +74,7 @@ begin
     perform private.refuse('subscription_expired', 'Messages need a subscription.');
   elsif card_id is not null then
     perform private.own_card(owner, card_id);
-    if json_array_length(private.open_offers(card_id)) >= 3 then
+    if (select count(*) from private.open_offers(card_id)) >= 3 then
       perform private.refuse('too_many_offers', 'A customer can have 3 open offers. Withdraw one first.');
     end if;
     insert into public.stamp_events (business_id, card_id, member_id, kind, delta, client_id, offer_id)

@@ -1,13 +1,10 @@
 -- An offer stays open until it is used or withdrawn. Whoever changes one holds the shop's lock.
 
-create function private.open_offers(card uuid) returns json
-language plpgsql stable as $$
-begin
-  return to_json(array(
-    select json_build_object('id', id, 'text', text) from public.messages
-    where card_id = card and kind = 'offer' and closed_as is null order by created_at
-  ));
-end $$;
+create function private.open_offers(card uuid) returns setof json
+language sql stable as $$
+  select json_build_object('id', id, 'text', text) from public.messages
+  where card_id = card and kind = 'offer' and closed_as is null order by created_at
+$$;
 
 -- Sends a card's offers to the tills and to its pass. Answers the card's new revision.
 create function private.offers_changed(card uuid) returns bigint

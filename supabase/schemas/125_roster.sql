@@ -1,40 +1,5 @@
 -- Which cards a till holds, and what it is told of each.
 
--- A restored backup hands out its later revisions a second time, but lacks the tags that went with them.
--- Each shop has a ring of the latest; a till that is further behind loads its roster again.
-create table private.cursor_tags (
-  business_id uuid not null references private.ledgers on delete cascade,
-  slot int not null,
-  -- The shop's revision, a dot, and a random part.
-  tag text not null,
-  primary key (business_id, slot)
-);
-alter table private.cursor_tags enable row level security;
-
-create function private.tag_slot(revision bigint) returns int
-language sql immutable as $$ select (revision % 10000)::int $$;
-
--- The revision at which this database issued the tag, or null if it never did.
-create function private.tagged_revision(business uuid, cursor_tag text) returns bigint
-language plpgsql stable strict as $$
-declare
-  revision bigint := left(substring(cursor_tag from '^[0-9]+'), 18);
-begin
-  perform from private.cursor_tags where business_id = business and slot = private.tag_slot(revision) and tag = cursor_tag;
-  return case when found then revision end;
-end $$;
-
-create function private.issue_cursor_tag(business uuid, revision bigint, out issued text)
-language plpgsql as $$
-declare
-  prefix text := revision || '.';
-begin
-  insert into private.cursor_tags as t
-  values (business, private.tag_slot(revision), prefix || left(gen_random_uuid()::text, 8))
-  on conflict (business_id, slot) do update set tag = case when starts_with(t.tag, prefix) then t.tag else excluded.tag end
-  returning tag into issued;
-end $$;
-
 create function private.was_used(card public.cards) returns boolean
 language sql immutable as $$ select card.last_visit_at is not null or card.stamps > 0 or card.rewards_open > 0 $$;
 
@@ -73,35 +38,32 @@ begin
   ) page;
 end $$;
 
--- What an undo would restore, so that the till can predict it offline.
-create function private.undo_json(card public.cards, member uuid) returns json
-language plpgsql stable as $$
-begin
-  return (
-    select json_build_object('client_id', e.client_id, 'stamps', e.stamps_before,
-      'rewards_open', e.rewards_before, 'last_visit_at', e.last_visit_before, 'last_stamp_at', e.last_stamp_before,
-      'offer', (select json_build_object('id', m.id, 'text', m.text) from public.messages m where m.id = e.offer_id))
-    from public.stamp_events e
-    where e.card_id = card.id and e.client_id = card.undoable_client_id and e.member_id = member
-  );
-end $$;
+create function private.offer_json(offer uuid) returns json
+language sql stable strict as $$ select json_build_object('id', id, 'text', text) from public.messages where id = offer $$;
 
-create function private.till_card_json(c public.cards, member uuid) returns json
-language plpgsql stable as $$
-declare
-  undo json;
-  undone_at timestamptz;
-begin
-  if c.undoable_client_id is null then
-    select max(e.at) into undone_at from public.stamp_events e
-    where e.card_id = c.id and e.at > now() - interval '10 minutes' and e.undoes is not null;
-  elsif c.last_visit_at > now() - interval '5 minutes' then
-    undo := private.undo_json(c, member);
-  end if;
-  return json_build_object(
+-- What an undo would restore, so that the till can predict it offline.
+create function private.undo_json(card public.cards, member uuid) returns setof json
+language sql stable as $$
+  select json_build_object('client_id', e.client_id, 'stamps', e.stamps_before,
+    'rewards_open', e.rewards_before, 'last_visit_at', e.last_visit_before, 'last_stamp_at', e.last_stamp_before,
+    'offer', private.offer_json(e.offer_id))
+  from public.stamp_events e
+  where e.card_id = card.id and e.client_id = card.undoable_client_id and e.member_id = member
+    and card.last_visit_at > now() - interval '5 minutes'
+$$;
+
+-- A set of one row, since the planner then makes it part of the calling query. That halves a roster's time.
+create function private.till_card_json(c public.cards, member uuid) returns setof json
+language sql stable as $$
+  select json_build_object(
     'id', c.id, 'serial', c.serial, 'display_name', c.display_name, 'stamps', c.stamps,
     'rewards_open', c.rewards_open, 'last_visit_at', c.last_visit_at, 'last_stamp_at', c.last_stamp_at,
     'deleted', c.deleted, 'replaced_by', c.replaced_by, 'revision', c.revision,
-    'offers', private.open_offers(c.id), 'undo', undo, 'undone_at', undone_at
-  );
-end $$;
+    'offers', array(select * from private.open_offers(c.id)),
+    'undo', (select * from private.undo_json(c, member)),
+    'undone_at', (
+      select e.at from public.stamp_events e
+      where c.undoable_client_id is null and e.card_id = c.id and e.at > now() - interval '10 minutes' and e.undoes is not null
+      order by e.at desc limit 1)
+  )
+$$;

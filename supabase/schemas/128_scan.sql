@@ -16,13 +16,13 @@ declare
   action jsonb;
   results json[] := '{}';
   named text[] := array_remove(array[look_up], null);
-  tagged bigint := private.tagged_revision(member.business_id, cursor_tag);
   restarted boolean;
   since bigint;
   latest bigint;
+  latest_tags text[];
   until bigint;
-  card public.cards;
-  cards json[] := '{}';
+  changed text[];
+  cards json[];
   shop_now json;
   shop_tag_now text;
 begin
@@ -52,8 +52,9 @@ begin
     named := named || (select serial from public.cards where business_id = shop.id and code = look_up);
   end if;
 
-  select revision into latest from private.ledgers where business_id = shop.id;
-  restarted := cursor is null or cursor not between 0 and latest or (cursor_tag is not null and tagged is null);
+  select revision, tags into latest, latest_tags from private.ledgers where business_id = shop.id;
+  restarted := cursor is null or cursor not between 0 and latest
+    or not (cursor_tag is null or cursor_tag = any (latest_tags) or private.is_filed(shop.id, cursor_tag));
   since := case when restarted then 0 else cursor end;
   until := latest;
   if latest - since > 1000 then
@@ -61,27 +62,24 @@ begin
     from private.roster_page(shop.id, case when not restarted then cursor end, latest) page;
   end if;
 
-  for card in
-    select * from public.cards where business_id = shop.id and revision > since and revision <= until order by revision
-  loop
-    cards := cards || private.till_card_json(card, member.id);
-    named := array_remove(named, card.serial);
-  end loop;
+  select coalesce(array_agg(serial), '{}'), coalesce(array_agg(card), '{}') into changed, cards
+  from (
+    select serial, card from public.cards c, private.till_card_json(c, member.id) card
+    where business_id = shop.id and revision > since and revision <= until order by revision
+  ) changes;
   -- A card that was just stamped is among the changes, so most requests skip this.
-  if named <> '{}' then
+  if not named <@ changed then
     cards := cards || array(
-      select private.till_card_json(n.c, member.id)
-      from (select distinct unnest(named) wanted) w, lateral (select c from public.cards c where serial = w.wanted limit 1) n
+      select card
+      from (select unnest(named) except select unnest(changed)) w (wanted),
+        lateral (select c from public.cards c where serial = w.wanted limit 1) n, private.till_card_json(n.c, member.id) card
       where (n.c).business_id = shop.id order by (n.c).revision);
   end if;
 
   shop_now := private.shop_json(shop, subscription);
   shop_tag_now := left(md5(shop_now::text), 12);
-  if tagged is distinct from latest then
-    cursor_tag := private.issue_cursor_tag(shop.id, latest);
-  end if;
   return json_build_object(
-    'results', results, 'cards', cards, 'cursor', until, 'cursor_tag', cursor_tag, 'more', until < latest,
+    'results', results, 'cards', cards, 'cursor', until, 'cursor_tag', latest_tags[1], 'more', until < latest,
     'restarted', restarted, 'shop', case when shop_tag is distinct from shop_tag_now then shop_now end,
     'shop_tag', shop_tag_now, 'server_time', now()
   );

@@ -43,14 +43,16 @@ create table private.sweeps (
 create index on private.sweeps (wallet, due_at);
 alter table private.sweeps enable row level security;
 
+-- Answers whether there was a wallet to tell.
 create function private.mark_due(
   job_target text, business uuid, job_wallet public.card_platform, urgent boolean,
   messages_changed boolean default false, message uuid default null, due timestamptz default now()
-) returns void language plpgsql as $$
+) returns boolean language plpgsql as $$
 begin
   insert into private.pass_jobs as j (target, business_id, wallet, urgent, messages_changed, message_ids, due_at)
-  values (job_target, business, job_wallet, mark_due.urgent, mark_due.messages_changed,
-    array_remove(array[message], null), due)
+  select job_target, business, job_wallet, mark_due.urgent, mark_due.messages_changed,
+    array_remove(array[message], null), due
+  where job_wallet is not null
   on conflict (target) do update set
     urgent = j.urgent or excluded.urgent,
     messages_changed = j.messages_changed or excluded.messages_changed,
@@ -59,20 +61,14 @@ begin
     due_at = excluded.due_at,
     refusals = 0,
     told = '{}';
+  return found;
 end $$;
 
--- Answers whether there was a wallet to tell.
 create function private.mark_pass_due(
   pass_serial text, business uuid, urgent boolean, messages_changed boolean default false, message uuid default null
-) returns boolean language plpgsql as $$
-declare
-  wallet public.card_platform := private.wallet_holding(pass_serial);
-begin
-  if wallet is not null then
-    perform private.mark_due(pass_serial, business, wallet, urgent, messages_changed, message);
-  end if;
-  return wallet is not null;
-end $$;
+) returns boolean language sql as $$
+  select private.mark_due(pass_serial, business, private.wallet_holding(pass_serial), urgent, messages_changed, message)
+$$;
 
 create function private.uses_google(business uuid) returns boolean
 language sql stable as $$

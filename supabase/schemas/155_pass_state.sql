@@ -29,7 +29,7 @@ language plpgsql stable security definer set search_path = '' as $$
 declare
   card public.cards := private.own_card(private.caller(), card_id);
 begin
-  return private.pass_state(card)::jsonb || jsonb_build_object('offers', private.open_offers(card.id));
+  return private.pass_state(card)::jsonb || jsonb_build_object('offers', array(select * from private.open_offers(card.id)));
 end $$;
 grant execute on function public.card_pass to authenticated;
 

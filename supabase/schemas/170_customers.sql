@@ -26,7 +26,7 @@ declare
 begin
   return private.customer_json(card)::jsonb || jsonb_build_object(
     'created_at', card.created_at, 'deleted', card.deleted, 'replaced_by', private.card_link(card.replaced_by),
-    'offers_open', json_array_length(private.open_offers(card.id)),
+    'offers_open', (select count(*) from private.open_offers(card.id)),
     'stamp_goal', (select stamp_goal from public.businesses where id = card.business_id));
 end $$;
 grant execute on function public.customer to authenticated;

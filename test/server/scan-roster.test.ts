@@ -1,4 +1,5 @@
 import { action, addCard, addCards, ago, newShop, scan, sql } from '../helpers/backend';
+import { backUp } from '../helpers/backup';
 
 let owner;
 beforeAll(async () => {
@@ -67,4 +68,44 @@ test('an idle poll is answered in under 300 bytes, and with the shop only once t
   expect(JSON.stringify(idle, null, 1).length).toBeLessThan(300);
   await sql('update businesses set stamp_goal = 12 where id = $1', shop.shop.id);
   expect((await poll()).shop.stamp_goal).toBe(12);
+});
+
+describe('a cursor tag', () => {
+  const isConfirmed = async (shop, { cursor, cursor_tag }) =>
+    !(await shop.call('scan', { sent_at: ago(0), cursor, cursor_tag })).restarted;
+
+  /** The replies to a till that asked before each of these changes. */
+  async function changeCards(shop, changes) {
+    const replies = [];
+    while (replies.length < changes) {
+      replies.push(await scan(shop));
+      await addCard(shop);
+    }
+    return replies;
+  }
+
+  test.each([0, 9, 10, 14])(
+    'is confirmed after a restore only up to the backup, at revision %i',
+    async (kept) => {
+      const shop = await newShop();
+      const replies = await changeCards(shop, kept);
+      const restore = await backUp(shop);
+      replies.push(...(await changeCards(shop, 25 - kept)));
+      await restore();
+      await addCards(shop, 30);
+      expect(await Promise.all(replies.map((reply) => isConfirmed(shop, reply)))).toEqual(
+        replies.map(({ cursor }) => cursor <= kept),
+      );
+    },
+  );
+
+  test('is kept for 10,000 changes, by its own shop alone', async () => {
+    const shop = await newShop();
+    const first = await scan(shop);
+    expect(await isConfirmed(await newShop(), first)).toBe(false);
+    await addCards(shop, 10_000);
+    expect(await isConfirmed(shop, first)).toBe(true);
+    await addCards(shop, 10);
+    expect(await isConfirmed(shop, first)).toBe(false);
+  });
 });

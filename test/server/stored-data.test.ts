@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { Till } from '@/lib/till/till';
 import { backend, newId, newLogin } from '../helpers/backend';
 import { memoryStorage } from '../helpers/memory-storage';
@@ -99,4 +100,26 @@ describe.each(RELEASES)('data stored by release %s', (release) => {
       { display_name: 'Zoë 🍰', stamps: 0, rewards_open: 0 },
     ]);
   });
+});
+
+test('tills keep their place through the upgrade from 1.1.0, however far behind they are', async () => {
+  const places = [];
+  const poll = (owner, place?) => owner.call('scan', { sent_at: new Date(), ...place });
+  const change = ({ sql }) => sql("update cards set stamps = stamps where display_name = 'Anna'");
+  const stack = await upgradeFrom(storedBy('1.1.0', 'database'), async (old) => {
+    while (places.length < 25) {
+      places.push(pick(await poll(old.owner), 'cursor', 'cursor_tag'));
+      await change(old);
+    }
+  });
+  try {
+    places.push(pick(await poll(stack.owner), 'cursor', 'cursor_tag'));
+    for (let changes = 0; changes < 12; changes++) {
+      const replies = await Promise.all(places.map((place) => poll(stack.owner, place)));
+      expect(replies.filter(({ restarted }) => restarted)).toEqual([]);
+      await change(stack);
+    }
+  } finally {
+    await stack.stop();
+  }
 });

@@ -45,7 +45,8 @@ export async function openServer({ time }, tills) {
     setPaying: (paying) =>
       inShop('update subscriptions set status = $2 where business_id = $1', paying ? 'active' : 'expired'),
     backUp: () => backUp(owner),
-    cards: () => inShop('select *, private.open_offers(id) offers from cards where business_id = $1'),
+    cards: () =>
+      inShop('select *, array(select private.open_offers(id)) offers from cards where business_id = $1'),
     offerSentAs: async (id) =>
       (await inShop('select id from messages where business_id = $1 and client_id = $2', id))[0].id,
     /** `age` is how long before its request the server took an event to have happened. */

@@ -1,30 +1,4 @@
--- The first answer to each client_id, so that a replay gets the same one.
-
-create table private.scan_receipts (
-  business_id uuid not null references private.ledgers on delete cascade,
-  client_id text not null check (char_length(client_id) = 21),
-  contents_hash uuid not null,
-  member_id uuid not null,
-  -- After following any moves.
-  card_id uuid,
-  at timestamptz not null,
-  revision bigint,
-  reason text,
-  -- What lay behind the refusal, when `reason` alone would mislead.
-  cause text,
-  arrived_at timestamptz not null default clock_timestamp(),
-  offer_id uuid,
-  typed boolean not null default false,
-  primary key (business_id, client_id),
-  check ((revision is null) <> (reason is null))
-);
--- A reward or an offer that was handed over though not due shows in the card's history and the owner's Activity.
--- With no cause, it was handed over twice.
-create index scan_receipts_doubles_by_card on private.scan_receipts (card_id, at)
-  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
-create index scan_receipts_doubles_by_shop on private.scan_receipts (business_id, arrived_at)
-  where reason in ('no_reward', 'offer_used') and (cause is null or cause in ('goal_raised', 'withdrawn'));
-alter table private.scan_receipts enable row level security;
+-- What a till is told of each action.
 
 -- A refused action that its till had undone comes to nothing, so its own receipt is marked too.
 create function private.cause_of_refusal(refused private.scan_receipts, action jsonb, context jsonb, goal int)
@@ -57,7 +31,6 @@ declare
   receipt private.scan_receipts;
   card public.cards;
   hash uuid := md5(action::text)::uuid;
-  outcome record;
 begin
   select * into receipt from private.scan_receipts r
   where r.business_id = member.business_id and r.client_id = action->>'client_id';
@@ -75,13 +48,13 @@ begin
       select * into card from public.cards c where c.id = card.replaced_by;
     end loop;
 
-    receipt.at := private.time_of_action((action->>'at')::timestamptz, sent_at, context);
-    outcome := private.apply_action(member, card, action, receipt.at, goal, service_ends);
-    receipt := (member.business_id, action->>'client_id', hash, member.id, card.id, coalesce(receipt.at, now()),
-      outcome.new_revision, outcome.reason, null, clock_timestamp(),
-      case when action->>'kind' = 'use_offer' then action->>'offer' end,
-      action @> '{"typed": true}')::private.scan_receipts;
+    receipt := private.apply_action(
+      (member.business_id, action->>'client_id', hash, member.id, card.id,
+        private.time_of_action((action->>'at')::timestamptz, sent_at, context), null, null, null, clock_timestamp(),
+        case when action->>'kind' = 'use_offer' then action->>'offer' end, action @> '{"typed": true}')::private.scan_receipts,
+      card, action, goal, service_ends);
     if receipt.reason is not null then
+      receipt.at := coalesce(receipt.at, now());
       receipt.cause := private.cause_of_refusal(receipt, action, context, goal);
     end if;
     insert into private.scan_receipts values (receipt.*);
