@@ -12,6 +12,9 @@ export interface Clock {
   after(ms: number, callback: () => void): () => void;
 }
 
+/** The two clocks are read a moment apart. A step this small is less than any request's way there and back. */
+const SLACK_MS = 10;
+
 export const isoTime = (time: number) => new Date(time).toISOString();
 
 /** The server's time, as well as a device can know it. */
@@ -46,9 +49,14 @@ export class ServerClock {
     return time ?? Date.parse(action.at) + this.gap;
   }
 
-  /** Lets the server date an action although the device's clock has changed since. */
-  boundsOf({ time = -Infinity, earliest, elapsed = this.elapsedAtStart }: Entry): ActionContext {
-    const min_age_ms = Math.floor(this.device.elapsed() - elapsed);
+  /** Lets the server date an action although the device's clock may have changed since. If it has not, there is no need. */
+  boundsOf(
+    { action, time = -Infinity, earliest, elapsed }: Entry,
+    sentAt: number,
+  ): ActionContext | undefined {
+    const min_age_ms = Math.floor(this.device.elapsed() - (elapsed ?? this.elapsedAtStart));
+    const age = sentAt - Date.parse(action.at);
+    if (elapsed !== undefined && Math.abs(age - min_age_ms) <= SLACK_MS) return undefined;
     if (earliest === undefined) return { min_age_ms };
     // A clock that read earlier than was possible is no witness.
     const believed_at = time > earliest ? isoTime(time) : undefined;

@@ -82,6 +82,10 @@ export class ServerLink {
     const lookUp = this.lookUp?.answered ? undefined : this.lookUp;
     const wasOnline = this.connection === 'online';
     const sentAt = this.parts.clock.now();
+    const contexts = batch.flatMap((entry) => {
+      const context = this.contextOf(entry, sentAt);
+      return context ? [[entry.action.client_id, context] as const] : [];
+    });
     const reply = await this.ask({
       sent_at: isoTime(sentAt),
       member_id: this.parts.memberId,
@@ -90,7 +94,7 @@ export class ServerLink {
       shop_tag: lastSync.shopTag,
       look_up: lookUp?.code,
       actions: batch.map(({ action }) => action),
-      context: Object.fromEntries(batch.map((entry) => [entry.action.client_id, this.contextOf(entry)])),
+      context: contexts.length ? Object.fromEntries(contexts) : undefined,
     });
 
     const answers = reply.results.map((result, i) => this.answerTo(batch[i]!, result, wasOnline));
@@ -137,8 +141,8 @@ export class ServerLink {
     if (this.memory.storage !== before) this.onChange();
   }
 
-  private contextOf(entry: Entry): ActionContext {
-    const bounds = this.memory.clock.boundsOf(entry);
+  private contextOf(entry: Entry, sentAt: number): ActionContext | undefined {
+    const bounds = this.memory.clock.boundsOf(entry, sentAt);
     if (!entry.predicted) return bounds;
     const needed = neededBy(this.memory.outbox, entry);
     // One refusal is cause enough, which keeps the request small.

@@ -93,6 +93,35 @@ test('an idle till calls the function once, then polls SQL every 20 s with the t
   expect(rig.requests.at(-1)).toMatchObject({ cursor: 1, cursor_tag: '1.a', shop_tag: 'b' });
 });
 
+describe("the bounds on a stamp's time", () => {
+  async function stampedAnHourAgo() {
+    const rig = await openRig();
+    await rig.hear();
+    await rig.till.stamp(CARD, 1);
+    await rig.time.pass(HOUR);
+    return rig;
+  }
+  const boundsSent = (rig) => rig.hear().then(() => Object.values(rig.requests.at(-1).context ?? {}));
+
+  test('are left out while the clock runs steadily', async () => {
+    const rig = await stampedAnHourAgo();
+    await rig.hear();
+    expect(rig.requests.at(-1)).toMatchObject({ actions: [{ serial: CARD }], context: undefined });
+  });
+
+  test.each([-HOUR, -50, 50, HOUR])('are sent once it has stepped by %i ms', async (clockError) => {
+    const rig = Object.assign(await stampedAnHourAgo(), { clockError });
+    expect(await boundsSent(rig)).toMatchObject([{ min_age_ms: HOUR, not_before: expect.any(String) }]);
+  });
+
+  test('are sent after a restart, which hides any step', async () => {
+    const { till, storage, time } = await openRig();
+    await till.stamp(CARD, 1);
+    await till.close();
+    expect(await boundsSent(await openRig(storage, { time }))).toEqual([{ min_age_ms: 0 }]);
+  });
+});
+
 test('a till that comes back into view polls at once if it is overdue', async () => {
   const { till, hear, time, requests } = await openRig();
   await hear();

@@ -41,7 +41,7 @@ async function runDay(world, server, actions) {
     if (answered.has(client_id)) return;
     answered.add(client_id);
     const { breaks } = tap.counter.device;
-    tap.answer = { ...result, at: time.now(), goal, paying, breaks, needs: context[client_id].needs };
+    tap.answer = { ...result, at: time.now(), goal, paying, breaks, needs: context?.[client_id]?.needs };
     tap.firstAnsweredAt ??= time.now();
     if (result.reason) world.count(`server_said_${result.cause ?? result.reason}`);
     else truth.apply(action);
