@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { RADIUS } from '@/theme/metrics';
@@ -8,7 +8,7 @@ import { Heading } from './Text';
 export function Card({ style, ...rest }: ViewProps) {
   const { card, hairline } = usePalette();
   const look = { backgroundColor: card, borderColor: hairline, borderWidth: 1, borderRadius: RADIUS.card };
-  return <View {...rest} style={[look, { padding: 16, gap: 12 }, style]} />;
+  return <View {...rest} style={[look, styles.card, style]} />;
 }
 
 /** Rows in one card, with a hairline between them. */
@@ -37,3 +37,8 @@ export function Section({ title, children }: PropsWithChildren<{ title: string }
     </View>
   );
 }
+
+// On the web an inline padding would beat a caller's `paddingVertical`, as it does not on a phone.
+const styles = StyleSheet.create({
+  card: { padding: 16, gap: 12 },
+});
