@@ -1,11 +1,22 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cardCode } from '@rules/codes';
 import { progressText } from '@rules/strip';
 import { Disc, Icon, layout, Row, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/theme/usePalette';
-import { customerName, initial, lastVisit } from '@/lib/text/format';
+import { counted, customerName, initial, lastVisit } from '@/lib/text/format';
 import { rewardsWaiting } from '@/lib/scan/outcome';
 import { RADIUS } from '@/theme/metrics';
+
+function RewardBadge({ text }: { text: string }) {
+  return (
+    <View style={[layout.row, styles.badge, { backgroundColor: usePalette().reward }]}>
+      <Icon name="gift" size={13} tone="onAccent" />
+      <Text variant="label" tone="onAccent" style={layout.shrink}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface Props {
   card: {
@@ -20,11 +31,12 @@ interface Props {
   now: number;
   /** The till has not loaded this card, so its count is not known. */
   unloaded?: boolean;
+  /** A reward goes under the count, so that the row's height never changes. */
+  oneLine?: boolean;
   onPress(): void;
 }
 
-export function CustomerRow({ card, goal, now, unloaded, onPress }: Props) {
-  const { reward } = usePalette();
+export function CustomerRow({ card, goal, now, unloaded, oneLine, onPress }: Props) {
   const { display_name: name, rewards_open: rewards } = card;
   const inNoWallet = card.in_wallet === false;
   const details = [
@@ -32,13 +44,6 @@ export function CustomerRow({ card, goal, now, unloaded, onPress }: Props) {
     (card.last_visit_at !== null || !inNoWallet) && lastVisit(card.last_visit_at, now),
     inNoWallet && 'Not in a wallet',
   ];
-  const badge = {
-    alignSelf: 'flex-start',
-    gap: 4,
-    marginTop: 2,
-    paddingHorizontal: 8,
-    paddingVertical: 2,
-  } as const;
   return (
     <Row
       label={customerName(card)}
@@ -54,17 +59,28 @@ export function CustomerRow({ card, goal, now, unloaded, onPress }: Props) {
           )}
         </Disc>
       }
-      trail={<Text variant="label">{unloaded ? 'New card' : progressText(card.stamps, goal)}</Text>}
+      trail={
+        <View style={styles.count}>
+          <Text variant="label">{unloaded ? 'New card' : progressText(card.stamps, goal)}</Text>
+          {oneLine && rewards > 0 && <RewardBadge text={counted(rewards, 'reward')} />}
+        </View>
+      }
+      oneLine={oneLine}
       onPress={onPress}
     >
-      {rewards > 0 && (
-        <View style={[layout.row, badge, { borderRadius: RADIUS.round, backgroundColor: reward }]}>
-          <Icon name="gift" size={13} tone="onAccent" />
-          <Text variant="label" tone="onAccent" style={layout.shrink}>
-            {rewardsWaiting(rewards)}
-          </Text>
-        </View>
-      )}
+      {!oneLine && rewards > 0 && <RewardBadge text={rewardsWaiting(rewards)} />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { alignItems: 'flex-end' },
+  badge: {
+    alignSelf: 'flex-start',
+    gap: 4,
+    marginTop: 2,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Button, Choices, Empty, Group, Loaded, Loading, Meta, Section } from '@/components/ui';
-import { useActivityTills, useShopActivity, useShownDoubles } from '@/hooks/data/useShopActivity';
+import { useActivityTills, useShopActivity } from '@/hooks/data/useShopActivity';
+import type { HistoryEvent } from '@/lib/customers/history';
 import { HistoryLine } from './HistoryLine';
 
 const ALL = 'all';
 
 /** What the dot on Activity stood for, however far down the list it lies by now. */
-export function UnseenDoubles() {
-  const doubles = useShownDoubles();
+export function UnseenDoubles({ doubles }: { doubles: HistoryEvent[] }) {
   if (!doubles.length) return null;
   return (
     <Section title="Since you last looked">

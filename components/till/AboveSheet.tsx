@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, layout, Text } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
-import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useFlowState, useOutcomes } from '@/hooks/till/useScanFlow';
 import type { ScanFlow } from '@/lib/scan/flow';
@@ -9,28 +9,40 @@ import { customerName } from '@/lib/text/format';
 import { WIDTH } from '@/theme/metrics';
 import { OutcomeNote } from './OutcomeCard';
 
-/** What must be seen while a sheet covers Scan: news of other cards, and the next card, which may be the one meant. */
+/** For the next card, or a note's first two lines. */
+const LEAST_ROOM = 72;
+/** The largest text that fits it. */
+const TEXT_SCALE = 1.3;
+
+/**
+ * What must be seen while a sheet covers Scan: news of other cards, and the next card, which may be the one meant.
+ * Its room is kept while it is empty, and it never takes more from the sheet.
+ */
 export function AboveSheet({ flow }: { flow: ScanFlow }) {
   const { till } = useMembership();
   const { warningTint, warning } = usePalette();
   const { waiting } = useFlowState(flow);
   const note = useOutcomes(flow).notes.at(-1);
-  const roomForBoth = !useShortWindow();
-  if (!waiting && !note) return null;
+  const [roomForBoth, setRoomForBoth] = useState(false);
 
   return (
-    <View style={[layout.column, styles.stack]}>
-      {note && (roomForBoth || !waiting) && <OutcomeNote key={note.id} outcome={note.outcome} />}
+    <View
+      style={[layout.column, styles.stack]}
+      onLayout={({ nativeEvent }) => setRoomForBoth(nativeEvent.layout.height >= 2 * LEAST_ROOM)}
+    >
+      {note && (roomForBoth || !waiting) && (
+        <OutcomeNote key={note.id} outcome={note.outcome} style={styles.note} />
+      )}
       {waiting && (
         <Card
           key={waiting.serial}
           style={[layout.row, styles.next, { backgroundColor: warningTint, borderColor: warning }]}
         >
           <View role="alert" style={layout.fill}>
-            <Text variant="label" tone="warning">
+            <Text variant="label" tone="warning" oneLine maxFontSizeMultiplier={TEXT_SCALE}>
               {waiting.inView ? 'Another card is in view' : 'Another card was read'}
             </Text>
-            <Text variant="bar" numberOfLines={1}>
+            <Text variant="bar" numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE}>
               {customerName(till.card(waiting.serial))}
             </Text>
           </View>
@@ -48,6 +60,16 @@ export function AboveSheet({ flow }: { flow: ScanFlow }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { maxWidth: WIDTH.form, gap: 8, paddingHorizontal: 8, paddingBottom: 8 },
-  next: { paddingVertical: 8, paddingRight: 8 },
+  stack: {
+    flexGrow: 1,
+    height: LEAST_ROOM,
+    maxWidth: WIDTH.form,
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingHorizontal: 8,
+    paddingBottom: 6,
+    pointerEvents: 'box-none',
+  },
+  note: { flexShrink: 1, alignItems: 'flex-start', paddingVertical: 10, overflow: 'hidden' },
+  next: { gap: 8, paddingVertical: 8, paddingRight: 8 },
 });

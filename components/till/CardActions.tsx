@@ -26,7 +26,7 @@ export function CardActions({ card, count, redeeming, onCount, onStamp, onRedeem
     <>
       <View style={layout.tight}>
         {/* Always there, so that losing the network moves nothing. */}
-        <Meta center variant={doubtful ? 'label' : 'meta'} tone={doubtful ? 'warning' : 'secondary'}>
+        <Meta center oneLine variant={doubtful ? 'label' : 'meta'} tone={doubtful ? 'warning' : 'secondary'}>
           {text}
         </Meta>
         <Button
@@ -51,7 +51,12 @@ export function CardActions({ card, count, redeeming, onCount, onStamp, onRedeem
 export function StampAgainButtons({ count, onYes, onNo }: { count: number; onYes(): void; onNo(): void }) {
   return (
     <>
-      <Button label={`Yes, +${counted(count, 'stamp')}`} style={thumbSized} onPress={onYes} />
+      <View style={layout.tight}>
+        <Meta center oneLine role="alert" variant="label" tone="warning">
+          Stamp this card again?
+        </Meta>
+        <Button label={`Yes, +${counted(count, 'stamp')}`} style={thumbSized} onPress={onYes} />
+      </View>
       <Button kind="secondary" label="No, leave it" style={thumbSized} onPress={onNo} />
     </>
   );

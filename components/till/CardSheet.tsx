@@ -1,35 +1,19 @@
 import { router, useIsFocused } from 'expo-router';
 import { memo, type PropsWithChildren, useState } from 'react';
 import { cardCode } from '@rules/codes';
-import { CardState } from '@/components/card/CardState';
-import { IconButton, Notice, Sheet } from '@/components/ui';
+import { Stamps } from '@/components/card/CardState';
+import { IconButton, Sheet } from '@/components/ui';
 import { useMembership } from '@/contexts/AccountContext';
-import { useNow } from '@/hooks/platform/useNow';
 import { useFlowState } from '@/hooks/till/useScanFlow';
 import { useTill } from '@/hooks/till/useTill';
 import type { ScanFlow } from '@/lib/scan/flow';
-import { customerName, lastVisit, timeAgo } from '@/lib/text/format';
+import { customerName, lastVisit } from '@/lib/text/format';
 import { inCooldown, isNew } from '@/lib/till/predict';
-import { type Card, MAX_STAMPS_AT_ONCE } from '@/lib/till/protocol';
+import { MAX_STAMPS_AT_ONCE } from '@/lib/till/protocol';
 import { AboveSheet } from './AboveSheet';
 import { CardActions, StampAgainButtons } from './CardActions';
-import { OfferCard, UnloadedCard } from './CardSheetParts';
+import { Offers, Standing, UnloadedCard } from './CardSheetParts';
 import { StampPicker } from './StampPicker';
-
-/** Once `asked`, the question stays though the minute runs out. */
-function StampAgain({ card, asked }: { card: Card; asked?: boolean }) {
-  const { till } = useMembership();
-  useNow(1000);
-  const stampedAt = (asked || inCooldown(card, till.now())) && card.last_stamp_at;
-  if (!stampedAt) return null;
-  return (
-    <Notice
-      kind="warning"
-      title="Stamp again?"
-      text={`This card was stamped ${timeAgo(stampedAt, till.now())}.`}
-    />
-  );
-}
 
 /** Keeps its children as they last were. Redrawing a sheet that is about to leave would delay the confirmation. */
 const Still = memo(
@@ -66,6 +50,7 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
     <Still when={busy === 'stamp'}>
       <Sheet
         inWindow
+        steadyFor={visit.id}
         inert={settling}
         // The visit outlasts a look at Customer detail.
         open={visit.open && focused}
@@ -84,13 +69,9 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
         onClose={() => flow.close()}
         footer={
           asked ? (
-            <>
-              <StampAgain card={card} asked />
-              <StampAgainButtons count={count} onYes={stamp} onNo={() => flow.close()} />
-            </>
+            <StampAgainButtons count={count} onYes={stamp} onNo={() => flow.close()} />
           ) : (
             <CardActions
-              key={visit.id}
               card={card}
               count={count}
               redeeming={busy === 'redeem'}
@@ -101,21 +82,14 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
           )
         }
       >
-        {!asked && <StampAgain card={card} />}
+        <Standing card={card} asked={asked} />
+        <Offers card={card} onUse={(offer) => flow.markUsed(visit, offer)} />
         {isNew(card) ? (
           <UnloadedCard />
         ) : (
-          <CardState
-            card={card}
-            shop={shop}
-            overStamps={
-              <StampPicker goal={shop.stamp_goal} stamps={card.stamps} count={count} onChange={setCount} />
-            }
-          >
-            {card.offers.map(({ id, text }) => (
-              <OfferCard key={id} text={text} onUse={() => flow.markUsed(visit, id)} />
-            ))}
-          </CardState>
+          <Stamps card={card} shop={shop}>
+            <StampPicker goal={shop.stamp_goal} stamps={card.stamps} count={count} onChange={setCount} />
+          </Stamps>
         )}
       </Sheet>
     </Still>

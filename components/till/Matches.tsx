@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CustomerRow } from '@/components/card/CustomerRow';
 import { Group, Meta, Row } from '@/components/ui';
+import { useKeptPlaces } from '@/hooks/platform/useKeptPlaces';
 import { useTill } from '@/hooks/till/useTill';
 import type { Objection } from '@/lib/scan/reading';
 import { isNew } from '@/lib/till/predict';
@@ -16,10 +17,18 @@ interface Props {
   onPick(serial: string): void;
 }
 
-export function Matches({ typed, answer, onPick }: Props) {
+/** Only typing puts them in another order, or the end of the till's loading. Another till's stamp does not. */
+export function Matches({ typed, ...rest }: Props) {
+  const { rosterLoaded } = useTill().status;
+  const settled = useDeferredValue(typed);
+  return <List key={`${rosterLoaded} ${settled}`} typed={settled} {...rest} />;
+}
+
+function List({ typed, answer, onPick }: Props) {
   const till = useTill();
   const paddingBottom = useKeyboardState(({ height }) => height);
-  const cards = till.search(useDeferredValue(typed), SHOWN + 1);
+  const places = useKeptPlaces(till.search(typed, SHOWN + 1), ({ serial }) => serial);
+  const cards = places.map(({ first }) => till.card(first.serial));
   if (!cards.length && !answer) return null;
 
   return (
@@ -31,7 +40,13 @@ export function Matches({ typed, answer, onPick }: Props) {
       <Group>
         {answer && (
           <View role="alert" aria-live="polite">
-            <Row icon="search-outline" tone="warning" label={answer.title} detail={answer.advice} />
+            <Row
+              icon="search-outline"
+              tone="warning"
+              label={answer.title}
+              detail={answer.advice}
+              oneLine={cards.length > 0}
+            />
           </View>
         )}
         {cards.slice(0, SHOWN).map((card) => (
@@ -40,6 +55,7 @@ export function Matches({ typed, answer, onPick }: Props) {
             card={card}
             goal={till.status.shop.stamp_goal}
             now={till.now()}
+            oneLine
             unloaded={isNew(card)}
             onPress={() => onPick(card.serial)}
           />

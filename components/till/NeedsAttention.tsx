@@ -32,9 +32,8 @@ function Item({
   );
 }
 
-export function NeedsAttention() {
+export function NeedsAttention({ refused, damaged }: { refused: RefusedItem[]; damaged: number }) {
   const till = useTill();
-  const { refused, damaged } = till.attention();
   const shown = refused.slice(0, SHOWN);
   const dismiss = useTask((what: RefusedItem[] | 'damaged') => till.dismiss(what));
   const again = useTask((item: RefusedItem) =>
@@ -43,6 +42,7 @@ export function NeedsAttention() {
       router.navigate('/subscription');
     }),
   );
+  if (!refused.length && !damaged) return null;
 
   return (
     <Section title="Needs attention">

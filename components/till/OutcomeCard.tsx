@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, Easing, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card, Icon, layout, Text } from '@/components/ui';
 import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
@@ -32,17 +32,17 @@ function useLook({ kind }: Outcome) {
 }
 
 /** An outcome in brief. */
-export function OutcomeNote({ outcome }: { outcome: Outcome }) {
+export function OutcomeNote({ outcome, style }: { outcome: Outcome; style?: ViewStyle }) {
   const { title, name, count, detail, warning } = outcome;
   const { icon, tone, ink, paint } = useLook(outcome);
   return (
-    <Card style={[layout.row, styles.card, paint]}>
+    <Card style={[layout.row, styles.card, paint, style]}>
       <Icon name={icon} size={30} tone={tone} />
       <View role="alert" style={layout.fill}>
         <Text variant="bar" tone={tone}>
           {name ? `${name}: ${title}` : title}
         </Text>
-        <Text tone={ink}>{[count, detail, warning].filter(Boolean).join(' · ')}</Text>
+        <Text tone={ink}>{[warning, count, detail].filter(Boolean).join(' · ')}</Text>
       </View>
     </Card>
   );

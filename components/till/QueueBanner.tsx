@@ -3,11 +3,10 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Icon, layout, Meta, Text, Touch } from '@/components/ui';
-import { useMembership } from '@/contexts/AccountContext';
 import { useNow } from '@/hooks/platform/useNow';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { useTill } from '@/hooks/till/useTill';
-import { describeQueue, subscriptionWarning } from '@/lib/scan/status';
+import { describeQueue } from '@/lib/scan/status';
 import { RADIUS, TOUCH } from '@/theme/metrics';
 
 /** A send quicker than this is not mentioned, so that the banner does not flicker at every stamp. */
@@ -22,6 +21,16 @@ const LOOKS = {
   update: { icon: 'arrow-up-circle-outline', warns: true },
   attention: { icon: 'alert-circle-outline', warns: true },
 } as const;
+
+export const bannerShape = {
+  ...layout.row,
+  gap: 10,
+  minHeight: TOUCH,
+  paddingHorizontal: 14,
+  paddingVertical: 6,
+  borderWidth: 1,
+  borderRadius: RADIUS.control,
+};
 
 function useLasting(condition: boolean) {
   const [lasted, setLasted] = useState(false);
@@ -49,14 +58,14 @@ export function QueueBanner() {
     <Touch
       accessibilityHint="Opens the activity list"
       onPress={() => router.navigate('/activity')}
-      style={[styles.banner, { backgroundColor: warns ? warningTint : card, borderColor: hairline }]}
+      style={[bannerShape, { backgroundColor: warns ? warningTint : card, borderColor: hairline }]}
     >
       <Icon name={LOOKS[state].icon} tone={warns ? 'warning' : 'accentText'} />
       <View style={layout.fill}>
-        <Text variant="row" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="row" aria-live="polite" oneLine>
           {headline}
         </Text>
-        <Meta tone={alarmed ? 'warning' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>
+        <Meta tone={alarmed ? 'warning' : 'secondary'} oneLine>
           {detail}
         </Meta>
       </View>
@@ -69,40 +78,6 @@ export function QueueBanner() {
   );
 }
 
-export function SubscriptionBanner() {
-  const till = useTill();
-  const { isOwner } = useMembership();
-  const { warningTint, hairline } = usePalette();
-  useNow();
-  const warning = subscriptionWarning(till.status, till.now());
-  if (!warning) return null;
-
-  return (
-    <Touch
-      onPress={() => router.navigate('/subscription')}
-      style={[styles.banner, { backgroundColor: warningTint, borderColor: hairline }]}
-    >
-      <Icon name="hourglass-outline" tone="warning" />
-      <Text variant="row" style={layout.fill}>
-        {warning}
-      </Text>
-      <Text variant="label" tone="warning">
-        {isOwner ? 'See plans' : 'Tell the owner'}
-      </Text>
-    </Touch>
-  );
-}
-
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: TOUCH,
-    paddingHorizontal: 14,
-    paddingVertical: 6,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-  },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
 });

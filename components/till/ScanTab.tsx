@@ -3,8 +3,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabFrame } from '@/components/layout/Frame';
 import { openSupport } from '@/components/support/SupportButton';
-import { Button, IconButton, layout, Notice, SearchField } from '@/components/ui';
-import { accountActions, useMembership } from '@/contexts/AccountContext';
+import { IconButton, layout, SearchField } from '@/components/ui';
 import { useUnseenDoubles } from '@/hooks/data/useShopActivity';
 import { useInView } from '@/hooks/platform/useInView';
 import { usePalette } from '@/hooks/theme/usePalette';
@@ -15,8 +14,9 @@ import { SIDE_SPACE, TOUCH, WIDTH } from '@/theme/metrics';
 import { CardSheet } from './CardSheet';
 import { Matches } from './Matches';
 import { LatestConfirmation, Notes } from './Outcomes';
-import { QueueBanner, SubscriptionBanner } from './QueueBanner';
+import { QueueBanner } from './QueueBanner';
 import { ScannerInput } from './ScannerInput';
+import { ShopWarnings } from './ShopWarnings';
 import { Viewfinder } from './Viewfinder';
 
 const GAP = 8;
@@ -63,7 +63,6 @@ function BehindSheet({ flow, children }: PropsWithChildren<{ flow: ScanFlow }>) 
 }
 
 export function ScanTab() {
-  const { notice } = useMembership();
   const { card, inputBorder } = usePalette();
   const inView = useInView();
   const { width, height } = useWindowDimensions();
@@ -94,12 +93,9 @@ export function ScanTab() {
                   />
                 </View>
                 <QueueBanner />
-                <SubscriptionBanner />
-                <Notice kind="warning" text={notice}>
-                  <Button kind="secondary" small label="OK" onPress={accountActions.dismissNotice} />
-                </Notice>
+                {landscape && <ShopWarnings />}
               </View>
-              <Viewfinder inView={inView} flow={flow} />
+              <Viewfinder inView={inView} flow={flow} withWarnings={!landscape} />
               <View style={[styles.over, landscape && styles.half]}>
                 <View style={[styles.clearOfField, { height: fieldHeight }]} />
                 {typed.trim() !== '' && <Matches typed={typed} answer={answer} onPick={pick} />}

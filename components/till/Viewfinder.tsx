@@ -1,5 +1,5 @@
 import { type BarcodeSettings, type CameraType, CameraView } from 'expo-camera';
-import { memo, type PropsWithChildren, useState } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button, Card, Empty, IconButton, layout, Notice, Text } from '@/components/ui';
@@ -9,6 +9,7 @@ import { useScanOptions } from '@/hooks/till/useScanOptions';
 import '@/lib/platform/decoder';
 import type { ScanFlow } from '@/lib/scan/flow';
 import { RADIUS } from '@/theme/metrics';
+import { ShopWarnings } from './ShopWarnings';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const CORNERS = 'M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76';
@@ -19,23 +20,33 @@ const OTHER_LENS = { back: 'front', front: 'back' } as const;
  */
 const BACK_ZOOM = Platform.OS === 'ios' ? 0.12 : 0;
 
-function NoCamera({ title, children }: PropsWithChildren<{ title: string }>) {
+function NoCamera({ title, warnings, children }: PropsWithChildren<{ title: string; warnings: ReactNode }>) {
   return (
-    <Card style={styles.stage}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
-        <Empty
-          icon="camera-outline"
-          title={title}
-          text="You can also type the card code, printed under the QR code on the pass."
-        >
-          {children}
-        </Empty>
-      </ScrollView>
-    </Card>
+    <View style={layout.fill}>
+      <Card style={styles.noCamera}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.message}>
+          <Empty
+            icon="camera-outline"
+            title={title}
+            text="You can also type the card code, printed under the QR code on the pass."
+          >
+            {children}
+          </Empty>
+        </ScrollView>
+        {warnings}
+      </Card>
+    </View>
   );
 }
 
-export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: boolean; flow: ScanFlow }) {
+interface Props {
+  inView: boolean;
+  flow: ScanFlow;
+  /** They go under its buttons, which they would push down from above. */
+  withWarnings: boolean;
+}
+
+export const Viewfinder = memo(function Viewfinder({ inView, flow, withWarnings }: Props) {
   const { viewfinder, onViewfinder, scrim } = usePalette();
   const { permission, ask, openSettings, settingsHint } = useCameraAccess(inView);
   const [options, changeOptions] = useScanOptions();
@@ -47,11 +58,15 @@ export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: b
   const front = lens === 'front';
   const prompt = options?.stampOnScan ? 'Stamp on scan is on' : 'Point at the card';
   const shade = { backgroundColor: scrim };
+  const warnings = <View style={styles.warnings}>{withWarnings && <ShopWarnings />}</View>;
 
   if (permission && !permission.granted) {
     const denied = permission.status === 'denied';
     return (
-      <NoCamera title={denied ? 'Camera access is off' : 'Allow the camera to scan cards'}>
+      <NoCamera
+        warnings={warnings}
+        title={denied ? 'Camera access is off' : 'Allow the camera to scan cards'}
+      >
         {permission.canAskAgain && <Button label="Allow camera" onPress={ask} />}
         {denied && <Button kind="secondary" label="Open settings" onPress={openSettings} />}
         <View style={layout.column}>
@@ -62,7 +77,7 @@ export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: b
   }
   if (failed.includes(lens)) {
     return (
-      <NoCamera title="The camera did not start">
+      <NoCamera warnings={warnings} title="The camera did not start">
         <Button kind="secondary" label="Try again" onPress={() => setFailed([])} />
       </NoCamera>
     );
@@ -106,6 +121,7 @@ export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: b
           }}
         />
       </View>
+      {warnings}
       <View style={[layout.center, styles.aim]} aria-hidden>
         <Svg viewBox="0 0 100 100" width="72%" height="88%">
           <Path d={CORNERS} fill="none" stroke={onViewfinder} strokeWidth={2} strokeLinecap="round" />
@@ -116,8 +132,10 @@ export const Viewfinder = memo(function Viewfinder({ inView, flow }: { inView: b
 });
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, padding: 0, borderRadius: RADIUS.card, overflow: 'hidden' },
-  message: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12 },
+  noCamera: { flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  stage: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  message: { flexGrow: 0, paddingHorizontal: 12 },
+  warnings: { gap: 8, paddingHorizontal: 8, paddingBottom: 8 },
   controls: { justifyContent: 'space-between', padding: 8, gap: 8 },
   // Clear of a confirmation.
   aim: { flex: 0.66 },

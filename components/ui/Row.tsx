@@ -19,9 +19,22 @@ interface Props {
   children?: ReactNode;
   onPress?(): unknown;
   leavesApp?: boolean;
+  /** One line each for the label and the detail, so that its height never changes. */
+  oneLine?: boolean;
 }
 
-export function Row({ label, detail, icon, tone, lead, trail, children, onPress, leavesApp }: Props) {
+export function Row({
+  label,
+  detail,
+  icon,
+  tone,
+  lead,
+  trail,
+  children,
+  onPress,
+  leavesApp,
+  oneLine,
+}: Props) {
   const arrow = onPress && (
     <Icon name={leavesApp ? 'open-outline' : 'chevron-forward'} size={18} tone="secondary" />
   );
@@ -29,8 +42,10 @@ export function Row({ label, detail, icon, tone, lead, trail, children, onPress,
     <>
       {lead ?? (icon && <Icon name={icon} tone={tone} />)}
       <View style={styles.text}>
-        <Text variant="row">{label}</Text>
-        {detail ? <Meta>{detail}</Meta> : null}
+        <Text variant="row" numberOfLines={oneLine ? 1 : undefined}>
+          {label}
+        </Text>
+        {detail ? <Meta oneLine={oneLine}>{detail}</Meta> : null}
         {children}
       </View>
       {trail ?? arrow}

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
@@ -22,11 +22,11 @@ interface HeadProps {
 export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
   return (
     <View style={[layout.row, styles.head]}>
-      <View style={layout.fill}>
+      <View style={[layout.fill, styles.titles]}>
         <Heading variant="title" numberOfLines={2}>
           {title}
         </Heading>
-        {subtitle ? <Meta>{subtitle}</Meta> : null}
+        {subtitle ? <Meta oneLine>{subtitle}</Meta> : null}
       </View>
       {actions}
       <IconButton icon="close" label="Close" onPress={onClose} />
@@ -34,21 +34,58 @@ export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
   );
 }
 
-interface Props extends PropsWithChildren<HeadProps> {
-  open: boolean;
+interface ContentProps extends PropsWithChildren<HeadProps> {
   footer?: ReactNode;
+}
+
+/** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
+function Content({
+  footer,
+  wide,
+  steady,
+  children,
+  ...head
+}: ContentProps & { wide: boolean; steady: boolean }) {
+  const [height, setHeight] = useState<number>();
+  const fills = { flexGrow: height ? 1 : 0 };
+  return (
+    <View
+      style={[layout.shrink, { height }]}
+      onLayout={({ nativeEvent }) => steady && !height && setHeight(nativeEvent.layout.height)}
+    >
+      <SheetHead {...head} />
+      <View style={[layout.shrink, fills, wide && styles.columns]}>
+        <RevealingScroll
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          tabIndex={0}
+          style={wide ? layout.fill : fills}
+          contentContainerStyle={styles.part}
+        >
+          {children}
+        </RevealingScroll>
+        {footer ? <View style={[styles.part, wide && styles.side]}>{footer}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+interface Props extends ContentProps {
+  open: boolean;
+  /** While this stays the same the sheet keeps its first height, and its body scrolls if it grows. */
+  steadyFor?: number;
   /** Floats over the scrim, above the sheet. */
   above?: ReactNode;
   inWindow?: boolean;
   inert?: boolean;
 }
 
-/** The footer is pinned to the bottom, so nothing that changes above it can move its buttons. */
-export function Sheet({ open, footer, above, inWindow, inert, children, ...head }: Props) {
+export function Sheet({ open, steadyFor, above, inWindow, inert, ...content }: Props) {
   const { sheet } = usePalette();
   const insets = useSafeAreaInsets();
   // There is then room for the footer only beside the body.
-  const wide = useShortWindow() && Boolean(footer);
+  const wide = useShortWindow() && Boolean(content.footer);
+  const { width, height, fontScale } = useWindowDimensions();
   const shown = useTween(open ? 1 : 0);
   // Readable at once. A plain 1 would not do: a phone ignores it once the property has been animated.
   const opacity = useTween(open ? 1 : 0, open ? 0 : MOTION_MS);
@@ -67,12 +104,12 @@ export function Sheet({ open, footer, above, inWindow, inert, children, ...head 
   return (
     <Overlay
       inWindow={inWindow}
-      label={head.title}
-      onClose={head.onClose}
+      label={content.title}
+      onClose={content.onClose}
       opacity={shown}
       style={{
         justifyContent: 'flex-end',
-        paddingTop: insets.top + 12,
+        paddingTop: insets.top + 8,
         paddingLeft: insets.left,
         paddingRight: insets.right,
       }}
@@ -93,19 +130,12 @@ export function Sheet({ open, footer, above, inWindow, inert, children, ...head 
           !open && styles.leaving,
         ]}
       >
-        <SheetHead {...head} />
-        <View style={[layout.shrink, wide && styles.columns]}>
-          <RevealingScroll
-            keyboardShouldPersistTaps="always"
-            alwaysBounceVertical={false}
-            tabIndex={0}
-            style={wide ? layout.fill : styles.body}
-            contentContainerStyle={styles.part}
-          >
-            {children}
-          </RevealingScroll>
-          {footer ? <View style={[styles.part, wide && styles.side]}>{footer}</View> : null}
-        </View>
+        <Content
+          key={steadyFor && [steadyFor, width, height, fontScale].join()}
+          steady={Boolean(steadyFor)}
+          wide={wide}
+          {...content}
+        />
       </Animated.View>
     </Overlay>
   );
@@ -122,7 +152,8 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   side: { width: '50%', justifyContent: 'flex-end', paddingLeft: 0 },
   leaving: { pointerEvents: 'none' },
-  head: { gap: 0, paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
+  titles: { alignSelf: 'center' },
+  head: { alignItems: 'flex-start', gap: 0, paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
   body: { flexGrow: 0 },
   part: { paddingHorizontal: SIDE_SPACE.page, paddingTop: 14, gap: 12 },
 });

@@ -10,11 +10,21 @@ interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
   center?: boolean;
+  /** Shrinks rather than wraps, so that other words move nothing. */
+  oneLine?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', center, style, ...rest }: Props) {
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 };
+
+export function Text({ variant = 'body', tone = 'text', center, oneLine, style, ...rest }: Props) {
   const color = usePalette()[tone];
-  return <PaperText {...rest} style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]} />;
+  return (
+    <PaperText
+      {...(oneLine && ONE_LINE)}
+      {...rest}
+      style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]}
+    />
+  );
 }
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {

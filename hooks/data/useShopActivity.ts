@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import unionBy from 'lodash/unionBy';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useMembership } from '@/contexts/AccountContext';
-import type { HistoryEvent } from '@/lib/customers/history';
 import { logError } from '@/lib/error-log';
 import { shopActivity } from '@/services/activity';
 import { useInView } from '../platform/useInView';
+import { useKeptPlaces } from '../platform/useKeptPlaces';
 import { useTill } from '../till/useTill';
 import { usePages, useScreenQuery, useWrite } from './queries';
 
@@ -46,13 +45,9 @@ export const useUnseenDoubles = () => Boolean(useDoubles()?.length);
 
 /** The doubles that the owner had not seen. They count as seen now, and stay until the screen is left. */
 export function useShownDoubles() {
-  const unseen = useDoubles();
-  const [shown, setShown] = useState<HistoryEvent[]>([]);
-  const all = unionBy(shown, unseen, 'id');
-  if (all.length > shown.length) setShown(all);
-
+  const shown = useKeptPlaces(useDoubles() ?? [], ({ id }) => id);
   const markSeen = useWrite(shopActivity.markDoublesSeen, { changes: [activityKeys.doubles()] });
-  const latest = shown.at(-1)?.arrived_at;
+  const latest = shown.at(-1)?.first.arrived_at;
   useEffect(() => {
     if (latest) markSeen(latest).catch((error: unknown) => logError(error, 'request'));
   }, [latest, markSeen]);

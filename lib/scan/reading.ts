@@ -28,7 +28,7 @@ export async function readTyped(till: Till, text: string): Promise<Reading> {
   const meant = new Set(matches.filter((card) => fitOf(card) !== 'partial').map(({ serial }) => serial));
 
   if (isCardCode(code)) {
-    if (!meant.size && !till.serialOf(code) && !(await till.refresh(code))) {
+    if (!meant.size && !till.serialOf(code) && !(await till.refresh(code)) && !matches.length) {
       return {
         title: NOT_FOUND,
         advice: 'The server is out of reach. If the card is new, scan its QR code.',

@@ -6,6 +6,7 @@ import { counted, timeAgo } from '../text/format';
 import { isNew } from '../till/predict';
 import type { Card } from '../till/protocol';
 import type { TillStatus } from '../till/till';
+import { rewardsWaiting } from './outcome';
 
 const TROUBLES: Partial<
   Record<Connection, { state: 'offline' | 'server' | 'update'; name: string; cause?: string }>
@@ -53,14 +54,21 @@ export function describeQueue(status: TillStatus, now: number, slow: boolean) {
     : lines('loading', 'Connecting…', 'You can scan meanwhile');
 }
 
-/** The line beside Redeem: how far the sheet can be trusted, or else how far the card has to go. */
-export function describeKnowledge(card: Card, { connection, heardAt, shop }: TillStatus, now: number) {
+/** The line beside Redeem: how far the sheet can be trusted. */
+export function describeKnowledge(card: Card, { connection, heardAt }: TillStatus, now: number) {
   const cutOff = Boolean(TROUBLES[connection]);
   if (isNew(card)) return { doubtful: cutOff, text: 'Redeeming waits until this card is loaded' };
-  if (cutOff || isStale(heardAt, now))
-    return { doubtful: true, text: `Last checked ${heardAt ? timeAgo(heardAt, now) : 'some time ago'}` };
-  const missing = Math.max(1, shop.stamp_goal - card.stamps);
-  return { doubtful: false, text: `${counted(missing, 'stamp')} to the next reward` };
+  return {
+    doubtful: cutOff || isStale(heardAt, now),
+    text: `Last checked ${heardAt ? timeAgo(heardAt, now) : 'some time ago'}`,
+  };
+}
+
+/** How far a card is from its reward. */
+export function describeProgress(card: Card, goal: number) {
+  if (isNew(card)) return `Reward at ${counted(goal, 'stamp')}`;
+  if (card.rewards_open > 0) return rewardsWaiting(card.rewards_open);
+  return `${counted(Math.max(1, goal - card.stamps), 'stamp')} to go`;
 }
 
 /** Undefined while stamping is in no danger of stopping. */

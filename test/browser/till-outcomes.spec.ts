@@ -142,7 +142,7 @@ test('a wrong clock and a failed write leave the till right after a restart', as
   await app.tapAndClose('Close');
   await reconnect(app);
   await app.button('Activity').click();
-  await expect(app.text('+1 stamp')).toContainText(String(new Date().getFullYear()));
+  await expect(app.text('Sent ·')).toContainText(String(new Date().getFullYear()));
   expect(Date.now() - (await eventsOf(anna))[0].at).toBeLessThan(DAY / 24);
 });
 
@@ -171,7 +171,7 @@ test('a card above a lowered goal shows and keeps every stamp', async ({ app }) 
   await app.tapAndClose('+1 stamp');
   await expect(told(app, 'Card full!')).toContainText('2 rewards waiting');
   await app.field('Card code or name').fill('Anna');
-  await expect(app.row('2 rewards waiting')).toContainText('2 of 5');
+  await expect(app.row('2 rewards')).toContainText('2 of 5');
 });
 
 test('a refusal holds up no other scan, and a double tap in Activity reaches one row', async ({

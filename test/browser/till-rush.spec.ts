@@ -147,7 +147,7 @@ test('Scan warns before the trial ends, and keeps a stamp that meets the paywall
   await app.button('Back').click();
   await app.doubleTap(app.row('Needs attention: 1 scan'));
   await app.doubleTap(app.button('Give again'));
-  await expect(app.heading('Sent from this device')).toBeVisible();
+  await expect(app.text('Sent ·')).toBeVisible();
   expect(await eventsOf(anna)).toHaveLength(1);
 });
 
