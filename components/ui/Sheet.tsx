@@ -23,7 +23,7 @@ export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
   return (
     <View style={[layout.row, styles.head]}>
       <View style={[layout.fill, styles.titles]}>
-        <Heading variant="title" numberOfLines={2}>
+        <Heading variant="title" numberOfLines={useShortWindow() ? 1 : 2}>
           {title}
         </Heading>
         {subtitle ? <Meta oneLine>{subtitle}</Meta> : null}
@@ -47,6 +47,7 @@ function Content({
   ...head
 }: ContentProps & { wide: boolean; steady: boolean }) {
   const [height, setHeight] = useState<number>();
+  // On a phone, growing inside a parent of no set height would fill the screen.
   const fills = { flexGrow: height ? 1 : 0 };
   return (
     <View
@@ -154,6 +155,5 @@ const styles = StyleSheet.create({
   leaving: { pointerEvents: 'none' },
   titles: { alignSelf: 'center' },
   head: { alignItems: 'flex-start', gap: 0, paddingTop: 18, paddingLeft: SIDE_SPACE.page, paddingRight: 8 },
-  body: { flexGrow: 0 },
   part: { paddingHorizontal: SIDE_SPACE.page, paddingTop: 14, gap: 12 },
 });

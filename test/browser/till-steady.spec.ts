@@ -60,6 +60,13 @@ for (const viewport of SIZES) {
       await expect(app.button(name)).toBeInViewport({ ratio: 1 });
     expect(await moved()).toEqual([]);
 
+    // The reward heads the sheet, but a second stamp is still asked about.
+    moved = await watch(app.button('Close').or(app.button('Mark used')));
+    await app.button('+1 stamp').click();
+    for (const part of [app.text('Stamp again?'), app.button('Yes, +1 stamp')])
+      await expect(part).toBeInViewport({ ratio: 1 });
+    expect(await moved()).toEqual([]);
+
     await sql('update cards set last_stamp_at = $2 where id = $1', ben.id, ago(DAY));
     release = holdRequests(app);
     await app.button('Switch').click();

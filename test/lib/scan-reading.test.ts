@@ -21,6 +21,8 @@ test.each([
   ['sore', 'Several customers match'],
   ['orel', 'No exact match'],
   ['Jo', 'No exact match'],
+  // It could be a card code, and the server is out of reach.
+  ['hannah', 'No exact match'],
   ['Quixote', 'No customer found'],
   ['ZZZ999', 'No customer found'],
   ['aaaaa4', 'Card removed'],
@@ -30,6 +32,7 @@ test.each([
     wireCard(2, { display_name: 'Sorel' }),
     wireCard(3, { serial: serialOf('J04X7Q') }),
     wireCard(4, { deleted: true }),
+    wireCard(5, { display_name: 'Shannah' }),
   ]);
   expect(said(await readTyped(till, typed))).toBe(expected);
 });
