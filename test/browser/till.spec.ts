@@ -81,11 +81,11 @@ for (const network of ['dead', 'hanging', 'loginPage', 'rateLimited']) {
     const known = await addCard(owner, { stamps: 3 });
     await app.openTill(owner);
     app.setNetwork(network);
-    const enrolledSince = await addCard(owner);
     await app.stamp(known);
 
     await editSession(app, { expires_at: 1 });
     await app.page.reload();
+    const enrolledSince = await addCard(owner);
     await app.scan(enrolledSince);
     await expect(app.text('New card')).toBeVisible();
     await app.tapAndClose('+1 stamp');

@@ -126,10 +126,16 @@ export async function openDevice(browser, { camera = true, ...options } = {}) {
       await device.button('Sign in').click();
     },
 
-    /** Signs in and waits until the roster is stored. */
+    /** Signs in and waits until the roster is stored, and no sync is on its way that would see a test's next step. */
     async openTill(member) {
+      const syncs = new Set();
+      page.on('request', (request) => request.url().endsWith('/scan') && syncs.add(request));
+      for (const end of ['requestfinished', 'requestfailed'])
+        page.on(end, (request) => syncs.delete(request));
       await device.signIn(member);
       await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('.desk')));
+      do await sleep(50);
+      while (syncs.size);
     },
 
     holdUp: async (text) =>
