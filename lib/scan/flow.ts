@@ -118,6 +118,9 @@ export class ScanFlow {
 
   open(card: Presented) {
     if (this.state.busy) return;
+    // The row or button that led here may have outlasted the card.
+    const reading = readScan(this.till, card.serial);
+    if (!('serial' in reading)) return this.board.note(refusalOutcome(reading));
     this.board.makeWayFor(card.serial);
     const visit = { serial: card.serial, typed: card.typed, id: ++this.cardsServed, open: true };
     this.update({ visit, waiting: undefined });

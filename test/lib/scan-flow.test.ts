@@ -26,6 +26,13 @@ describe('the sheet', () => {
     expect([onSheet(), stamped(till)]).toEqual([B, [A]]);
   });
 
+  test('a card that was removed while its row stayed listed does not open', async () => {
+    const { flow, hear, onSheet, notes } = await openFlow(threeCards({ rewards_open: 1 }));
+    await hear({ cards: [wireCard(1, { rewards_open: 1, deleted: true, revision: 9 })] });
+    flow.open({ serial: A, typed: true });
+    expect([onSheet(), notes()]).toEqual([undefined, ['Card removed']]);
+  });
+
   test('a card that has left the view is no longer said to be in it, and one switched to opens once', async () => {
     const { flow, film, onSheet } = await openFlow(threeCards());
     await film([A, B]);
