@@ -1,6 +1,7 @@
 /** Whatever happens without a tap, no button moves. */
 import { ACTIVITY_LIMIT } from '../../lib/till/activity';
-import { action, ago, DAY, endTrial, newId, newStaff, post, scan, sql } from '../helpers/backend';
+import { action, ago, DAY, endTrial, newStaff, scan, sql } from '../helpers/backend';
+import { send } from '../helpers/wallets';
 import { expect, test } from './fixtures';
 import { holdRequests, namedCards, sheetOf, switchStampOnScan } from './till-steps';
 
@@ -23,9 +24,6 @@ async function watch(buttons) {
   return () => page.evaluate(() => new Promise(requestAnimationFrame).then(() => [...window.moved]));
 }
 
-const offer = (owner, card, text) =>
-  post('messages', owner.token, { client_id: newId(), text, card_id: card.id });
-
 const SIZES = [
   { width: 390, height: 844 },
   { width: 375, height: 667 },
@@ -36,7 +34,7 @@ const SIZES = [
 for (const viewport of SIZES) {
   test(`on the sheet, at ${viewport.width}×${viewport.height}`, async ({ newDevice, owner }) => {
     const [mei, ben] = await namedCards(owner, { Mei: { stamps: 9 }, Ben: {} });
-    for (const text of ['A free bun', 'Half price']) await offer(owner, mei, text);
+    for (const text of ['A free bun', 'Half price']) await send(owner, text, mei);
     const app = await newDevice({ viewport });
     await app.openTill(owner);
     let release = holdRequests(app);
@@ -46,7 +44,7 @@ for (const viewport of SIZES) {
       action('use_offer', mei, { offer: bun.id }),
       action('stamp', ben),
     ]);
-    await offer(owner, mei, 'A second cup');
+    await send(owner, 'A second cup', mei);
 
     await app.scan(mei);
     let moved = await watch(sheetOf(app).getByRole('button'));
