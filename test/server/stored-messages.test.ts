@@ -83,6 +83,8 @@ test("waiting sweeps go out, a deleted shop's too", async () => {
     fetch(url, { method: 'POST', headers: { authorization: `Bearer ${token}` }, body: JSON.stringify(body) });
   for (const [kind, resource] of Object.entries({ loyaltyClass: google.class, loyaltyObject: google.object }))
     await post(`${stack.fakesUrl}/google-wallet/walletobjects/v1/${kind}`, 'wallet_object.issuer', resource);
+  // The passes' own jobs would tell the same wallets, in one push with the sweep's or before it.
+  await stack.sql('delete from private.pass_jobs where business_id = $1', shop.id);
 
   await eventually(async () => {
     await post(`${stack.url}/functions/v1/pass-worker`, stack.keys.WORKER_SECRET, {});
