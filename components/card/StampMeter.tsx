@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useDeferredValue, useId } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { progressText, stampsSvg, STRIP, type StripDesign } from '@rules/strip';
@@ -17,18 +17,16 @@ export function StampMeter({ design, stamps, rewards = 0 }: Props) {
   const image = design.stamp_image_url ? pictureUrl(design.stamp_image_url) : undefined;
   // On the web every SVG shares one page, so each needs ids of its own.
   const id = useId().replace(/\W/g, '');
+  // Its dozens of shapes would hold up the words and buttons around it, so they follow a moment later.
+  const xml = useDeferredValue(stampsSvg(design, { stamps, rewards_open: rewards }, { image, id }), null);
   return (
     <View
       accessible
       role="img"
       aria-label={`${progressText(stamps, design.stamp_goal)} stamps`}
-      style={stripShape}
+      style={[stripShape, { backgroundColor: design.color_bg }]}
     >
-      <SvgXml
-        xml={stampsSvg(design, { stamps, rewards_open: rewards }, { image, id })}
-        width="100%"
-        height="100%"
-      />
+      <SvgXml xml={xml} width="100%" height="100%" />
     </View>
   );
 }
