@@ -7,8 +7,7 @@ import { Heading } from './Text';
 
 export function Card({ style, ...rest }: ViewProps) {
   const { card, hairline } = usePalette();
-  const look = { backgroundColor: card, borderColor: hairline, borderWidth: 1, borderRadius: RADIUS.card };
-  return <View {...rest} style={[look, styles.card, style]} />;
+  return <View {...rest} style={[styles.card, { backgroundColor: card, borderColor: hairline }, style]} />;
 }
 
 /** Rows in one card, with a hairline between them. */
@@ -40,5 +39,5 @@ export function Section({ title, children }: PropsWithChildren<{ title: string }
 
 // On the web an inline padding would beat a caller's `paddingVertical`, as it does not on a phone.
 const styles = StyleSheet.create({
-  card: { padding: 16, gap: 12 },
+  card: { padding: 16, gap: 12, borderWidth: 1, borderRadius: RADIUS.card },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { usePalette } from '@/hooks/theme/usePalette';
 import { TYPE } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
@@ -16,13 +15,14 @@ interface Props extends TextProps {
 
 const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.6 };
 
+/** Not Paper's, whose extra layer and inline styles slow a screen of many labels. */
 export function Text({ variant = 'body', tone = 'text', center, oneLine, style, ...rest }: Props) {
   const color = usePalette()[tone];
   return (
-    <PaperText
+    <NativeText
       {...(oneLine && ONE_LINE)}
       {...rest}
-      style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={[styles.text, styles[variant], center && styles.center, { color }, style]}
     />
   );
 }
@@ -32,3 +32,10 @@ export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
 }
 
 export const Meta = (props: Props) => <Text variant="meta" tone="secondary" {...props} />;
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  // A line that starts with a name in Arabic is still laid out as English.
+  text: { textAlign: 'left', writingDirection: 'ltr' },
+  center: { textAlign: 'center' },
+});
