@@ -6,13 +6,14 @@ import { usePalette } from '@/hooks/theme/usePalette';
 import { useFlowState, useOutcomes } from '@/hooks/till/useScanFlow';
 import type { ScanFlow } from '@/lib/scan/flow';
 import { customerName } from '@/lib/text/format';
-import { WIDTH } from '@/theme/metrics';
+import { TYPE, WIDTH } from '@/theme/metrics';
 import { OutcomeNote } from './OutcomeCard';
 
 /** For the next card, or a note's first two lines. */
 const LEAST_ROOM = 72;
 /** The largest text that fits it. */
 const TEXT_SCALE = 1.3;
+const NOTE_ROOM = LEAST_ROOM + TYPE.body.lineHeight;
 
 /**
  * What must be seen while a sheet covers Scan: news of other cards, and the next card, which may be the one meant.
@@ -23,15 +24,15 @@ export function AboveSheet({ flow }: { flow: ScanFlow }) {
   const { warningTint, warning } = usePalette();
   const { waiting } = useFlowState(flow);
   const note = useOutcomes(flow).notes.at(-1);
-  const [roomForBoth, setRoomForBoth] = useState(false);
+  const [room, setRoom] = useState(Infinity);
 
   return (
     <View
       style={[layout.column, styles.stack]}
-      onLayout={({ nativeEvent }) => setRoomForBoth(nativeEvent.layout.height >= 2 * LEAST_ROOM)}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >
-      {note && (roomForBoth || !waiting) && (
-        <OutcomeNote key={note.id} outcome={note.outcome} style={styles.note} />
+      {note && (room >= 2 * LEAST_ROOM || !waiting) && (
+        <OutcomeNote key={note.id} outcome={note.outcome} cramped={room < NOTE_ROOM} style={styles.note} />
       )}
       {waiting && (
         <Card

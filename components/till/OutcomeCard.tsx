@@ -31,8 +31,15 @@ function useLook({ kind }: Outcome) {
   };
 }
 
+interface NoteProps {
+  outcome: Outcome;
+  /** There is room for one line under its title. */
+  cramped?: boolean;
+  style?: ViewStyle;
+}
+
 /** An outcome in brief. */
-export function OutcomeNote({ outcome, style }: { outcome: Outcome; style?: ViewStyle }) {
+export function OutcomeNote({ outcome, cramped, style }: NoteProps) {
   const { title, name, count, detail, warning } = outcome;
   const { icon, tone, ink, paint } = useLook(outcome);
   return (
@@ -42,7 +49,9 @@ export function OutcomeNote({ outcome, style }: { outcome: Outcome; style?: View
         <Text variant="bar" tone={tone}>
           {name ? `${name}: ${title}` : title}
         </Text>
-        <Text tone={ink}>{[warning, count, detail].filter(Boolean).join(' · ')}</Text>
+        <Text tone={ink} numberOfLines={cramped ? 1 : undefined}>
+          {[warning, count, detail].filter(Boolean).join(' · ')}
+        </Text>
       </View>
     </Card>
   );
