@@ -9,8 +9,26 @@ import { type Card, MAX_STAMPS_AT_ONCE } from '@/lib/till/protocol';
 
 const thumbSized = { minHeight: 56 };
 
-interface Props {
+interface LineProps {
   card: Card;
+  /** One has come since the sheet opened, and may be scrolled out of view. */
+  lateOffer: boolean;
+}
+
+/** Always there, so that losing the network moves nothing. */
+function KnowledgeLine({ card, lateOffer }: LineProps) {
+  const { till } = useMembership();
+  useNow(5000);
+  const { text, doubtful } = describeKnowledge(card, till.status, till.now());
+  const stressed = doubtful || lateOffer;
+  return (
+    <Meta center oneLine variant={stressed ? 'label' : 'meta'} tone={stressed ? 'warning' : 'secondary'}>
+      {lateOffer && !doubtful ? 'New offer – scroll down to read it' : text}
+    </Meta>
+  );
+}
+
+interface Props extends LineProps {
   count: number;
   redeeming: boolean;
   onCount(count: number): void;
@@ -18,17 +36,11 @@ interface Props {
   onRedeem(): void;
 }
 
-export function CardActions({ card, count, redeeming, onCount, onStamp, onRedeem }: Props) {
-  const { till } = useMembership();
-  useNow(5000);
-  const { text, doubtful } = describeKnowledge(card, till.status, till.now());
+export function CardActions({ card, lateOffer, count, redeeming, onCount, onStamp, onRedeem }: Props) {
   return (
     <>
       <View style={layout.tight}>
-        {/* Always there, so that losing the network moves nothing. */}
-        <Meta center oneLine variant={doubtful ? 'label' : 'meta'} tone={doubtful ? 'warning' : 'secondary'}>
-          {text}
-        </Meta>
+        <KnowledgeLine card={card} lateOffer={lateOffer} />
         <Button
           kind="secondary"
           icon="gift-outline"

@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import partition from 'lodash/partition';
 import { memo, type PropsWithChildren, useState } from 'react';
 import { cardCode } from '@rules/codes';
 import { Stamps } from '@/components/card/CardState';
@@ -39,6 +40,11 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
   const { count, asked } = choice.visit === visit.id ? choice : UNTOUCHED;
   const setCount = (wanted: number) =>
     setChoice({ visit: visit.id, asked, count: Math.min(wanted, MAX_STAMPS_AT_ONCE) });
+  // One that comes later goes under the stamps, or its button would slide under a finger aimed at them.
+  const [offers, lateOffers] = partition(card.offers, ({ id }) =>
+    visit.offers.some((offer) => offer.id === id),
+  );
+  const markUsed = (offer: string) => flow.markUsed(visit, offer);
 
   const stamp = () => {
     if (!asked && inCooldown(card, till.now()) && till.canStamp())
@@ -74,6 +80,7 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
             <CardActions
               card={card}
               count={count}
+              lateOffer={lateOffers.length > 0}
               redeeming={busy === 'redeem'}
               onCount={setCount}
               onStamp={stamp}
@@ -83,7 +90,7 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
         }
       >
         <Standing card={card} asked={asked} />
-        <Offers card={card} onUse={(offer) => flow.markUsed(visit, offer)} />
+        <Offers offers={offers} onUse={markUsed} />
         {isNew(card) ? (
           <UnloadedCard />
         ) : (
@@ -91,6 +98,7 @@ export function CardSheet({ flow }: { flow: ScanFlow }) {
             <StampPicker goal={shop.stamp_goal} stamps={card.stamps} count={count} onChange={setCount} />
           </Stamps>
         )}
+        <Offers offers={lateOffers} onUse={markUsed} />
       </Sheet>
     </Still>
   );

@@ -38,9 +38,9 @@ export function Standing({ card, asked }: { card: TillCard; asked: boolean }) {
   );
 }
 
-export function Offers({ card, onUse }: { card: TillCard; onUse(offer: string): void }) {
+export function Offers({ offers, onUse }: { offers: TillCard['offers']; onUse(offer: string): void }) {
   const { accentTint } = usePalette();
-  return useKeptPlaces(card.offers, ({ id }) => id).map(({ first: { id, text }, now: open }) => (
+  return useKeptPlaces(offers, ({ id }) => id).map(({ first: { id, text }, now: open }) => (
     <Card key={id} style={[layout.wrap, styles.offer, open && { backgroundColor: accentTint }]}>
       <View style={styles.words}>
         <Text variant="section" tone={open ? 'accentText' : 'warning'} aria-live="polite">

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShortWindow } from '@/hooks/platform/useShortWindow';
 import { usePalette } from '@/hooks/theme/usePalette';
@@ -11,6 +11,14 @@ import { Overlay } from './Overlay';
 import { RevealingScroll } from './Reveal';
 import { Heading, Meta } from './Text';
 
+/** The height that a view first had, if it is to keep it. */
+function useFirstHeight(keep?: boolean) {
+  const [height, setHeight] = useState<number>();
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    keep && !height && setHeight(nativeEvent.layout.height);
+  return { height, onLayout };
+}
+
 interface HeadProps {
   title: string;
   subtitle?: string;
@@ -19,11 +27,14 @@ interface HeadProps {
   onClose(): void;
 }
 
-export function SheetHead({ title, subtitle, actions, onClose }: HeadProps) {
+export function SheetHead({ title, subtitle, actions, onClose, steady }: HeadProps & { steady?: boolean }) {
+  const { height, onLayout } = useFirstHeight(steady);
+  const [firstTitle] = useState(title);
+  const lines = useShortWindow() || (steady && title !== firstTitle) ? 1 : 2;
   return (
     <View style={[layout.row, styles.head]}>
       <View style={[layout.fill, styles.titles]}>
-        <Heading variant="title" numberOfLines={useShortWindow() ? 1 : 2}>
+        <Heading variant="title" numberOfLines={lines} style={{ minHeight: height }} onLayout={onLayout}>
           {title}
         </Heading>
         {subtitle ? <Meta oneLine>{subtitle}</Meta> : null}
@@ -46,15 +57,12 @@ function Content({
   children,
   ...head
 }: ContentProps & { wide: boolean; steady: boolean }) {
-  const [height, setHeight] = useState<number>();
+  const { height, onLayout } = useFirstHeight(steady);
   // On a phone, growing inside a parent of no set height would fill the screen.
   const fills = { flexGrow: height ? 1 : 0 };
   return (
-    <View
-      style={[layout.shrink, { height }]}
-      onLayout={({ nativeEvent }) => steady && !height && setHeight(nativeEvent.layout.height)}
-    >
-      <SheetHead {...head} />
+    <View style={[layout.shrink, { height }]} onLayout={onLayout}>
+      <SheetHead {...head} steady={steady} />
       <View style={[layout.shrink, fills, wide && styles.columns]}>
         <RevealingScroll
           keyboardShouldPersistTaps="always"
@@ -73,7 +81,7 @@ function Content({
 
 interface Props extends ContentProps {
   open: boolean;
-  /** While this stays the same the sheet keeps its first height, and its body scrolls if it grows. */
+  /** While this stays the same the sheet and its title keep their first heights, and its body scrolls if it grows. */
   steadyFor?: number;
   /** Floats over the scrim, above the sheet. */
   above?: ReactNode;

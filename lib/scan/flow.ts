@@ -3,6 +3,7 @@ import { codeOf } from '../fault';
 import { createSignal } from '../signal';
 import { customerName } from '../text/format';
 import { inCooldown } from '../till/predict';
+import type { Card } from '../till/protocol';
 import { describeRefusal } from '../till/refusals';
 import type { Clock } from '../till/server-clock';
 import type { Tap, Till } from '../till/till';
@@ -35,8 +36,8 @@ export interface Presented {
 }
 
 export interface FlowState {
-  /** The card on the sheet. It stays, closed, while the sheet slides away. */
-  visit?: Presented & { id: number; open: boolean };
+  /** The card on the sheet, and the offers that it opened with. It stays, closed, while the sheet slides away. */
+  visit?: Presented & Pick<Card, 'offers'> & { id: number; open: boolean };
   /** A card that came while another was being served. */
   waiting?: { serial: string; from: 'camera' | 'scanner'; inView: boolean };
   /** The kind of tap that is being stored. */
@@ -122,7 +123,8 @@ export class ScanFlow {
     const reading = readScan(this.till, card.serial);
     if (!('serial' in reading)) return this.board.note(refusalOutcome(reading));
     this.board.makeWayFor(card.serial);
-    const visit = { serial: card.serial, typed: card.typed, id: ++this.cardsServed, open: true };
+    const { offers } = this.till.card(card.serial);
+    const visit = { serial: card.serial, typed: card.typed, offers, id: ++this.cardsServed, open: true };
     this.update({ visit, waiting: undefined });
     this.clock.after(FIRST_PAINT_MS, () => void this.till.refresh(card.serial));
   }

@@ -15,7 +15,9 @@ async function watch(buttons) {
     const [places, moved] = [all.map(placeOf), (window.moved = new Set())];
     const look = () => {
       all.forEach(
-        (button, i) => placeOf(button) !== places[i] && moved.add(button.ariaLabel ?? button.innerText),
+        (button, i) =>
+          placeOf(button) !== places[i] &&
+          moved.add(button.ariaLabel ?? button.dataset.testid ?? button.innerText),
       );
       requestAnimationFrame(look);
     };
@@ -45,14 +47,17 @@ for (const viewport of SIZES) {
       action('stamp', ben),
     ]);
     await send(owner, 'A second cup', mei);
+    await owner.call('rename_customer', { card_id: mei.id, display_name: 'Mei Featherstonehaugh-Watanabe' });
 
     await app.scan(mei);
-    let moved = await watch(sheetOf(app).getByRole('button'));
+    const controls = sheetOf(app).getByRole('button').or(app.page.getByTestId('stamp-picker'));
+    let moved = await watch(controls);
     await app.holdUp('https://example.com/menu');
     await expect(app.text('Not a card of this business')).toBeInViewport({ ratio: 0.9 });
     release();
     await expect(sheetOf(app)).toContainText(/Reward waiting.*ClosedA free bun.*Half price.*A second cup/);
     await expect(app.button('Mark used').first()).toBeDisabled();
+    await expect(app.text('New offer – scroll down to read it')).toBeInViewport({ ratio: 1 });
     await app.holdUp(ben.serial);
     for (const name of ['Switch', 'Close', '+1 stamp'])
       await expect(app.button(name)).toBeInViewport({ ratio: 1 });
@@ -69,12 +74,29 @@ for (const viewport of SIZES) {
     release = holdRequests(app);
     await app.button('Switch').click();
     await expect(app.text('Stamp again?')).toBeVisible();
-    moved = await watch(sheetOf(app).getByRole('button').or(app.page.getByTestId('stamp-picker')));
+    moved = await watch(controls);
     release();
     await expect(app.text('Stamp again?')).toBeHidden();
     expect(await moved()).toEqual([]);
   });
 }
+
+test('as a first offer comes, which can then be used', async ({ app, owner }) => {
+  const [anna] = await namedCards(owner, { Anna: {} });
+  await app.openTill(owner);
+  const release = holdRequests(app);
+  await send(owner, 'A free bun', anna);
+  await app.scan(anna);
+  const moved = await watch(app.page.getByTestId('stamp-picker'));
+  release();
+  await expect(app.text('New offer – scroll down to read it')).toBeVisible();
+  expect(await moved()).toEqual([]);
+
+  await app.tapAndClose('Mark used');
+  await expect
+    .poll(() => sql('select closed_as from messages where card_id = $1', anna.id))
+    .toEqual([{ closed_as: 'used' }]);
+});
 
 test('as a new card is loaded, and turns out to have been stamped', async ({ app, owner }) => {
   await app.openTill(owner);
