@@ -1,14 +1,18 @@
-const first = Number(process.env.STAMPFINCH_PORT || 54321);
+const first = (byDefault: number) => Number(process.env.STAMPFINCH_PORT || byDefault);
+
+const demo = first(54321);
+// From 32768 up, any outgoing connection may be given a port, and tests make thousands.
+const tests = first(24321);
 
 /** Each command has ports of its own, so that tests never touch the demo. STAMPFINCH_PORT moves them all. */
 export const PORTS = {
-  demo: first,
-  phones: first + 20,
-  test: first + 100,
-  web: first + 109,
-  tools: first + 150,
-  confirmEmail: first + 200,
-  simulation: first + 300,
-  storedData: first + 400,
-  bench: first + 500,
+  demo,
+  phones: demo + 20,
+  test: tests + 100,
+  web: tests + 109,
+  tools: tests + 150,
+  confirmEmail: tests + 200,
+  simulation: tests + 300,
+  storedData: tests + 400,
+  bench: tests + 500,
 };
