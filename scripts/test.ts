@@ -68,8 +68,9 @@ const chosen = process.argv.slice(2);
 const lanes = chosen.length
   ? [chosen]
   : [
-      ['server', 'browser'],
-      ['lint', 'types', 'unit', 'tools', 'release', 'screens'],
+      // These take turns, since a stamp in one would wake the worker and empty another's pass queue.
+      ['server', 'screens', 'browser'],
+      ['lint', 'types', 'unit', 'tools', 'release'],
     ];
 
 async function main() {
